@@ -1,0 +1,31 @@
+"""The PostgreSQL connection pool."""
+
+from collections.abc import Iterator
+from functools import cache
+
+from sqlalchemy import Engine
+from sqlmodel import Session, create_engine
+
+from starwake.config import get_settings
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def create_database_engine(database_url: str) -> Engine:
+    """Return an engine whose pool replaces the connections that a PostgreSQL restart closed."""
+    return create_engine(
+        database_url,
+        pool_pre_ping=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+@cache
+def get_engine() -> Engine:
+    return create_database_engine(get_settings().database_url)
+
+
+def get_session() -> Iterator[Session]:
+    """Yield the session of one request, as a FastAPI dependency."""
+    with Session(get_engine()) as session:
+        yield session
