@@ -1,6 +1,7 @@
 """Settings, read from environment variables and from a `.env` file in the working directory."""
 
 from functools import cache
+from pathlib import Path
 from typing import Annotated
 
 from pydantic import Field, SecretStr, field_validator
@@ -62,7 +63,8 @@ class Settings(BaseSettings):
     trending_languages: Annotated[tuple[str, ...], NoDecode] = DEFAULT_TRENDING_LANGUAGES
     page_delay_seconds: float = Field(default=3, ge=0)
     ingest_interval_minutes: int = Field(default=180, gt=0)
-    oauth_requests_per_minute: int = Field(default=30, gt=0)
+    oauth_requests_per_minute: int = Field(default=20, gt=0)
+    picks_file: Path | None = None
 
     @field_validator("database_url")
     @classmethod

@@ -8,7 +8,7 @@ from sqlmodel import Session, create_engine
 
 from starwake.config import get_settings
 
-CONNECT_TIMEOUT_SECONDS = 5
+CONNECT_TIMEOUT_SECONDS = 3
 
 
 def create_database_engine(database_url: str) -> Engine:

@@ -60,6 +60,7 @@ class Repository(SQLModel, table=True):
     language: str | None = None
     stars: int = 0
     forks: int = 0
+    stars_gained_7_days: int | None = None
     stars_gained_30_days: int | None = None
     topics: list[str] = Field(default_factory=list, sa_column=Column(ARRAY(String), nullable=False))
     license: str | None = None
@@ -78,8 +79,8 @@ class Repository(SQLModel, table=True):
     # The output of starwake.analysis. The JSON columns have the feed's camelCase keys.
     summary: str
     scores: dict[str, int] = Field(sa_column=Column(JSONB, nullable=False))
-    evidence: dict[str, Any] = Field(sa_column=Column(JSONB, nullable=False))
-    deep_dive: dict[str, Any] = Field(sa_column=Column(JSONB, nullable=False))
+    evidence: dict[str, list[str]] = Field(sa_column=Column(JSONB, nullable=False))
+    deep_dive: dict[str, list[str]] = Field(sa_column=Column(JSONB, nullable=False))
     is_provisional: bool = True
     updated_at: dt.datetime = Field(sa_column=create_timestamp_column(nullable=False))
 
@@ -87,7 +88,7 @@ class Repository(SQLModel, table=True):
     appearances: int = 0
     best_rank: int | None = None
     streak_days: int = 0
-    stars_gained_trending: int = 0
+    stars_gained_trending: int = Field(default=0, sa_type=BigInteger)
     # The daily list that `best_rank` and the timeline use. Null is the all-languages list.
     rank_list_language: str | None = None
     # The first and last day on any list that GitHub ranked, of any period.
@@ -114,9 +115,9 @@ class TrendingEntry(SQLModel, table=True):
     period: Period = Field(sa_column=create_enum_column(Period, primary_key=True))
     list_language: str = Field(primary_key=True)
     date: dt.date = Field(primary_key=True)
+    is_computed: bool = Field(default=False, primary_key=True)
     rank: int
     period_stars: int
-    is_computed: bool = False
 
 
 class TrendingList(SQLModel, table=True):
@@ -174,5 +175,9 @@ class IngestionRun(SQLModel, table=True):
     started_at: dt.datetime = Field(sa_column=create_timestamp_column(nullable=False))
     updated_at: dt.datetime = Field(
         sa_column=Column(DateTime(timezone=True), nullable=False, index=True)
+    )
+    # Null while the run is in progress, and after it was killed.
+    finished_at: dt.datetime | None = Field(
+        default=None, sa_column=create_timestamp_column(nullable=True)
     )
     errors: list[str] = Field(default_factory=list, sa_column=Column(ARRAY(String), nullable=False))

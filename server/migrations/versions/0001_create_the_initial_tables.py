@@ -26,6 +26,7 @@ def upgrade() -> None:
         ),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("errors", sa.ARRAY(sa.String()), nullable=False),
         sa.PrimaryKeyConstraint("id"),
     )
@@ -47,6 +48,7 @@ def upgrade() -> None:
         sa.Column("language", sa.String(), nullable=True),
         sa.Column("stars", sa.Integer(), nullable=False),
         sa.Column("forks", sa.Integer(), nullable=False),
+        sa.Column("stars_gained_7_days", sa.Integer(), nullable=True),
         sa.Column("stars_gained_30_days", sa.Integer(), nullable=True),
         sa.Column("topics", sa.ARRAY(sa.String()), nullable=False),
         sa.Column("license", sa.String(), nullable=True),
@@ -64,7 +66,7 @@ def upgrade() -> None:
         sa.Column("appearances", sa.Integer(), nullable=False),
         sa.Column("best_rank", sa.Integer(), nullable=True),
         sa.Column("streak_days", sa.Integer(), nullable=False),
-        sa.Column("stars_gained_trending", sa.Integer(), nullable=False),
+        sa.Column("stars_gained_trending", sa.BigInteger(), nullable=False),
         sa.Column("rank_list_language", sa.String(), nullable=True),
         sa.Column("first_trending_date", sa.Date(), nullable=True),
         sa.Column("last_trending_date", sa.Date(), nullable=True),
@@ -111,11 +113,11 @@ def upgrade() -> None:
         ),
         sa.Column("list_language", sa.String(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("is_computed", sa.Boolean(), nullable=False),
         sa.Column("rank", sa.Integer(), nullable=False),
         sa.Column("period_stars", sa.Integer(), nullable=False),
-        sa.Column("is_computed", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["repository_id"], ["repository.id"], ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("repository_id", "period", "list_language", "date"),
+        sa.PrimaryKeyConstraint("repository_id", "period", "list_language", "date", "is_computed"),
     )
     op.create_index(
         "ix_trending_entry_day", "trending_entry", ["period", "date", "list_language"], unique=False

@@ -1,0 +1,76 @@
+"""The `starwake` command."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from typing import Annotated, NoReturn
+
+import typer
+from psycopg.errors import UndefinedTable
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError, ProgrammingError
+
+from starwake.analysis_command import analyze_repository_command
+from starwake.database import get_engine
+from starwake.ingestion.history_file import HistoryFileError
+from starwake.ingestion.history_import import import_history
+from starwake.ingestion.lock import LockUnavailableError
+from starwake.repository_directory import RepositoryDirectoryError
+
+app = typer.Typer(
+    help="Loads GitHub's trending lists into the database that DATABASE_URL names.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+app.command("analyze-repository")(analyze_repository_command)
+
+
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(f"Error: {message}", err=True)
+    raise typer.Exit(1)
+
+
+@contextmanager
+def report_errors() -> Iterator[None]:
+    """Turn each error that an operator can fix into one line and exit status 1."""
+    try:
+        yield
+    except (HistoryFileError, RepositoryDirectoryError) as error:
+        exit_with_error(f"{error}. Nothing was imported.")
+    except LockUnavailableError as error:
+        exit_with_error(str(error))
+    except ValidationError as error:
+        problem = error.errors()[0]
+        exit_with_error(f"invalid setting {str(problem['loc'][0]).upper()}: {problem['msg']}")
+    except OperationalError as error:
+        exit_with_error(f"cannot use the database in DATABASE_URL: {error.orig}".splitlines()[0])
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable):
+            raise
+        exit_with_error("the database is not migrated. Run `alembic upgrade head` in server/.")
+
+
+@app.command("import-history")
+def import_history_command(
+    file: Annotated[
+        Path, typer.Argument(exists=True, dir_okay=False, help="JSON Lines, plain or .gz.")
+    ],
+    repositories: Annotated[
+        Path | None,
+        typer.Option(
+            exists=True,
+            file_okay=False,
+            help="Enrich from the recorded repositories in this directory's subdirectories.",
+        ),
+    ] = None,
+) -> None:
+    """Backfill past trending lists, so that a new deployment starts with timelines."""
+    with report_errors():
+        result = import_history(get_engine(), file, repositories)
+    if not result.has_changes:
+        typer.echo(f"Read {result.row_count:,} rows. The database already holds them.")
+        return
+    typer.echo(f"Imported {result.row_count:,} rows.")
+    if repositories is not None:
+        typer.echo(f"Enriched {result.enriched_count:,} repositories.")

@@ -1,0 +1,1 @@
+"""Clients for GitHub's trending pages and its official API."""

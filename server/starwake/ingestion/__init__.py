@@ -1,0 +1,1 @@
+"""Writes trending lists and analyzed repositories to the database."""
