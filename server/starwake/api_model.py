@@ -1,5 +1,7 @@
 """Base model of every request and response body."""
 
+from typing import Any
+
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
@@ -12,3 +14,8 @@ class ApiModel(BaseModel):
 
 class ErrorResponse(ApiModel):
     detail: str
+
+
+def describe_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:
+    """Returns the `responses` argument of a route that can fail with `status_codes`."""
+    return {status_code: {"model": ErrorResponse} for status_code in status_codes}

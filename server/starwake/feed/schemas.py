@@ -6,9 +6,8 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from starwake.api_model import ApiModel
+from starwake.models import Period, RankingSource
 
-Period = Literal["daily", "weekly", "monthly"]
-RankingSource = Literal["github", "computed"]
 HeadlineKind = Literal[
     "leader", "debut", "climber", "streak", "return", "mostStars", "languageLeader", "ranked"
 ]
@@ -50,7 +49,7 @@ class Evidence(ApiModel):
 class RepositorySummary(ApiModel):
     repo_full_name: str
     repo_id: RepoId
-    summary: str = Field(max_length=140)
+    summary: str = Field(description="At most 140 characters.")
 
 
 class TrendingItem(RepositorySummary):

@@ -1,0 +1,102 @@
+"""Queries behind the daily brief."""
+
+import datetime
+
+from sqlalchemy import exists
+from sqlalchemy.orm import aliased
+from sqlmodel import Session, col, func, select
+
+from starwake.feed import schemas
+from starwake.feed.headlines import LanguageLeader, Standing, build_headlines
+from starwake.feed.queries import (
+    fetch_latest_day,
+    fetch_previous_day,
+    is_daily_entry,
+    is_list_observed,
+)
+from starwake.models import ALL_LANGUAGES, ObservedDay, Period, Repository, TrendingEntry
+
+
+def fetch_brief(session: Session, requested_day: datetime.date | None) -> schemas.DailyBrief:
+    """Returns the brief of a day. An unobserved day has no items, but names its neighbours."""
+    day = requested_day or fetch_latest_day(session)
+    if day is None:
+        return schemas.DailyBrief(date=None, previous_date=None, next_date=None, items=[])
+    previous_list_day = fetch_previous_day(session, ALL_LANGUAGES, day)
+    return schemas.DailyBrief(
+        date=day,
+        previous_date=fetch_latest_day(session, col(ObservedDay.date) < day),
+        next_date=session.exec(
+            select(func.min(ObservedDay.date)).where(ObservedDay.date > day)
+        ).one(),
+        items=build_headlines(
+            fetch_standings(session, day, previous_list_day),
+            fetch_language_leaders(session, day),
+            has_history=previous_list_day is not None,
+        ),
+    )
+
+
+def fetch_standings(
+    session: Session, day: datetime.date, previous_day: datetime.date | None
+) -> list[Standing]:
+    """Counts streaks and absences in observed days, so an outage neither breaks nor adds one."""
+    earlier = aliased(TrendingEntry)
+    is_earlier_entry = (
+        is_daily_entry(ALL_LANGUAGES, earlier)
+        & (col(earlier.repository_id) == Repository.id)
+        & (col(earlier.date) < day)
+    )
+    is_earlier_day = is_list_observed(ALL_LANGUAGES) & (col(ObservedDay.date) < day)
+
+    previous_rank = select(earlier.rank).where(is_earlier_entry, earlier.date == previous_day)
+    last_entry_day = select(func.max(earlier.date)).where(is_earlier_entry).correlate(Repository)
+    has_entry = exists().where(is_earlier_entry, col(earlier.date) == ObservedDay.date)
+    last_absent_day = (
+        select(col(ObservedDay.date))
+        .where(is_earlier_day, ~has_entry.correlate(Repository, ObservedDay))
+        .order_by(col(ObservedDay.date).desc())
+        .limit(1)
+        .correlate(Repository)
+    )
+    earlier_streak_days = select(func.count()).where(
+        is_earlier_entry,
+        earlier.date > func.coalesce(last_absent_day.scalar_subquery(), datetime.date.min),
+    )
+    absence_days = select(func.count()).where(
+        is_earlier_day, ObservedDay.date > last_entry_day.scalar_subquery()
+    )
+
+    statement = (
+        select(Repository.full_name, TrendingEntry.rank)
+        .add_columns(
+            col(TrendingEntry.period_stars).label("stars_gained"),
+            col(Repository.is_unavailable),
+            previous_rank.label("previous_rank"),
+            (earlier_streak_days.scalar_subquery() + 1).label("streak_days"),
+            absence_days.label("absence_days"),
+            last_entry_day.scalar_subquery().is_(None).label("is_debut"),
+        )
+        .join(TrendingEntry)
+        .where(is_daily_entry(ALL_LANGUAGES), col(TrendingEntry.date) == day)
+        .order_by(
+            col(TrendingEntry.rank), col(TrendingEntry.period_stars).desc(), col(Repository.id)
+        )
+    )
+    return [Standing(**row) for row in session.connection().execute(statement).mappings()]
+
+
+def fetch_language_leaders(session: Session, day: datetime.date) -> list[LanguageLeader]:
+    rows = session.exec(
+        select(Repository.full_name, TrendingEntry.list_language, TrendingEntry.period_stars)
+        .join(TrendingEntry)
+        .where(
+            TrendingEntry.period == Period.DAILY,
+            TrendingEntry.date == day,
+            TrendingEntry.list_language != ALL_LANGUAGES,
+            TrendingEntry.rank == 1,
+            ~col(Repository.is_unavailable),
+        )
+        .order_by(TrendingEntry.list_language, Repository.full_name)
+    )
+    return [LanguageLeader(*row) for row in rows]

@@ -1,0 +1,32 @@
+"""State of the database and of ingestion."""
+
+import datetime
+
+from sqlmodel import func, select
+
+from starwake.errors import DATABASE_UNAVAILABLE_ERRORS
+from starwake.feed import schemas
+from starwake.feed.queries import open_snapshot
+from starwake.models import IngestionRun, RunKind, RunStatus
+
+
+def fetch_health() -> schemas.Health:
+    """A history import does not count as an ingestion: it says nothing about the worker."""
+    statement = select(func.max(IngestionRun.updated_at)).where(
+        IngestionRun.kind == RunKind.INGEST, IngestionRun.status != RunStatus.FAILED
+    )
+    try:
+        with open_snapshot() as session:
+            ingested_at: datetime.datetime | None = session.exec(statement).one()
+    except DATABASE_UNAVAILABLE_ERRORS:
+        return schemas.Health(
+            database="unavailable", last_ingestion_at=None, last_ingestion_age_seconds=None
+        )
+    now = datetime.datetime.now(datetime.UTC)
+    return schemas.Health(
+        database="ok",
+        last_ingestion_at=ingested_at,
+        last_ingestion_age_seconds=(
+            int((now - ingested_at).total_seconds()) if ingested_at else None
+        ),
+    )

@@ -1,0 +1,135 @@
+"""Insight, rank history, deep dive and summary of repositories."""
+
+import datetime
+
+from sqlmodel import Session, col, select
+
+from starwake.errors import ApiError
+from starwake.feed import schemas
+from starwake.feed.queries import (
+    compute_total_score,
+    fetch_latest_day,
+    fetch_previous_day,
+    get_window_start,
+    is_daily_entry,
+)
+from starwake.models import (
+    ALL_LANGUAGES,
+    Period,
+    Repository,
+    RepositoryName,
+    TrendingEntry,
+    TrendingList,
+    TrendingListItem,
+)
+
+SUMMARY_WINDOW_DAYS = 180
+
+
+def fetch_repository(session: Session, full_name: str) -> Repository:
+    """Finds a repository by its current name or a former one, in any letter case."""
+    repository = session.exec(
+        select(Repository).join(RepositoryName).where(RepositoryName.name == full_name.lower())
+    ).first()
+    if repository is None:
+        raise ApiError(404, "This repository has not been on a trending list.")
+    return repository
+
+
+def fetch_insight(session: Session, repository: Repository) -> schemas.RepoInsight:
+    current_rank, previous_rank = fetch_recent_ranks(session, repository)
+    return schemas.RepoInsight(
+        repo_full_name=repository.full_name,
+        repo_id=repository.github_id,
+        summary=repository.summary,
+        language=repository.language,
+        stars=repository.stars,
+        scores=schemas.Scores.model_validate(repository.scores),
+        total_score=compute_total_score(repository.scores),
+        evidence=schemas.Evidence.model_validate(repository.evidence),
+        is_provisional=repository.is_provisional,
+        appearances=repository.appearances,
+        best_rank=repository.best_rank,
+        streak_days=repository.streak_days,
+        stars_gained_trending=repository.stars_gained_trending,
+        rank_list_language=repository.rank_list_language,
+        current_rank=current_rank,
+        previous_rank=previous_rank,
+        updated_at=repository.updated_at,
+    )
+
+
+def fetch_recent_ranks(session: Session, repository: Repository) -> tuple[int | None, int | None]:
+    """Returns the ranks on the served daily list and on that list's previous observed day."""
+    list_language = repository.rank_list_language or ALL_LANGUAGES
+    daily_list = session.get(TrendingList, {"period": Period.DAILY, "list_language": list_language})
+    if daily_list is None:
+        return None, None
+    current_rank = session.exec(
+        select(TrendingListItem.rank).where(
+            TrendingListItem.period == Period.DAILY,
+            TrendingListItem.list_language == list_language,
+            TrendingListItem.repository_id == repository.id,
+        )
+    ).first()
+    previous_day = fetch_previous_day(session, list_language, daily_list.date)
+    if previous_day is None:
+        return current_rank, None
+    ranks = fetch_ranks_by_day(session, repository, previous_day)
+    return current_rank, ranks.get(previous_day)
+
+
+def fetch_ranks_by_day(
+    session: Session, repository: Repository, first_day: datetime.date
+) -> dict[datetime.date, int]:
+    rows = session.exec(
+        select(col(TrendingEntry.date), TrendingEntry.rank).where(
+            TrendingEntry.repository_id == repository.id,
+            is_daily_entry(repository.rank_list_language or ALL_LANGUAGES),
+            TrendingEntry.date >= first_day,
+        )
+    )
+    return dict(rows.all())
+
+
+def fetch_rank_history(
+    session: Session, repository: Repository, day_count: int
+) -> schemas.RankHistory:
+    items = []
+    if last_day := fetch_latest_day(session):
+        first_day = get_window_start(last_day, day_count)
+        ranks = fetch_ranks_by_day(session, repository, first_day)
+        days = (first_day + datetime.timedelta(days=offset) for offset in range(day_count))
+        items = [schemas.RankPoint(date=day, rank=ranks.get(day)) for day in days]
+    return schemas.RankHistory(
+        repo_full_name=repository.full_name,
+        rank_list_language=repository.rank_list_language,
+        items=items,
+    )
+
+
+def build_deep_dive(repository: Repository) -> schemas.DeepDive:
+    return schemas.DeepDive(
+        repo_full_name=repository.full_name,
+        is_provisional=repository.is_provisional,
+        **repository.deep_dive,
+    )
+
+
+def fetch_summaries(session: Session) -> schemas.Summaries:
+    last_day = fetch_latest_day(session)
+    if last_day is None:
+        return schemas.Summaries(items=[])
+    rows = session.exec(
+        select(Repository.full_name, Repository.github_id, Repository.summary)
+        .where(
+            col(Repository.last_trending_date) >= get_window_start(last_day, SUMMARY_WINDOW_DAYS)
+        )
+        .order_by(col(Repository.id))
+    )
+    return schemas.Summaries(
+        items=[
+            schemas.RepositorySummary(repo_full_name=full_name, repo_id=github_id, summary=summary)
+            for full_name, github_id, summary in rows
+        ]
+    )
