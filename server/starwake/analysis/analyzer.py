@@ -1,34 +1,51 @@
 """Entry point of the analysis."""
 
-import math
-import textwrap
-
+from starwake.analysis.features import extract_features
+from starwake.analysis.headings import Outline
+from starwake.analysis.metric_scores import (
+    score_activity,
+    score_freshness,
+    score_momentum,
+    score_value,
+)
+from starwake.analysis.project_name import ProjectName
+from starwake.analysis.readme import parse_readme
+from starwake.analysis.scoring import get_evidence, sum_parts
+from starwake.analysis.summary import SummarySource, build_summary, find_readme_statement
+from starwake.analysis.tech_stack import build_tech_stack
+from starwake.analysis.text_scores import Presentation, score_clarity, score_pain
 from starwake.analysis.types import Analysis, DeepDive, RepositoryFacts
-
-
-def score_count(count: int | None, maximum: int, label: str) -> tuple[int, str]:
-    if count is None:
-        return 5, f"Not known yet: {label}"
-    fraction = math.log1p(max(count, 0)) / math.log1p(maximum)
-    return round(10 * min(fraction, 1)), f"{count:,} {label}"
+from starwake.analysis.use_cases import extract_use_cases
 
 
 def analyze_repository(facts: RepositoryFacts) -> Analysis:
-    description = facts.description or ""
-    idle_days = (facts.as_of - facts.pushed_at.date()).days if facts.pushed_at else None
-    idle_score, idle_evidence = score_count(idle_days, 365, "days since the last push")
-    results = {
-        "pain": score_count(facts.forks, 50_000, "forks"),
-        "clarity": score_count(len(description), 140, "characters of description"),
-        "value": score_count(facts.stars, 200_000, "stars"),
-        "momentum30": score_count(facts.stars_gained_30_days, 30_000, "stars gained in 30 days"),
-        "activity": score_count(facts.commit_count_30_days, 500, "commits in the last 30 days"),
-        "freshness": (10 - idle_score, idle_evidence),
+    name = ProjectName(facts.full_name)
+    readme = parse_readme(facts.readme_filename, facts.readme_text)
+    outline = Outline(readme)
+    readme_statement = find_readme_statement(outline, name)
+    summary = build_summary(facts, readme_statement)
+    features = extract_features(outline, name)
+    deep_dive = DeepDive(
+        tech_stack=build_tech_stack(facts),
+        core_features=features,
+        use_cases=extract_use_cases(outline, name, features),
+    )
+    presentation = Presentation(readme, outline, summary, readme_statement, deep_dive)
+    parts_by_dimension = {
+        "pain": score_pain(facts, presentation),
+        "clarity": score_clarity(facts, presentation),
+        "value": score_value(facts),
+        "momentum30": score_momentum(facts),
+        "activity": score_activity(facts),
+        "freshness": score_freshness(facts),
     }
     return Analysis(
-        summary=textwrap.shorten(description, 140, placeholder="…") or "No description yet.",
-        scores={dimension: score for dimension, (score, _) in results.items()},
-        evidence={dimension: [line] for dimension, (_, line) in results.items()},
-        deep_dive=DeepDive([facts.language] if facts.language else [], [], []),
+        summary=summary.text,
+        scores={dimension: sum_parts(parts) for dimension, parts in parts_by_dimension.items()},
+        evidence={
+            dimension: get_evidence(parts) for dimension, parts in parts_by_dimension.items()
+        },
+        deep_dive=deep_dive,
         is_provisional=not facts.is_enriched,
+        has_summary=summary.source is not SummarySource.NONE,
     )

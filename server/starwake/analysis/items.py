@@ -1,0 +1,192 @@
+"""Turns list items, table rows and sub-headings into clean sentences."""
+
+import re
+from collections.abc import Iterable, Iterator
+from itertools import chain, zip_longest
+
+from starwake.analysis.headings import HOUSEKEEPING, INSTALLATION
+from starwake.analysis.patterns import compile_phrases
+from starwake.analysis.readme import SUMMARY_LEVEL, Listing, Passage, Section
+from starwake.analysis.text import (
+    CJK_CHARACTER,
+    EDGE_PUNCTUATION,
+    URL,
+    count_words,
+    fit_sentence,
+    get_comparison_key,
+    split_sentences,
+)
+from starwake.analysis.wording import ACTION_VERB, INSTRUCTION, NOTICE, remove_filler
+
+MAX_ITEM_LENGTH = 160
+MAX_LISTING_ROW_COUNT = 30
+MAX_LABEL_WORDS = 5
+MIN_DETAIL_WORDS = 6  # A shorter first sentence is followed by the next, if that fits.
+MAX_DETAIL_LENGTH = 120
+
+ITEM_MARKER = re.compile(r"^(?:\[[xX]\] ?|\(?\d{1,2}[.)、] ?(?!\d)|0\d |[-+*•·→] )+")
+UNFINISHED = re.compile(
+    r"^\[ \]|\((?:planned|wip|todo|soon|in progress)\)|coming soon|开发中|计划中|即将", re.I
+)
+EMPTY_PHRASE = re.compile(
+    r"(?:and |plus )?(?:(?:much|many|lots) )?more\b.{0,20}$|etc\b|更多|…|\.\.", re.I
+)
+FOOTNOTE = re.compile(r"\[\^?\w{1,3}\]| ?\((?:see|docs|more|details|read)\b[^()]*\)", re.I)
+COMMAND_LINE = re.compile(r"(?:^| )--?[a-z]\S*.*(?:^| )--[a-z]|^[$>] |[{}]|\w=\S|\(\w+, ?\w+=")
+DETAIL_COLUMN = compile_phrases(
+    "description, details?, what, does, purpose, summary, covers, benefits?",
+    "说明, 描述, 介绍, 内容, 説明, 설명, описание",
+)
+
+
+def get_first_sentences(text: str) -> str:
+    opening, *others = split_sentences(text) or [""]
+    for sentence in others:
+        is_aside = NOTICE.search(sentence) or INSTRUCTION.search(sentence) or URL.search(sentence)
+        if (
+            is_aside
+            or count_words(opening) >= MIN_DETAIL_WORDS
+            or len(opening + sentence) > MAX_DETAIL_LENGTH
+        ):
+            break
+        opening += sentence if opening.endswith("。") else f" {sentence}"
+    return opening
+
+
+def join_label(label: str, detail: str) -> str:
+    label = label.strip(EDGE_PUNCTUATION + ".。!")
+    detail = get_first_sentences(detail.strip(EDGE_PUNCTUATION + ".。"))
+    if not label or not detail or get_comparison_key(detail) == get_comparison_key(label):
+        return label or detail
+    return f"{label}：{detail}" if CJK_CHARACTER.search(label) else f"{label}: {detail}"
+
+
+def describe_passage(passage: Passage) -> str:
+    """Return "Title: first sentence" if a bold title opens `passage`, or its first sentence."""
+    remainder = passage.text.removeprefix(passage.title)
+    is_label = passage.title.endswith((".", ":", "：", "。")) or re.match(
+        r" ?[-—–:：.]+ ?| [A-Z]|$", remainder
+    )
+    if passage.title and is_label:
+        label, text = passage.title, join_label(passage.title, remainder)
+    else:
+        label = text = get_first_sentences(passage.text)
+    has_no_detail = get_comparison_key(label) == get_comparison_key(text)
+    if (
+        passage.children
+        and has_no_detail
+        and (label.endswith((":", "：")) or count_words(label) <= MAX_LABEL_WORDS)
+    ):
+        children = [child.title or child.text for child in passage.children[:MAX_LISTING_ROW_COUNT]]
+        is_enumeration = all(count_words(child) <= MAX_LABEL_WORDS for child in children)
+        detail = (
+            ", ".join(child.rstrip(".:") for child in children)
+            if is_enumeration
+            else passage.children[0].text
+        )
+        return join_label(label, detail)
+    return text
+
+
+def describe_row(header: list[str], cells: list[Passage]) -> list[str]:
+    """Read a table row as a label and its description, or as a grid of titled cards."""
+    filled_cells = [cell for cell in cells if any(map(str.isalpha, cell.text))]
+    if filled_cells and all(cell.title and cell.title != cell.text for cell in filled_cells):
+        return [describe_passage(cell) for cell in filled_cells]
+    if len(filled_cells) < 2:
+        return []
+    label, *others = filled_cells
+    named_cells = [
+        cell
+        for name, cell in zip(header, cells, strict=False)
+        if DETAIL_COLUMN.search(name) and cell in others
+    ]
+    detail = named_cells[0] if named_cells else max(others, key=lambda cell: len(cell.text))
+    if count_words(detail.text) < 3 or detail.is_mostly_code or detail.is_mostly_links:
+        return [label.text] if ACTION_VERB.match(label.text) else []
+    return [join_label(label.text, detail.text)]
+
+
+def describe_listing(listing: Listing) -> list[str]:
+    if listing.is_table_of_contents:
+        return []
+    rows = listing.rows[:MAX_LISTING_ROW_COUNT]
+    if listing.is_table:
+        return [text for cells in rows for text in describe_row(listing.header, cells)]
+    return [describe_passage(item) for (item,) in rows if not item.is_mostly_code]
+
+
+def describe_titled_paragraphs(section: Section) -> list[str]:
+    """Read paragraphs that open with a bold title as the items of a list."""
+    paragraphs = [
+        paragraph
+        for paragraph in section.paragraphs[:MAX_LISTING_ROW_COUNT]
+        if paragraph.title and paragraph.title != paragraph.text and not paragraph.is_quoted
+    ]
+    return [describe_passage(paragraph) for paragraph in paragraphs] if len(paragraphs) > 1 else []
+
+
+def describe_heading(section: Section) -> str:
+    """Return a sub-heading with the sentence that explains it, or alone if it is a phrase."""
+    paragraphs = (
+        paragraph for paragraph in section.paragraphs[:2] if not paragraph.is_mostly_links
+    )
+    detail = next((paragraph.text for paragraph in paragraphs), "")
+    if count_words(detail) < 3 or get_first_sentences(detail).endswith((":", "：")):
+        return section.title if count_words(section.title) >= 2 else ""
+    return join_label(section.title, detail)
+
+
+def describe_section(section: Section) -> list[str]:
+    """Return the items of `section`, taken in turn from its lists and sub-headings."""
+    groups = [
+        format_items(describe_listing(listing))
+        for listing in section.listings
+        if not HOUSEKEEPING.search(listing.introduction[-60:]) or listing is section.listings[0]
+    ]
+    own_items = list(interleave(groups)) or format_items(describe_titled_paragraphs(section))
+    subsection_groups = [
+        describe_section(subsection) or format_items([describe_heading(subsection)])
+        for subsection in section.subsections
+        if subsection.level < SUMMARY_LEVEL or not own_items
+        if not is_procedure(subsection.title)
+    ]
+    return own_items + list(interleave(subsection_groups))
+
+
+def is_procedure(title: str) -> bool:
+    """Only a short title counts: "Installation" is a procedure, "Zero-install previews" is not."""
+    return count_words(title) <= 3 and bool(
+        HOUSEKEEPING.search(title) or INSTALLATION.search(title)
+    )
+
+
+def interleave(groups: list[list[str]]) -> Iterator[str]:
+    return filter(None, chain.from_iterable(zip_longest(*groups)))
+
+
+def format_item(text: str) -> str:
+    """Return `text` as a sentence, or "" if it is no finished capability of the project."""
+    if UNFINISHED.search(text):
+        return ""
+    text = FOOTNOTE.sub("", ITEM_MARKER.sub("", text))
+    if EMPTY_PHRASE.match(text) or URL.search(text) or NOTICE.search(text):
+        return ""
+    if INSTRUCTION.search(text) or COMMAND_LINE.search(text) or not any(map(str.isalpha, text)):
+        return ""
+    return fit_sentence(remove_filler(text), MAX_ITEM_LENGTH)
+
+
+def format_items(texts: Iterable[str]) -> list[str]:
+    return [item for item in map(format_item, texts) if item]
+
+
+def collect_items(groups: Iterable[list[str]], min_count: int, max_count: int) -> list[str]:
+    """Take distinct items from `groups`, best group first, until there are `min_count`."""
+    items: dict[str, str] = {}
+    for group in groups:
+        for item in group:
+            items.setdefault(get_comparison_key(item), item)
+        if len(items) >= min_count:
+            break
+    return list(items.values())[:max_count]
