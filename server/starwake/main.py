@@ -8,7 +8,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starwake.config import Settings, get_settings
 from starwake.errors import register_error_handlers
 from starwake.feed import routes as feed_routes
-from starwake.feed.pick_rules import PICKS_PATH, load_pick_rules
+from starwake.feed.pick_rules import DEFAULT_PICKS_PATH, load_pick_rules
 from starwake.feed.response_cache import ResponseCacheMiddleware
 from starwake.oauth import routes as oauth_routes
 from starwake.oauth.rate_limit import RateLimiter
@@ -36,7 +36,7 @@ def create_app(settings: Settings) -> FastAPI:
         # A redirect is built from the Host header, and the response cache shares it by URL.
         redirect_slashes=False,
     )
-    app.state.pick_rules = load_pick_rules(PICKS_PATH)
+    app.state.pick_rules = load_pick_rules(settings.picks_file or DEFAULT_PICKS_PATH)
     app.state.github_oauth = oauth_routes.create_github_oauth(settings)
     app.state.oauth_rate_limiter = RateLimiter(settings.oauth_requests_per_minute)
 

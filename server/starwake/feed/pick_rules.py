@@ -11,7 +11,7 @@ from pydantic import BaseModel, ConfigDict, Field, StringConstraints, field_vali
 
 from starwake.feed.schemas import Score
 
-PICKS_PATH = Path(__file__).with_name("picks.toml")
+DEFAULT_PICKS_PATH = Path(__file__).with_name("picks.toml")
 
 FullName = Annotated[str, StringConstraints(to_lower=True, pattern=r"^[\w.-]+/[\w.-]+$")]
 Keyword = Annotated[str, StringConstraints(to_lower=True, min_length=1)]

@@ -123,7 +123,8 @@ def fetch_summaries(session: Session) -> schemas.Summaries:
     rows = session.exec(
         select(Repository.full_name, Repository.github_id, Repository.summary)
         .where(
-            col(Repository.last_trending_date) >= get_window_start(last_day, SUMMARY_WINDOW_DAYS)
+            col(Repository.last_trending_date) >= get_window_start(last_day, SUMMARY_WINDOW_DAYS),
+            ~col(Repository.is_unavailable),
         )
         .order_by(col(Repository.id))
     )

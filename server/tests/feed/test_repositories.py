@@ -91,3 +91,9 @@ def test_summaries_cover_the_last_180_days(client, session):
     assert client.get("/summaries").json()["items"] == [
         {"repoFullName": "acme/recent", "repoId": None, "summary": "A widget toolkit."}
     ]
+
+
+def test_summaries_leave_out_unavailable_repositories(client, session):
+    add_entry(session, add_repository(session, last_trending_date=TODAY, is_unavailable=True))
+
+    assert client.get("/summaries").json()["items"] == []
