@@ -1,0 +1,40 @@
+const {requireFound} = require('../errors');
+const {getQuota} = require('../middleware/rate_limits');
+const {canRead} = require('../model/permissions');
+const {findRepository} = require('../model/repositories');
+const {formatTimestamp} = require('../time');
+const {createActorNode} = require('./actors');
+const {createRepositoryNode} = require('./repositories');
+
+/** Returns the resolvers of the Query and Mutation types. */
+function createRoot(context) {
+  const {state, viewer} = context;
+  return {
+    viewer: () => createActorNode(context, viewer.login),
+    user: ({login}) =>
+      requireFound(
+        createActorNode(context, login),
+        `Could not resolve to a User with the login of '${login}'.`,
+      ),
+    rateLimit() {
+      const {limit, used, reset} = getQuota(state, viewer.login, 'graphql');
+      return {
+        cost: 1,
+        limit,
+        used,
+        remaining: limit - used,
+        resetAt: formatTimestamp(reset * 1000),
+      };
+    },
+    repository({owner, name}) {
+      const repository = findRepository(state, `${owner}/${name}`);
+      requireFound(
+        repository && canRead(context, repository),
+        `Could not resolve to a Repository with the name '${owner}/${name}'.`,
+      );
+      return createRepositoryNode(context, repository);
+    },
+  };
+}
+
+module.exports = {createRoot};
