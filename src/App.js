@@ -1,0 +1,94 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useEffect, useState} from 'react';
+import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {PaperProvider} from 'react-native-paper';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import EmptyState from './components/states/empty_state';
+import MessageHost from './components/states/message_host';
+import {StoreContext} from './hooks/use_store';
+import TabNavigator from './screens/stacks/TabNavigator';
+import {useExternalNavigation} from './screens/stacks/use_external_navigation';
+import {createRootStore} from './stores/Root';
+import {THEMES} from './theme/themes';
+import {ThemeContext} from './theme/use_theme';
+
+function Navigation({theme, onReady}) {
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useExternalNavigation(navigationRef, isReady);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme.navigation}
+      onReady={() => {
+        setIsReady(true);
+        onReady(navigationRef);
+      }}>
+      <TabNavigator />
+      <MessageHost />
+    </NavigationContainer>
+  );
+}
+
+/**
+ * @param {object} props
+ * @param {object} props.services The device's capabilities; see docs/architecture.md.
+ * @param {{feedUrl: string, githubApiUrl: string, githubWebUrl: string, oauthRedirectUri: string}} props.config
+ * @param {(app: {store: object, navigation: object}) => void} [props.onReady]
+ */
+function App({services, config, onReady}) {
+  const [store] = useState(() => createRootStore({services, config}));
+  const themeSetting = store.settings.theme;
+  const systemScheme = useColorScheme();
+  const theme =
+    THEMES[themeSetting === 'system' ? systemScheme : themeSetting] ??
+    THEMES.light;
+
+  useEffect(() => {
+    store.start();
+  }, [store]);
+
+  useEffect(() => {
+    services.appearance.setTheme(themeSetting);
+  }, [services, themeSetting]);
+
+  const background = {backgroundColor: theme.colors.background};
+  return (
+    <GestureHandlerRootView style={[styles.root, background]}>
+      <SafeAreaProvider>
+        <StoreContext value={store}>
+          <ThemeContext value={theme}>
+            <PaperProvider theme={theme.paper}>
+              <StatusBar
+                barStyle={theme.isDark ? 'light-content' : 'dark-content'}
+              />
+              {store.status === 'ready' && (
+                <Navigation
+                  theme={theme}
+                  onReady={navigation => onReady?.({store, navigation})}
+                />
+              )}
+              {store.status === 'failed' && (
+                <EmptyState
+                  icon="database"
+                  title="Your saved data could not be opened"
+                  message="Nothing was changed. Unlock the device, free some storage and try again."
+                  action={{label: 'Try again', onPress: store.start}}
+                />
+              )}
+            </PaperProvider>
+          </ThemeContext>
+        </StoreContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({root: {flex: 1}});
+
+export default observer(App);

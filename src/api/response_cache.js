@@ -1,0 +1,154 @@
+import {sha256} from '@noble/hashes/sha2.js';
+import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
+
+// Increment when the shape of a cached body changes; old entries then age out.
+const CACHE_VERSION = 1;
+const MEMORY_ENTRY_LIMIT = 200;
+
+/**
+ * @typedef {object} CacheEntry
+ * @property {*} body
+ * @property {number} fetchedAt Time of the last successful fetch, in epoch milliseconds.
+ * @property {string} [etag]
+ * @property {string} [lastModified]
+ * @property {string} [nextUrl] The `Link` header's next page.
+ * @property {number} [pollIntervalSeconds]
+ * @property {boolean} [isPartial] True when single sign-on hides part of a list.
+ */
+
+function getFileName({source, key}) {
+  const bytes = utf8ToBytes(`${CACHE_VERSION} ${key}`);
+  return `${source}-${bytesToHex(sha256(bytes))}.json`;
+}
+
+/**
+ * Stores one file per response, with the most recent entries also in memory.
+ * An entry is addressed by `{source, key}`. The cache is disposable: an
+ * unreadable file is a miss, and a failed write leaves the entry in memory only.
+ */
+export class ResponseCache {
+  #files;
+  #getLimitBytes;
+  #memory = new Map();
+  #queue = Promise.resolve();
+  // File name to size, oldest first. Listed on first use so that start-up does not scan the directory.
+  #fileSizes = null;
+  #totalBytes = 0;
+
+  constructor({files, getLimitBytes}) {
+    this.#files = files;
+    this.#getLimitBytes = getLimitBytes;
+  }
+
+  /** Returns the entry if it is in memory. */
+  peek({source, key}) {
+    return this.#memory.get(`${source} ${key}`);
+  }
+
+  /** @returns {Promise<CacheEntry | undefined>} */
+  async read(address) {
+    const memoryEntry = this.peek(address);
+    if (memoryEntry) {
+      return memoryEntry;
+    }
+    try {
+      const text = await this.#files.read(getFileName(address));
+      if (text !== null && !this.peek(address)) {
+        this.#remember(address, JSON.parse(text));
+      }
+    } catch {
+      return undefined;
+    }
+    return this.peek(address);
+  }
+
+  write(address, entry) {
+    this.#remember(address, entry);
+    return this.#enqueue(async () => {
+      const name = getFileName(address);
+      await this.#loadFileSizes();
+      const sizeBytes = await this.#files.write(name, JSON.stringify(entry));
+      this.#forgetFile(name);
+      this.#fileSizes.set(name, sizeBytes);
+      this.#totalBytes += sizeBytes;
+      await this.#removeOldestFiles();
+    }).catch(() => {});
+  }
+
+  remove(address) {
+    this.#memory.delete(`${address.source} ${address.key}`);
+    return this.#enqueue(async () => {
+      await this.#loadFileSizes();
+      await this.#removeFile(getFileName(address));
+    }).catch(() => {});
+  }
+
+  /** Deletes the entries of `source`, or all entries when it is omitted. */
+  clear(source = '') {
+    for (const key of [...this.#memory.keys()]) {
+      if (key.startsWith(source)) {
+        this.#memory.delete(key);
+      }
+    }
+    return this.#enqueue(async () => {
+      await this.#loadFileSizes();
+      const names = [...this.#fileSizes.keys()];
+      await Promise.all(
+        names
+          .filter(name => name.startsWith(source))
+          .map(name => this.#removeFile(name)),
+      );
+    });
+  }
+
+  /** Applies the current limit, and resolves with the size in bytes. */
+  trim() {
+    return this.#enqueue(async () => {
+      await this.#loadFileSizes();
+      await this.#removeOldestFiles();
+      return this.#totalBytes;
+    });
+  }
+
+  #remember({source, key}, entry) {
+    const memoryKey = `${source} ${key}`;
+    this.#memory.delete(memoryKey);
+    this.#memory.set(memoryKey, entry);
+    if (this.#memory.size > MEMORY_ENTRY_LIMIT) {
+      this.#memory.delete(this.#memory.keys().next().value);
+    }
+  }
+
+  // File changes run in order, so a pending write cannot recreate a cleared entry.
+  #enqueue(task) {
+    const result = this.#queue.then(task);
+    this.#queue = result.catch(() => {});
+    return result;
+  }
+
+  async #loadFileSizes() {
+    if (this.#fileSizes) {
+      return;
+    }
+    const files = await this.#files.list();
+    files.sort((first, second) => first.modifiedAt - second.modifiedAt);
+    this.#fileSizes = new Map(files.map(file => [file.name, file.sizeBytes]));
+    this.#totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+  }
+
+  #forgetFile(name) {
+    this.#totalBytes -= this.#fileSizes.get(name) ?? 0;
+    this.#fileSizes.delete(name);
+  }
+
+  async #removeFile(name) {
+    await this.#files.remove(name);
+    this.#forgetFile(name);
+  }
+
+  async #removeOldestFiles() {
+    while (this.#totalBytes > this.#getLimitBytes()) {
+      await this.#removeFile(this.#fileSizes.keys().next().value);
+    }
+  }
+}

@@ -1,0 +1,28 @@
+import {StyleSheet, View} from 'react-native';
+import {getLanguageColor} from '../theme/languages';
+import Text from './text';
+
+export function LanguageDot({language}) {
+  const backgroundColor = getLanguageColor(language);
+  return <View style={[styles.dot, {backgroundColor}]} />;
+}
+
+/** Draws nothing when `language` is null. */
+export default function LanguageLabel({language}) {
+  if (!language) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <LanguageDot language={language} />
+      <Text variant="meta" color="muted">
+        {language}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {alignItems: 'center', flexDirection: 'row', gap: 6},
+  dot: {borderRadius: 5, height: 10, width: 10},
+});

@@ -1,0 +1,90 @@
+import {useEffect, useRef} from 'react';
+import {View} from 'react-native';
+import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import {GUTTER, RADIUS} from '../../theme/tokens';
+import {createThemedStyles} from '../../theme/use_theme';
+import IconButton from '../controls/icon_button';
+import Text from '../text';
+
+/**
+ * A bottom sheet. `children` are mounted only while it is open. It covers toasts
+ * and dialogs, so show its errors inline.
+ *
+ * @param {object} props
+ * @param {Function} props.onClose Called once the sheet has gone, whoever closed it.
+ * @param {boolean} [props.hasOwnList] `children` scroll by themselves and get no padding.
+ * @param {*} [props.footer] Stays in view below the scrolling content.
+ */
+export default function Sheet({
+  isOpen,
+  onClose,
+  title,
+  hasOwnList,
+  footer,
+  children,
+}) {
+  const styles = useStyles();
+  const sheetRef = useRef(null);
+
+  useEffect(() => {
+    if (isOpen) {
+      sheetRef.current.show();
+    } else if (sheetRef.current.isOpen()) {
+      sheetRef.current.hide();
+    }
+  }, [isOpen]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      onClose={() => onClose()}
+      defaultOverlayOpacity={0.45}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}>
+      <View role="dialog" aria-label={title} style={styles.body}>
+        <View style={styles.header}>
+          <Text variant="section" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            icon="x"
+            label="Close"
+            color="muted"
+            onPress={() => sheetRef.current.hide()}
+          />
+        </View>
+        {hasOwnList ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.body}
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  sheet: {
+    backgroundColor: colors.bar,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  indicator: {backgroundColor: colors.border, height: 4, width: 36},
+  body: {flexShrink: 1},
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingLeft: GUTTER,
+    paddingRight: 8,
+  },
+  title: {flex: 1},
+  content: {gap: 16, padding: GUTTER, paddingTop: 8},
+  footer: {gap: 8, paddingBottom: 16, paddingHorizontal: GUTTER},
+}));

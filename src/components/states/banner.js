@@ -1,0 +1,36 @@
+import {View} from 'react-native';
+import {GUTTER} from '../../theme/tokens';
+import {createThemedStyles} from '../../theme/use_theme';
+import Button from '../controls/button';
+import Icon from '../icon';
+import Text from '../text';
+
+/** A full-width notice. `action` is `{label, onPress}`. */
+export default function Banner({icon = 'info', text, action}) {
+  const styles = useStyles();
+  return (
+    <View role="status" aria-live="polite" style={styles.banner}>
+      <Icon name={icon} color="accentText" />
+      <Text
+        variant="meta"
+        weight="medium"
+        color="accentText"
+        style={styles.text}>
+        {text}
+      </Text>
+      {action && <Button {...action} variant="link" />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  banner: {
+    alignItems: 'center',
+    backgroundColor: colors.accentTint,
+    flexDirection: 'row',
+    gap: 8,
+    paddingLeft: GUTTER,
+    paddingRight: 12,
+  },
+  text: {flex: 1, paddingVertical: 8},
+}));

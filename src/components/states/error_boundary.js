@@ -1,0 +1,28 @@
+import {Component} from 'react';
+import EmptyState from './empty_state';
+
+/** Contains a render error to one screen. React has no hook for this. */
+export default class ErrorBoundary extends Component {
+  state = {hasError: false};
+
+  static getDerivedStateFromError() {
+    return {hasError: true};
+  }
+
+  render() {
+    if (!this.state.hasError) {
+      return this.props.children;
+    }
+    return (
+      <EmptyState
+        icon="bug"
+        title="This screen could not be shown"
+        message="Your notes and drafts are safe."
+        action={{
+          label: 'Try again',
+          onPress: () => this.setState({hasError: false}),
+        }}
+      />
+    );
+  }
+}

@@ -1,0 +1,82 @@
+import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
+import {Dialog, Portal, Snackbar} from 'react-native-paper';
+import {useErrorAction} from '../../hooks/use_error_action';
+import {useStore} from '../../hooks/use_store';
+import {RADIUS} from '../../theme/tokens';
+import {getErrorText} from '../../utils/error_descriptions';
+import Button from '../controls/button';
+import Text from '../text';
+
+const TOAST_DURATION_MS = {plain: 4000, important: 8000};
+// Clears the tab bar or an action bar.
+const TOAST_BOTTOM_OFFSET = 60;
+
+const Toast = observer(function Toast({toast}) {
+  const {messages} = useStore();
+  const errorAction = useErrorAction(toast.error);
+  const action = toast.action ?? errorAction;
+  return (
+    <Snackbar
+      visible
+      duration={
+        TOAST_DURATION_MS[action || toast.error ? 'important' : 'plain']
+      }
+      action={action}
+      onDismiss={() => messages.dismissToast(toast.id)}
+      wrapperStyle={styles.toastPosition}
+      style={styles.toast}>
+      {toast.error ? getErrorText(toast.error) : toast.text}
+    </Snackbar>
+  );
+});
+
+function ConfirmationDialog({confirmation, onAnswer}) {
+  const {title, message, confirmLabel, isDestructive} = confirmation;
+  return (
+    <Portal>
+      <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
+        <Dialog.Content role="alertdialog" style={styles.content}>
+          <Text variant="section" role="heading">
+            {title}
+          </Text>
+          {Boolean(message) && <Text color="muted">{message}</Text>}
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => onAnswer(true)}
+            style={styles.confirm}
+          />
+          <Button label="Cancel" onPress={() => onAnswer(false)} />
+        </Dialog.Content>
+      </Dialog>
+    </Portal>
+  );
+}
+
+/** Draws the Messages store. */
+function MessageHost() {
+  const {messages} = useStore();
+  const {toast, confirmation} = messages;
+  return (
+    <>
+      {toast && <Toast key={toast.id} toast={toast} />}
+      {confirmation && (
+        <ConfirmationDialog
+          confirmation={confirmation}
+          onAnswer={messages.answerConfirmation}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toastPosition: {bottom: TOAST_BOTTOM_OFFSET},
+  toast: {borderRadius: RADIUS.control, marginHorizontal: 12},
+  dialog: {borderRadius: RADIUS.card},
+  content: {gap: 8},
+  confirm: {marginTop: 12},
+});
+
+export default observer(MessageHost);

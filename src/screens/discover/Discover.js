@@ -1,0 +1,5 @@
+import SignInPrompt from '../../components/states/sign_in_prompt';
+
+export default function Discover() {
+  return <SignInPrompt />;
+}

@@ -1,0 +1,7 @@
+export default [
+  {
+    name: 'Discover',
+    title: 'Discover',
+    getComponent: () => require('./Discover').default,
+  },
+];

@@ -1,0 +1,7 @@
+export default [
+  {
+    name: 'Inbox',
+    title: 'Inbox',
+    getComponent: () => require('./Inbox').default,
+  },
+];

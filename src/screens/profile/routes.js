@@ -1,0 +1,7 @@
+export default [
+  {
+    name: 'Profile',
+    title: 'Profile',
+    getComponent: () => require('./Profile').default,
+  },
+];

@@ -1,0 +1,30 @@
+import {StackActions} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useStore} from '../../hooks/use_store';
+import {getRouteForUrl} from '../../utils/github_links';
+
+/** Opens the screens that are requested from outside the app: a link, or a tap on the reminder. */
+export function useExternalNavigation(navigationRef, isReady) {
+  const {services, config} = useStore();
+
+  useEffect(() => {
+    if (!isReady) {
+      return undefined;
+    }
+    const pushScreen = (name, params) =>
+      navigationRef.dispatch(StackActions.push(name, params));
+    const unsubscribeFromLinks = services.links.subscribe(url => {
+      const route = getRouteForUrl(url, config.githubWebUrl);
+      if (route) {
+        pushScreen(route.name, route.params);
+      }
+    });
+    const unsubscribeFromTaps = services.notifier.subscribeToTaps(() =>
+      pushScreen('Brief'),
+    );
+    return () => {
+      unsubscribeFromLinks();
+      unsubscribeFromTaps();
+    };
+  }, [navigationRef, isReady, services, config]);
+}

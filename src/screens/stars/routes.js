@@ -1,0 +1,7 @@
+export default [
+  {
+    name: 'Stars',
+    title: 'Stars',
+    getComponent: () => require('./Stars').default,
+  },
+];

@@ -1,0 +1,5 @@
+import {types} from 'mobx-state-tree';
+
+const Inbox = types.model('Inbox').actions(() => ({hydrate() {}}));
+
+export default Inbox;

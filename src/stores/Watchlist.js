@@ -1,0 +1,5 @@
+import {types} from 'mobx-state-tree';
+
+const Watchlist = types.model('Watchlist').actions(() => ({hydrate() {}}));
+
+export default Watchlist;

@@ -1,0 +1,22 @@
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
+import {THEMES} from './themes';
+
+export const ThemeContext = createContext(THEMES.light);
+
+/** @returns {{colors: object, isDark: boolean}} */
+export function useTheme() {
+  return useContext(ThemeContext);
+}
+
+/** Returns a hook that gives the style sheet of `buildStyles(colors)`, built once for each theme. */
+export function createThemedStyles(buildStyles) {
+  const stylesByTheme = new Map();
+  return function useStyles() {
+    const theme = useTheme();
+    if (!stylesByTheme.has(theme)) {
+      stylesByTheme.set(theme, StyleSheet.create(buildStyles(theme.colors)));
+    }
+    return stylesByTheme.get(theme);
+  };
+}

@@ -1,0 +1,3 @@
+export function createFakeBilling({isPro = false} = {}) {
+  return {entitlement: async () => ({pro: isPro})};
+}
