@@ -34,6 +34,14 @@ function isFresh() {
         Date.parse(this.get('If-Modified-Since'));
 }
 
+/** Returns the `raw` of `application/vnd.github.raw+json`, or 'json' for the default type. */
+function getMediaType(request) {
+  return (
+    request.get('Accept')?.match(/vnd\.github(?:\.v3)?\.([a-z-]+)/)?.[1] ??
+    'json'
+  );
+}
+
 function createApp(github, host, addRoutes) {
   const app = express();
   Object.defineProperty(app.request, 'fresh', {get: isFresh});
@@ -46,7 +54,15 @@ function createApp(github, host, addRoutes) {
   app.use(recordRequests(github.requests, host));
   app.use((request, response, next) => {
     const {state, apiUrl, webUrl, clientId, clientSecret} = github;
-    request.context = {state, apiUrl, webUrl, clientId, clientSecret};
+    const mediaType = getMediaType(request);
+    request.context = {
+      state,
+      apiUrl,
+      webUrl,
+      clientId,
+      clientSecret,
+      mediaType,
+    };
     next();
   });
   app.use(applyFaults);

@@ -1,11 +1,15 @@
 const {addAccounts} = require('./accounts');
+const {addActivity} = require('./activity');
 const {addProjects} = require('./projects');
 const {addRecordedRepositories} = require('./recorded_repositories');
+const {addRepositories} = require('./repositories');
 
 /** Fills an empty state of the fake GitHub. */
 function addSampleData(state, sampleDataDirectory) {
   addAccounts(state);
   addProjects(state);
+  addRepositories(state);
+  addActivity(state);
   if (sampleDataDirectory) {
     addRecordedRepositories(state, sampleDataDirectory);
   }

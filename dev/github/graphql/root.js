@@ -6,10 +6,20 @@ const {formatTimestamp} = require('../time');
 const {createActorNode} = require('./actors');
 const {createRepositoryNode} = require('./repositories');
 
+const MUTATIONS = {...require('./commit_mutations')};
+
 /** Returns the resolvers of the Query and Mutation types. */
 function createRoot(context) {
   const {state, viewer} = context;
+  const mutations = Object.entries(MUTATIONS).map(([name, mutate]) => [
+    name,
+    ({input}) => ({
+      clientMutationId: input.clientMutationId,
+      ...mutate(context, input),
+    }),
+  ]);
   return {
+    ...Object.fromEntries(mutations),
     viewer: () => createActorNode(context, viewer.login),
     user: ({login}) =>
       requireFound(

@@ -1,3 +1,4 @@
+const {randomUUID} = require('node:crypto');
 const {listCommits, readCommit, writeCommit} = require('../git/commits');
 const {editTree} = require('../git/trees');
 const {formatTimestamp} = require('../time');
@@ -58,6 +59,7 @@ function addRepository(state, {fullName, files, createHistory, ...fields}) {
     issues: [],
     outgoingPulls: [],
     checks: [],
+    downloadToken: randomUUID(),
     refs: null,
     createHistory,
     ...fields,
@@ -178,6 +180,22 @@ function resolveRef(repository, ref) {
   return Array.from(refs.values())
     .flatMap(tip => listCommits(repository.git, tip))
     .find(commit => commit.sha.startsWith(ref))?.sha;
+}
+
+/** Splits `branch` or `login:branch` into the branch and the repository or fork that holds it. */
+function resolveHead(state, repository, head) {
+  const [branch, login] = head.split(':').reverse();
+  const headRepository = login
+    ? [
+        repository,
+        repository.parent,
+        ...listRepositories(state).filter(other => other.parent === repository),
+      ].find(
+        candidate =>
+          candidate?.owner.login.toLowerCase() === login.toLowerCase(),
+      )
+    : repository;
+  return {headRepository, branch};
 }
 
 /** Moves a ref, and with it the head of each open pull request on that branch. */
@@ -301,6 +319,7 @@ module.exports = {
   listReleases,
   listRepositories,
   renameRepository,
+  resolveHead,
   resolveRef,
   updateRef,
 };

@@ -2,7 +2,6 @@ const {Router} = require('express');
 const {createRange, sortBy, sumBy} = require('../collections');
 const {requireFound} = require('../errors');
 const {requireRepository} = require('../middleware/repository_lookup');
-const {findAccount} = require('../model/accounts');
 const {
   canRead,
   getWriteScopes,
@@ -12,22 +11,21 @@ const {
 const {setStar} = require('../model/stars');
 const {sendPage} = require('../pagination');
 const {presentRepository} = require('../presenters/repositories');
+const {requireAccount} = require('../requests');
 const {DAY_MS} = require('../time');
 
 const router = Router();
 
 router.get(['/user/starred', '/users/:login/starred'], request => {
-  const {context, params, query} = request;
-  const account = params.login
-    ? requireFound(findAccount(context.state, params.login))
-    : requireViewer(context);
+  const {context, query} = request;
+  const account = requireAccount(request);
   const visibleStars = Array.from(account.stars).filter(([repository]) =>
     canRead(context, repository),
   );
   const stars = sortBy(visibleStars, ([repository, starredAt]) =>
     query.sort === 'updated' ? repository.pushedAt : starredAt,
   );
-  const hasTimestamps = request.get('Accept')?.includes('star+json');
+  const hasTimestamps = context.mediaType === 'star';
   sendPage(
     request,
     query.direction === 'asc' ? stars : stars.reverse(),
