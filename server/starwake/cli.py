@@ -1,5 +1,7 @@
 """The `starwake` command."""
 
+import logging
+import signal
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -11,10 +13,14 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from starwake.analysis_command import analyze_repository_command
+from starwake.config import get_settings
 from starwake.database import get_engine
 from starwake.ingestion.history_file import HistoryFileError
 from starwake.ingestion.history_import import import_history
-from starwake.ingestion.lock import LockUnavailableError
+from starwake.ingestion.lock import LockUnavailableError, open_locked_session
+from starwake.ingestion.run import run_ingestion
+from starwake.ingestion.worker import run_worker
+from starwake.models import RunStatus
 from starwake.repository_directory import RepositoryDirectoryError
 
 app = typer.Typer(
@@ -49,6 +55,33 @@ def report_errors() -> Iterator[None]:
         if not isinstance(error.orig, UndefinedTable):
             raise
         exit_with_error("the database is not migrated. Run `alembic upgrade head` in server/.")
+
+
+def configure_logging() -> None:
+    logging.basicConfig(format="%(asctime)s %(levelname)s %(message)s")
+    logging.getLogger("starwake").setLevel(logging.INFO)
+    # APScheduler warns of every poll that it skips while a run is in progress.
+    logging.getLogger("apscheduler").setLevel(logging.ERROR)
+
+
+@app.command("ingest")
+def ingest_command() -> None:
+    """Read the trending lists once and enrich their repositories. Exits with 1 on any failure."""
+    configure_logging()
+    with report_errors(), open_locked_session(get_engine()) as session:
+        status = run_ingestion(session, get_settings()).status
+    if status != RunStatus.SUCCEEDED:
+        raise typer.Exit(1)
+
+
+@app.command("worker")
+def worker_command() -> None:
+    """Ingest every INGEST_INTERVAL_MINUTES, until stopped."""
+    configure_logging()
+    # A run is safe to kill, and KeyboardInterrupt would wait for the thread that runs it.
+    signal.signal(signal.SIGINT, signal.SIG_DFL)
+    with report_errors():
+        run_worker(get_engine(), get_settings())
 
 
 @app.command("import-history")

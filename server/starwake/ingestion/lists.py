@@ -4,6 +4,7 @@ import datetime as dt
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
+from typing import Any
 
 from sqlalchemy import text
 from sqlmodel import Session, col, delete, select
@@ -23,6 +24,22 @@ from starwake.models import (
     TrendingListItem,
 )
 
+INSERT_REPOSITORY = text("""
+    WITH created AS (
+        INSERT INTO repository (
+            full_name, recorded_on, updated_at, stars, forks, topics, is_archived, is_unavailable,
+            summary, scores, evidence, deep_dive, is_provisional,
+            appearances, streak_days, stars_gained_trending
+        )
+        VALUES (
+            :name, :date, :read_at, 0, 0, '{}', false, false,
+            '', '{}', '{}', '{}', true,
+            0, 0, 0
+        )
+        RETURNING id, full_name
+    )
+    INSERT INTO repository_name (name, repository_id) SELECT full_name, id FROM created
+""")
 CREATE_STAGING_TABLE = text("CREATE TEMPORARY TABLE staged_entry (LIKE trending_entry)")
 ENTRY_KEY = "repository_id, period, list_language, date, is_computed"
 COPY_STAGED_ENTRIES = f"COPY staged_entry ({ENTRY_KEY}, rank, period_stars) FROM STDIN"
@@ -89,27 +106,15 @@ def find_or_create_repositories(
     session: Session, newest_rows: Mapping[str, tuple[TrendingRow, ListSnapshot]]
 ) -> dict[str, Repository]:
     """Return a repository for each name. `store_provisional_facts` fills in the new ones."""
-    repositories = find_repositories(session, newest_rows)
-    new_repositories = {
-        name: Repository(
-            full_name=row.full_name,
-            recorded_on=snapshot.date,
-            updated_at=snapshot.read_at,
-            summary="",
-            scores={},
-            evidence={},
-            deep_dive={},
-        )
-        for name, (row, snapshot) in newest_rows.items()
-        if name not in repositories
-    }
-    session.add_all(new_repositories.values())
-    session.flush()
-    session.add_all(
-        RepositoryName(name=name, repository_id=get_repository_id(repository))
-        for name, repository in new_repositories.items()
-    )
-    return repositories | new_repositories
+    known_names = set(session.exec(select(RepositoryName.name)))
+    new_rows = [
+        {"name": name, "date": snapshot.date, "read_at": snapshot.read_at}
+        for name, (_, snapshot) in newest_rows.items()
+        if name not in known_names
+    ]
+    if new_rows:
+        session.connection().execute(INSERT_REPOSITORY, new_rows)
+    return find_repositories(session, newest_rows)
 
 
 def store_entries(
@@ -164,7 +169,7 @@ def store_provisional_facts(
 
 def store_served_list(session: Session, snapshot: ListSnapshot, ids: Mapping[str, int]) -> bool:
     """Replace the served list with `snapshot`, unless the served list was read later."""
-    key = {"period": snapshot.period, "list_language": snapshot.list_language}
+    key: dict[str, Any] = {"period": snapshot.period, "list_language": snapshot.list_language}
     served_list = session.get(TrendingList, key)
     if served_list is not None and served_list.updated_at > snapshot.read_at:
         return False

@@ -1,0 +1,133 @@
+import datetime as dt
+import signal
+import subprocess
+import sys
+import threading
+import time
+from contextlib import contextmanager
+from pathlib import Path
+
+import pytest
+from sqlalchemy import text
+
+from starwake.ingestion.lock import open_locked_session
+from starwake.ingestion.run import ENRICHMENT_BATCH_SIZE
+from starwake.ingestion.worker import ingest_if_due, is_ingestion_due
+from starwake.models import IngestionRun, Repository, RunKind, RunStatus
+from tests.builders import add_run
+from tests.ingestion.helpers import build_line, dump_tables, load_all, load_names
+
+TIMEOUT_SECONDS = 60
+EXECUTABLE = Path(sys.executable).with_name("starwake")
+COUNT_LOCKS = text("""
+    SELECT count(*) FROM pg_locks JOIN pg_database ON database = pg_database.oid
+    WHERE locktype = 'advisory' AND datname = current_database()
+""")
+
+
+@contextmanager
+def start_blocked_worker(github, path_fragment):
+    """Yield a worker process that is waiting for the response to a path with `path_fragment`."""
+    has_requested, is_released = threading.Event(), threading.Event()
+
+    def block_request(path, _body):
+        if path_fragment in path and not has_requested.is_set():
+            has_requested.set()
+            is_released.wait(TIMEOUT_SECONDS)
+
+    github.intercept = block_request
+    with subprocess.Popen([EXECUTABLE, "worker"]) as process:
+        try:
+            assert has_requested.wait(TIMEOUT_SECONDS)
+            yield process
+        finally:
+            process.kill()
+            is_released.set()
+
+
+def wait_until_unlocked(engine):
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    with engine.connect() as connection:
+        while connection.scalar(COUNT_LOCKS):
+            assert time.monotonic() < deadline
+            time.sleep(0.02)
+
+
+def test_worker_killed_while_reading_pages_changes_no_served_data(github, settings, import_lines):
+    import_lines(build_line())
+    expected_tables = dump_tables({"ingestion_run"})
+    github.add_repository("acme/newcomer")
+
+    with start_blocked_worker(github, "/trending/python") as worker:
+        worker.kill()
+
+    assert dump_tables({"ingestion_run"}) == expected_tables
+
+
+def test_run_after_a_worker_killed_while_enriching_finishes_the_work(engine, github, ingest):
+    names = [f"acme/project-{index}" for index in range(ENRICHMENT_BATCH_SIZE + 1)]
+    for name in names:
+        github.add_repository(name)
+    with start_blocked_worker(github, f"/repos/{names[-1]}/") as worker:
+        worker.kill()
+    wait_until_unlocked(engine)
+    github.requests.clear()
+
+    ingest()
+
+    assert load_names() == names
+    assert {(each.appearances, each.is_provisional) for each in load_all(Repository)} == {
+        (1, False)
+    }
+    assert sum("/history" in path for path in github.get_paths()) == 1
+
+
+def test_second_worker_does_not_run_beside_the_first(engine, github, settings):
+    with start_blocked_worker(github, "/robots.txt"):
+        with engine.begin() as connection:
+            connection.execute(text("UPDATE ingestion_run SET started_at = '2020-01-01'"))
+
+        run = ingest_if_due(engine, settings)
+
+        assert (run, github.get_paths()) == (None, ["/robots.txt"])
+
+
+def test_second_worker_does_not_repeat_a_recent_run(engine, settings):
+    ingest_if_due(engine, settings)
+    ingest_if_due(engine, settings)
+
+    assert len(load_all(IngestionRun)) == 1
+
+
+def test_interrupt_stops_the_worker_in_the_middle_of_a_run(github, settings):
+    with start_blocked_worker(github, "/robots.txt") as worker:
+        worker.send_signal(signal.SIGINT)
+
+        assert worker.wait(TIMEOUT_SECONDS) == -signal.SIGINT
+
+
+def test_lock_is_released_after_an_exception(engine):
+    with pytest.raises(ZeroDivisionError), open_locked_session(engine) as session:
+        session.connection().execute(text("SELECT 1"))
+        raise ZeroDivisionError
+
+    with engine.connect() as connection:
+        assert connection.scalar(COUNT_LOCKS) == 0
+
+
+@pytest.mark.parametrize(
+    ("age_minutes", "columns", "is_due"),
+    [
+        (59, {}, False),
+        (61, {}, True),
+        (1, {"kind": RunKind.IMPORT}, True),
+        (14, {"status": RunStatus.FAILED}, False),
+        (16, {"status": RunStatus.FAILED}, True),
+        (16, {"status": RunStatus.PARTIAL, "finished_at": None}, True),
+    ],
+)
+def test_latest_run_decides_whether_an_ingestion_is_due(session, age_minutes, columns, is_due):
+    started_at = dt.datetime.now(dt.UTC) - dt.timedelta(minutes=age_minutes)
+    add_run(session, **({"started_at": started_at, "finished_at": started_at} | columns))
+
+    assert is_ingestion_due(session, dt.timedelta(minutes=60)) is is_due
