@@ -1,5 +1,114 @@
-import {types} from 'mobx-state-tree';
+import {compareShallow, observable} from 'mobx';
+import {flow, types} from 'mobx-state-tree';
+import {normalizeRepoFullName} from '../utils/repository_names';
+import {createRecordStorage} from './create_record_storage';
+import WatchItem from './models/WatchItem';
 
-const Watchlist = types.model('Watchlist').actions(() => ({hydrate() {}}));
+function isSameRepository(first, second) {
+  return first.repoId && second.repoId
+    ? first.repoId === second.repoId
+    : normalizeRepoFullName(first.repoFullName) ===
+        normalizeRepoFullName(second.repoFullName);
+}
+
+// The id is fixed when the item is added, so a rename rewrites a single record.
+function createRecordId({repoId, repoFullName}) {
+  return String(repoId ?? normalizeRepoFullName(repoFullName));
+}
+
+/** The on-device watchlist. Each change is stored first, and rejects with a StorageError. */
+const Watchlist = types
+  .model('Watchlist')
+  .volatile(() => ({itemsById: observable.map({}, {deep: false})}))
+  .views(self => ({
+    /** Newest first. */
+    get items() {
+      return [...self.itemsById.values()].sort(
+        (first, second) =>
+          Date.parse(second.addedAt) - Date.parse(first.addedAt),
+      );
+    },
+
+    findRecordId(repository) {
+      return [...self.itemsById].find(([, item]) =>
+        isSameRepository(item, repository),
+      )?.[0];
+    },
+
+    isWatching(repository) {
+      return self.findRecordId(repository) !== undefined;
+    },
+  }))
+  .actions(self => {
+    const records = createRecordStorage(self, {
+      name: 'watchlist',
+      type: WatchItem,
+      label: 'watchlist item',
+    });
+
+    function* saveItems(itemsById) {
+      yield records.saveMany(itemsById);
+      self.itemsById.merge(itemsById);
+    }
+
+    function* updateItem(repository, changes) {
+      const id = self.findRecordId(repository);
+      const item = self.itemsById.get(id);
+      if (item && !compareShallow(item, {...item, ...changes})) {
+        yield* saveItems({[id]: {...item, ...changes}});
+      }
+    }
+
+    return {
+      hydrate: flow(function* () {
+        self.itemsById.replace(yield records.loadAll());
+      }),
+
+      watch({repoFullName, repoId = null, currentRank, totalScore}) {
+        return self.importItems([
+          {
+            repoFullName,
+            repoId,
+            addedAt: new Date().toISOString(),
+            lastRank: currentRank ?? null,
+            lastScore: totalScore ?? null,
+          },
+        ]);
+      },
+
+      unwatch: flow(function* (repository) {
+        const id = self.findRecordId(repository);
+        yield records.remove(id);
+        self.itemsById.delete(id);
+      }),
+
+      /** Adds the items that are not watched yet, and resolves with their count. */
+      importItems: flow(function* (items) {
+        const newItems = Object.fromEntries(
+          items
+            .filter(item => !self.isWatching(item))
+            .map(item => [
+              createRecordId(item),
+              WatchItem.create(item).toJSON(),
+            ]),
+        );
+        yield* saveItems(newItems);
+        return Object.keys(newItems).length;
+      }),
+
+      followRename: flow(function* ({repoId, repoFullName}) {
+        yield* updateItem({repoId, repoFullName}, {repoId, repoFullName});
+      }),
+
+      /** Makes `summary`, a /summaries item, the baseline for later changes. */
+      markSeen: flow(function* (summary) {
+        yield* updateItem(summary, {
+          ...(summary.repoId && {repoId: summary.repoId}),
+          lastRank: summary.currentRank,
+          lastScore: summary.totalScore,
+        });
+      }),
+    };
+  });
 
 export default Watchlist;

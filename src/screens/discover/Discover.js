@@ -1,5 +1,126 @@
-import SignInPrompt from '../../components/states/sign_in_prompt';
+import {observer} from 'mobx-react-lite';
+import {Fragment} from 'react';
+import {ScrollView} from 'react-native';
+import {
+  createBriefRequest,
+  createLanguagesRequest,
+  createPicksRequest,
+} from '../../api/feed';
+import Button from '../../components/controls/button';
+import Divider from '../../components/divider';
+import ScreenHeader from '../../components/header/screen_header';
+import SearchButton from '../../components/header/search_button';
+import SectionTitle from '../../components/section_title';
+import EmptyState from '../../components/states/empty_state';
+import ResourceBanner from '../../components/states/resource_banner';
+import ResourceView from '../../components/states/resource_view';
+import {LinesSkeleton} from '../../components/states/skeleton';
+import {useRefreshControl} from '../../hooks/use_refresh_control';
+import {useResource} from '../../hooks/use_resource';
+import BriefCard, {formatBriefDate} from './brief_card';
+import LanguageBars from './language_bars';
+import PickCollection from './pick_collection';
+import {EMPTY_WATCHLIST, useWatchEntries} from './use_watch_entries';
+import WatchRow from './watch_row';
 
-export default function Discover() {
-  return <SignInPrompt />;
+const WATCH_ROW_COUNT = 5;
+
+function Section({title, detail, resource, children}) {
+  return (
+    <>
+      <SectionTitle title={title} detail={detail} />
+      <ResourceView
+        resource={resource}
+        layout="section"
+        skeleton={<LinesSkeleton lineCount={5} />}>
+        {children}
+      </ResourceView>
+    </>
+  );
 }
+
+function WatchlistSection({entries, hasSummaries, onShowAll}) {
+  const changedCount = entries.filter(entry => entry.hasChanged).length;
+  return (
+    <>
+      <SectionTitle
+        title="Watchlist"
+        detail={changedCount > 0 && `${changedCount} changed`}
+      />
+      {entries.length === 0 && <EmptyState isCompact {...EMPTY_WATCHLIST} />}
+      {entries.slice(0, WATCH_ROW_COUNT).map(entry => (
+        <Fragment key={`${entry.item.repoId} ${entry.item.repoFullName}`}>
+          <WatchRow entry={entry} hasSummaries={hasSummaries} />
+          <Divider />
+        </Fragment>
+      ))}
+      {entries.length > WATCH_ROW_COUNT && (
+        <Button
+          variant="link"
+          label={`All ${entries.length} watched`}
+          onPress={onShowAll}
+        />
+      )}
+    </>
+  );
+}
+
+function renderPicks({collections}) {
+  if (collections.length === 0) {
+    return <EmptyState isCompact title="No picks yet" />;
+  }
+  return collections.map(collection => (
+    <PickCollection key={collection.id} collection={collection} />
+  ));
+}
+
+function Discover({navigation}) {
+  const brief = useResource(createBriefRequest());
+  const languages = useResource(createLanguagesRequest());
+  const picks = useResource(createPicksRequest());
+  const {resource: summaries, entries} = useWatchEntries();
+  const resources = [brief, summaries, languages, picks];
+  const refreshControl = useRefreshControl(...resources);
+  const staleResource = resources.find(each => each.hasData && each.error);
+  const {date, previousDate} = brief.data ?? {};
+
+  return (
+    <>
+      <ScreenHeader>
+        <SearchButton />
+      </ScreenHeader>
+      <ResourceBanner resource={staleResource ?? brief} />
+      <ScrollView refreshControl={refreshControl}>
+        <Section
+          title="Daily brief"
+          detail={date && formatBriefDate(date)}
+          resource={brief}>
+          {data => <BriefCard brief={data} />}
+        </Section>
+        {previousDate && (
+          <Button
+            variant="link"
+            label="Earlier days"
+            onPress={() => navigation.push('Brief', {date: previousDate})}
+          />
+        )}
+        <WatchlistSection
+          entries={entries}
+          hasSummaries={summaries.hasData}
+          onShowAll={() => navigation.push('Watchlist')}
+        />
+        <Section
+          title="Languages"
+          detail="last 7 days, and change"
+          resource={languages}>
+          {data => <LanguageBars trends={data.items} />}
+        </Section>
+        <Section title="Picks" resource={picks}>
+          {renderPicks}
+        </Section>
+      </ScrollView>
+    </>
+  );
+}
+
+export default observer(Discover);

@@ -5,6 +5,9 @@ import {createInsightRequest, createRanksRequest} from '../../api/feed';
 import MeasuredView from '../../components/charts/measured_view';
 import RadarChart from '../../components/charts/radar_chart';
 import Button from '../../components/controls/button';
+import IconButton from '../../components/controls/icon_button';
+import ScreenHeader from '../../components/header/screen_header';
+import WatchButton from '../../components/header/watch_button';
 import InsightHeading from '../../components/insight_heading';
 import EvidenceSheet from '../../components/sheets/evidence_sheet';
 import ResourceBanner from '../../components/states/resource_banner';
@@ -20,7 +23,7 @@ import InsightActions from './insight_actions';
 import RankHistory from './rank_history';
 
 /** `params.item` is the trending row, which is drawn until the insight has loaded. */
-function Insight({route}) {
+function Insight({navigation, route}) {
   const {repoFullName, item} = route.params;
   const {pro} = useStore();
   const resource = useResource(createInsightRequest(repoFullName));
@@ -38,6 +41,19 @@ function Insight({route}) {
   }
   return (
     <>
+      <ScreenHeader>
+        <WatchButton
+          repoFullName={insight.repoFullName}
+          repoId={insight.repoId}
+          currentRank={insight.currentRank}
+          totalScore={insight.totalScore}
+        />
+        <IconButton
+          icon="share"
+          label="Share card"
+          onPress={() => navigation.push('ShareCard', {repoFullName})}
+        />
+      </ScreenHeader>
       <ResourceBanner resource={resource} />
       <ScrollView
         refreshControl={refreshControl}
@@ -45,7 +61,7 @@ function Insight({route}) {
         contentContainerStyle={styles.page}>
         <View style={styles.top}>
           <InsightHeading insight={insight} />
-          <InsightActions insight={insight} isComplete={resource.hasData} />
+          <InsightActions insight={insight} />
         </View>
         <MeasuredView margin={4}>
           {width => <RadarChart scores={insight.scores} width={width} />}

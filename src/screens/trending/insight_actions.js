@@ -1,12 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/controls/button';
+import {useStore} from '../../hooks/use_store';
 
 export default function InsightActions({insight}) {
   const navigation = useNavigation();
+  const {deepDives} = useStore();
   const {repoFullName} = insight;
+
+  function openDeepDive() {
+    const next = {name: 'DeepDive', params: {repoFullName}};
+    if (deepDives.canOpen(repoFullName)) {
+      navigation.push(next.name, next.params);
+    } else {
+      navigation.push('Paywall', {next});
+    }
+  }
+
   return (
     <View style={styles.actions}>
+      <Button label="Deep dive" onPress={openDeepDive} style={styles.action} />
       <Button
         icon="repo"
         label="Open"

@@ -9,4 +9,15 @@ export default [
     title: 'Insight',
     getComponent: () => require('./Insight').default,
   },
+  {
+    name: 'DeepDive',
+    title: 'Deep dive',
+    getComponent: () => require('./DeepDive').default,
+  },
+  {
+    name: 'ShareCard',
+    title: 'Share card',
+    hidesTabBar: true,
+    getComponent: () => require('./ShareCard').default,
+  },
 ];
