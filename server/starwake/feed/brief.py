@@ -1,8 +1,9 @@
 """Queries behind the daily brief."""
 
 import datetime
+from functools import cache
 
-from sqlalchemy import exists
+from sqlalchemy import Date, Executable, bindparam, exists
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func, select
 
@@ -40,7 +41,16 @@ def fetch_brief(session: Session, requested_day: datetime.date | None) -> schema
 def fetch_standings(
     session: Session, day: datetime.date, previous_day: datetime.date | None
 ) -> list[Standing]:
+    parameters = {"day": day, "previous_day": previous_day}
+    rows = session.connection().execute(build_standings_statement(), parameters)
+    return [Standing(**row) for row in rows.mappings()]
+
+
+@cache
+def build_standings_statement() -> Executable:
     """Counts streaks and absences in observed days, so an outage neither breaks nor adds one."""
+    day = bindparam("day", type_=Date)
+    previous_day = bindparam("previous_day", type_=Date)
     earlier = aliased(TrendingEntry)
     is_earlier_entry = (
         is_daily_entry(ALL_LANGUAGES, earlier)
@@ -49,7 +59,7 @@ def fetch_standings(
     )
     is_earlier_day = is_list_observed(ALL_LANGUAGES) & (col(ObservedDay.date) < day)
 
-    previous_rank = select(earlier.rank).where(is_earlier_entry, earlier.date == previous_day)
+    previous_rank = select(earlier.rank).where(is_earlier_entry, col(earlier.date) == previous_day)
     last_entry_day = select(func.max(earlier.date)).where(is_earlier_entry).correlate(Repository)
     has_entry = exists().where(is_earlier_entry, col(earlier.date) == ObservedDay.date)
     last_absent_day = (
@@ -67,7 +77,7 @@ def fetch_standings(
         is_earlier_day, ObservedDay.date > last_entry_day.scalar_subquery()
     )
 
-    statement = (
+    return (
         select(Repository.full_name, TrendingEntry.rank)
         .add_columns(
             col(TrendingEntry.period_stars).label("stars_gained"),
@@ -83,7 +93,6 @@ def fetch_standings(
             col(TrendingEntry.rank), col(TrendingEntry.period_stars).desc(), col(Repository.id)
         )
     )
-    return [Standing(**row) for row in session.connection().execute(statement).mappings()]
 
 
 def fetch_language_leaders(session: Session, day: datetime.date) -> list[LanguageLeader]:

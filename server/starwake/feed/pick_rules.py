@@ -2,10 +2,9 @@
 
 import re
 import tomllib
-from dataclasses import dataclass
 from functools import cached_property
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, NamedTuple
 
 from pydantic import BaseModel, ConfigDict, Field, StringConstraints, field_validator
 
@@ -18,18 +17,20 @@ Keyword = Annotated[str, StringConstraints(to_lower=True, min_length=1)]
 ScoreKey = Literal["pain", "clarity", "value", "momentum30", "activity", "freshness"]
 
 
-@dataclass(frozen=True)
-class Candidate:
+class Candidate(NamedTuple):
+    """The values that the rules test. The scores are in the order of schemas.Scores."""
+
     id: int
-    full_name: str
-    github_id: int | None
-    summary: str
-    language: str | None
-    topics: list[str]
+    search_text: str
     stars: int
-    scores: dict[str, int]
     appearances: int
     days_since_debut: int | None
+    pain: int
+    clarity: int
+    value: int
+    momentum30: int
+    activity: int
+    freshness: int
 
 
 class PicksFileModel(BaseModel):
@@ -55,13 +56,14 @@ class CollectionRules(PicksFileModel):
         return re.compile(rf"(?<!\w)(?:{'|'.join(alternatives)})(?!\w)", re.ASCII | re.IGNORECASE)
 
     def matches_candidate(self, candidate: Candidate) -> bool:
-        text = "\n".join([candidate.summary, *candidate.topics])
         return (
             candidate.appearances >= self.min_appearances
             and is_within_limit(candidate.stars, self.max_stars)
             and is_within_limit(candidate.days_since_debut, self.max_days_since_debut)
-            and all(candidate.scores[key] >= score for key, score in self.min_scores.items())
-            and (not self.keywords or self.keyword_pattern.search(text) is not None)
+            and all(getattr(candidate, key) >= score for key, score in self.min_scores.items())
+            and (
+                not self.keywords or self.keyword_pattern.search(candidate.search_text) is not None
+            )
         )
 
 

@@ -1,104 +1,106 @@
 """Fills the collections of the picks file."""
 
 import datetime
-from itertools import islice
-from typing import Any, get_args
+from itertools import chain, islice
 
-from sqlalchemy import Select, literal, select
-from sqlmodel import Session, col
+from sqlalchemy import literal
+from sqlmodel import Session, col, func, select
 
 from starwake.feed import schemas
-from starwake.feed.pick_rules import Candidate, CollectionRules, PickRules, ScoreKey
-from starwake.feed.queries import compute_total_score, fetch_latest_day, get_window_start
+from starwake.feed.pick_rules import Candidate, PickRules
+from starwake.feed.queries import (
+    SCORE_COLUMNS,
+    SCORE_SUM,
+    compute_total_score,
+    fetch_latest_day,
+    get_window_start,
+)
 from starwake.models import Repository, RepositoryName
 
-CANDIDATE_WINDOW_DAYS = 14
-MAX_CANDIDATES = 300
+CANDIDATE_WINDOW_DAYS = 7
 
 
 def fetch_picks(session: Session, rules: PickRules) -> schemas.Picks:
     last_day = fetch_latest_day(session)
     if last_day is None:
         return schemas.Picks(collections=[])
-    candidates = fetch_best_candidates(session, last_day)
-    included_names = [name for collection in rules.collections for name in collection.include]
-    named = fetch_named_candidates(session, last_day, [*rules.exclude, *included_names])
-    excluded_ids = {named[name].id for name in rules.exclude if name in named}
-    used_ids = excluded_ids | {candidate.id for candidate in named.values()}
-
-    collections = []
-    for collection in rules.collections:
-        included = (named[name] for name in collection.include if name in named)
-        members = {item.id: item for item in included if item.id not in excluded_ids}
-        matches = (
-            item
-            for item in candidates
-            if item.id not in used_ids and collection.matches_candidate(item)
-        )
-        members |= {item.id: item for item in islice(matches, collection.size)}
-        used_ids.update(members)
-        if members:
-            collections.append(build_collection(collection, list(members.values())))
-    return schemas.Picks(collections=collections)
-
-
-def select_candidates(last_day: datetime.date) -> Select[Any]:
-    """Selects the fields of Candidate, in its order."""
-    return select(
-        col(Repository.id),
-        col(Repository.full_name),
-        col(Repository.github_id),
-        col(Repository.summary),
-        col(Repository.language),
-        col(Repository.topics),
-        col(Repository.stars),
-        col(Repository.scores),
-        col(Repository.appearances),
-        literal(last_day) - col(Repository.first_trending_date),
-    ).where(~col(Repository.is_unavailable))
-
-
-def fetch_best_candidates(session: Session, last_day: datetime.date) -> list[Candidate]:
-    score_sum = sum(
-        (col(Repository.scores)[key].as_integer() for key in get_args(ScoreKey)), literal(0)
+    id_lists = assign_repositories(
+        rules, fetch_candidates(session, last_day), fetch_ids_by_name(session, rules)
     )
+    picks = fetch_picks_by_id(session, list(chain(*id_lists)))
+    return schemas.Picks(
+        collections=[
+            schemas.PickCollection(
+                id=collection.id,
+                title=collection.title,
+                description=collection.description,
+                items=[picks[repository_id] for repository_id in repository_ids],
+            )
+            for collection, repository_ids in zip(rules.collections, id_lists, strict=True)
+            if repository_ids
+        ]
+    )
+
+
+def assign_repositories(
+    rules: PickRules, candidates: list[Candidate], ids_by_name: dict[str, int]
+) -> list[list[int]]:
+    """Returns the repository ids of each collection: included ones, then the first matches."""
+    excluded_ids = {ids_by_name[name] for name in rules.exclude if name in ids_by_name}
+    used_ids = set(ids_by_name.values())
+    id_lists = []
+    for collection in rules.collections:
+        included_ids = (ids_by_name[name] for name in collection.include if name in ids_by_name)
+        matching_ids = (
+            candidate.id
+            for candidate in candidates
+            if candidate.id not in used_ids and collection.matches_candidate(candidate)
+        )
+        member_ids = dict.fromkeys([*included_ids, *islice(matching_ids, collection.size)])
+        used_ids.update(member_ids)
+        id_lists.append([member_id for member_id in member_ids if member_id not in excluded_ids])
+    return id_lists
+
+
+def fetch_candidates(session: Session, last_day: datetime.date) -> list[Candidate]:
+    """Returns the repositories that trended recently, highest total score first."""
+    topics = func.array_to_string(Repository.topics, ",")
     statement = (
-        select_candidates(last_day)
+        select(col(Repository.id), func.concat_ws(",", Repository.summary, topics))
+        .add_columns(
+            col(Repository.stars),
+            col(Repository.appearances),
+            literal(last_day) - col(Repository.first_trending_date),
+            *SCORE_COLUMNS,
+        )
         .where(
             col(Repository.last_trending_date) >= get_window_start(last_day, CANDIDATE_WINDOW_DAYS),
             ~col(Repository.is_archived),
+            ~col(Repository.is_unavailable),
         )
-        .order_by(score_sum.desc(), col(Repository.stars).desc(), col(Repository.id))
-        .limit(MAX_CANDIDATES)
+        .order_by(SCORE_SUM.desc(), col(Repository.stars).desc(), col(Repository.id))
     )
-    return [Candidate(*row) for row in session.connection().execute(statement)]
+    return list(map(Candidate._make, session.connection().execute(statement).all()))
 
 
-def fetch_named_candidates(
-    session: Session, last_day: datetime.date, names: list[str]
-) -> dict[str, Candidate]:
-    statement = (
-        select_candidates(last_day)
-        .add_columns(col(RepositoryName.name))
-        .join(RepositoryName)
-        .where(col(RepositoryName.name).in_(names))
+def fetch_ids_by_name(session: Session, rules: PickRules) -> dict[str, int]:
+    names = [*rules.exclude, *chain(*(collection.include for collection in rules.collections))]
+    rows = session.exec(
+        select(RepositoryName.name, RepositoryName.repository_id)
+        .join(Repository)
+        .where(col(RepositoryName.name).in_(names), ~col(Repository.is_unavailable))
     )
-    return {name: Candidate(*fields) for *fields, name in session.connection().execute(statement)}
+    return dict(rows.all())
 
 
-def build_collection(rules: CollectionRules, members: list[Candidate]) -> schemas.PickCollection:
-    return schemas.PickCollection(
-        id=rules.id,
-        title=rules.title,
-        description=rules.description,
-        items=[
-            schemas.Pick(
-                repo_full_name=member.full_name,
-                repo_id=member.github_id,
-                summary=member.summary,
-                language=member.language,
-                total_score=compute_total_score(member.scores),
-            )
-            for member in members
-        ],
-    )
+def fetch_picks_by_id(session: Session, ids: list[int]) -> dict[int | None, schemas.Pick]:
+    return {
+        repository.id: schemas.Pick(
+            repo_full_name=repository.full_name,
+            repo_id=repository.github_id,
+            summary=repository.summary,
+            language=repository.language,
+            total_score=compute_total_score(repository.scores),
+        )
+        for repository in session.exec(select(Repository).where(col(Repository.id).in_(ids)))
+    }

@@ -7,7 +7,28 @@ from sqlalchemy import ColumnElement, all_, and_, literal
 from sqlmodel import Session, col, func, select
 
 from starwake.database import get_engine
-from starwake.models import ALL_LANGUAGES, ObservedDay, Period, TrendingEntry, TrendingList
+from starwake.feed.schemas import Scores
+from starwake.models import (
+    ALL_LANGUAGES,
+    ObservedDay,
+    Period,
+    Repository,
+    TrendingEntry,
+    TrendingList,
+    TrendingListItem,
+)
+
+SCORE_COLUMNS = [col(Repository.scores)[key].as_integer() for key in Scores.model_fields]
+SCORE_SUM = sum(SCORE_COLUMNS, literal(0))
+TOTAL_SCORE = func.round(SCORE_SUM / len(SCORE_COLUMNS), 1)
+
+# Joins a repository to its row on the served daily list that `rank_list_language` names.
+IS_CURRENT_RANK = and_(
+    col(TrendingListItem.repository_id) == Repository.id,
+    col(TrendingListItem.period) == Period.DAILY,
+    col(TrendingListItem.list_language)
+    == func.coalesce(Repository.rank_list_language, ALL_LANGUAGES),
+)
 
 
 def open_snapshot() -> Session:

@@ -1,4 +1,4 @@
-"""Insight, rank history, deep dive and summary of repositories."""
+"""Insight, rank history and deep dive of one repository."""
 
 import datetime
 
@@ -7,6 +7,7 @@ from sqlmodel import Session, col, select
 from starwake.errors import ApiError
 from starwake.feed import schemas
 from starwake.feed.queries import (
+    IS_CURRENT_RANK,
     compute_total_score,
     fetch_latest_day,
     fetch_previous_day,
@@ -22,8 +23,6 @@ from starwake.models import (
     TrendingList,
     TrendingListItem,
 )
-
-SUMMARY_WINDOW_DAYS = 180
 
 
 def fetch_repository(session: Session, full_name: str) -> Repository:
@@ -66,11 +65,9 @@ def fetch_recent_ranks(session: Session, repository: Repository) -> tuple[int | 
     if daily_list is None:
         return None, None
     current_rank = session.exec(
-        select(TrendingListItem.rank).where(
-            TrendingListItem.period == Period.DAILY,
-            TrendingListItem.list_language == list_language,
-            TrendingListItem.repository_id == repository.id,
-        )
+        select(TrendingListItem.rank)
+        .join(Repository, IS_CURRENT_RANK)
+        .where(Repository.id == repository.id)
     ).first()
     previous_day = fetch_previous_day(session, list_language, daily_list.date)
     if previous_day is None:
@@ -113,24 +110,4 @@ def build_deep_dive(repository: Repository) -> schemas.DeepDive:
         repo_full_name=repository.full_name,
         is_provisional=repository.is_provisional,
         **repository.deep_dive,
-    )
-
-
-def fetch_summaries(session: Session) -> schemas.Summaries:
-    last_day = fetch_latest_day(session)
-    if last_day is None:
-        return schemas.Summaries(items=[])
-    rows = session.exec(
-        select(Repository.full_name, Repository.github_id, Repository.summary)
-        .where(
-            col(Repository.last_trending_date) >= get_window_start(last_day, SUMMARY_WINDOW_DAYS),
-            ~col(Repository.is_unavailable),
-        )
-        .order_by(col(Repository.id))
-    )
-    return schemas.Summaries(
-        items=[
-            schemas.RepositorySummary(repo_full_name=full_name, repo_id=github_id, summary=summary)
-            for full_name, github_id, summary in rows
-        ]
     )

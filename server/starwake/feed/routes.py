@@ -16,6 +16,7 @@ from starwake.feed.parameters import (
 )
 from starwake.feed.picks import fetch_picks
 from starwake.feed.queries import open_snapshot
+from starwake.feed.summaries import fetch_summaries_json
 from starwake.feed.trending import fetch_trending
 from starwake.models import Period
 
@@ -68,10 +69,10 @@ def read_picks(request: Request) -> schemas.Picks:
         return fetch_picks(session, request.app.state.pick_rules)
 
 
-@router.get("/summaries")
-def read_summaries() -> schemas.Summaries:
+@router.get("/summaries", response_model=schemas.Summaries)
+def read_summaries() -> Response:
     with open_snapshot() as session:
-        return repositories.fetch_summaries(session)
+        return Response(fetch_summaries_json(session), media_type="application/json")
 
 
 @router.get("/health", responses={503: {"model": schemas.Health}})

@@ -26,6 +26,7 @@ RankListLanguage = Annotated[
     str | None,
     Field(description="Language of the daily list that ranks refer to; null for all languages."),
 ]
+CurrentRank = Annotated[int | None, Field(description="Rank on the latest read of that list.")]
 
 
 class Scores(ApiModel):
@@ -90,7 +91,7 @@ class RepoInsight(RepositorySummary):
     streak_days: int
     stars_gained_trending: int
     rank_list_language: RankListLanguage
-    current_rank: int | None = Field(description="Rank on the latest day of that list.")
+    current_rank: CurrentRank
     previous_rank: int | None = Field(description="Rank on the previous day of that list.")
     updated_at: datetime.datetime
 
@@ -158,8 +159,14 @@ class Picks(ApiModel):
     collections: list[PickCollection]
 
 
+class SummaryItem(RepositorySummary):
+    total_score: TotalScore
+    rank_list_language: RankListLanguage
+    current_rank: CurrentRank
+
+
 class Summaries(ApiModel):
-    items: list[RepositorySummary]
+    items: list[SummaryItem]
 
 
 class Health(ApiModel):

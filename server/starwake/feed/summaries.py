@@ -1,0 +1,40 @@
+"""Summary, score and rank of every repository that trended recently."""
+
+import datetime
+
+from sqlmodel import Session, Text, cast, col, func, select
+
+from starwake.feed.queries import IS_CURRENT_RANK, TOTAL_SCORE, fetch_latest_day, get_window_start
+from starwake.models import Repository, TrendingListItem
+
+SUMMARY_WINDOW_DAYS = 180
+
+
+def fetch_summaries_json(session: Session) -> str:
+    """Returns the body of schemas.Summaries.
+
+    PostgreSQL serializes it, because thousands of Python models for each concurrent request
+    would more than double the memory of the process.
+    """
+    last_day = fetch_latest_day(session) or datetime.date.max
+    rows = (
+        select(
+            col(Repository.full_name).label("repoFullName"),
+            col(Repository.github_id).label("repoId"),
+            col(Repository.summary),
+            TOTAL_SCORE.label("totalScore"),
+        )
+        .add_columns(
+            col(Repository.rank_list_language).label("rankListLanguage"),
+            col(TrendingListItem.rank).label("currentRank"),
+        )
+        .outerjoin(TrendingListItem, IS_CURRENT_RANK)
+        .where(
+            col(Repository.last_trending_date) >= get_window_start(last_day, SUMMARY_WINDOW_DAYS),
+            ~col(Repository.is_unavailable),
+        )
+        .order_by(col(Repository.id))
+        .subquery()
+    )
+    items = func.array_to_json(func.array(select(rows.table_valued()).scalar_subquery()))
+    return session.exec(select(cast(func.json_build_object("items", items), Text))).one()
