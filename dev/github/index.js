@@ -3,6 +3,7 @@ const http = require('node:http');
 const {addSampleData} = require('../sample_data');
 const {createApiApp, createWebApp} = require('./apps');
 const {ObjectStore} = require('./git/object_store');
+const {createIssueTestMethods} = require('./issue_test_methods');
 const {createState} = require('./model/state');
 const {createTestMethods} = require('./test_methods');
 
@@ -39,7 +40,11 @@ async function startFakeGitHub({port = 0, sampleDataDirectory} = {}) {
       git.removeDirectory();
     },
   };
-  Object.assign(github, createTestMethods(github));
+  Object.assign(
+    github,
+    createTestMethods(github),
+    createIssueTestMethods(github),
+  );
   github.reset();
   try {
     servers.push(await startServer(createWebApp(github), port));

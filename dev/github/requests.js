@@ -1,7 +1,9 @@
 const {HttpError, requireFound} = require('./errors');
 const {findAccount} = require('./model/accounts');
+const {findIssue} = require('./model/issues');
 const {requireViewer} = require('./model/permissions');
 const {getRefs, resolveRef} = require('./model/repositories');
+const {canSeeReview, listReviewComments} = require('./model/reviews');
 
 /** Returns the account of the `login` parameter, or the viewer on a route without one. */
 function requireAccount({context, params}) {
@@ -39,7 +41,48 @@ function requireById(items, id) {
   return requireFound(items.find(item => String(item.id) === String(id)));
 }
 
+function requireIssue({repository, params}) {
+  const issue = requireFound(findIssue(repository, params.number));
+  if (!issue.isPull) {
+    refuseDisabledIssues(repository);
+  }
+  return issue;
+}
+
+function refuseDisabledIssues(repository) {
+  if (!repository.hasIssues) {
+    throw new HttpError(410, 'Issues are disabled for this repo');
+  }
+}
+
+function requirePull(request) {
+  const issue = requireIssue(request);
+  return requireFound(issue.isPull && issue);
+}
+
+function requireComment({repository, params}) {
+  return requireById(
+    repository.issues.flatMap(issue => issue.comments),
+    params.commentId,
+  );
+}
+
+function requireReviewComment({context, repository, params}) {
+  const comments = repository.issues
+    .filter(issue => issue.isPull)
+    .flatMap(listReviewComments);
+  return requireById(
+    comments.filter(comment => canSeeReview(context, comment.review)),
+    params.commentId,
+  );
+}
+
 module.exports = {
+  refuseDisabledIssues,
+  requireComment,
+  requireIssue,
+  requirePull,
+  requireReviewComment,
   refuseEmptyRepository,
   requireAccount,
   requireById,

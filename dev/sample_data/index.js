@@ -1,6 +1,8 @@
 const {addAccounts} = require('./accounts');
 const {addActivity} = require('./activity');
+const {addIssues} = require('./issues');
 const {addProjects} = require('./projects');
+const {addPullRequests} = require('./pull_requests');
 const {addRecordedRepositories} = require('./recorded_repositories');
 const {addRepositories} = require('./repositories');
 
@@ -9,6 +11,8 @@ function addSampleData(state, sampleDataDirectory) {
   addAccounts(state);
   addProjects(state);
   addRepositories(state);
+  addIssues(state);
+  addPullRequests(state);
   addActivity(state);
   if (sampleDataDirectory) {
     addRecordedRepositories(state, sampleDataDirectory);

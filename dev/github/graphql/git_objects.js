@@ -6,6 +6,7 @@ const {findAccountByEmail} = require('../model/accounts');
 const {getRefs, resolveRef} = require('../model/repositories');
 const {DAY_MS} = require('../time');
 const {createActorNode} = require('./actors');
+const {findCheckRollupNode} = require('./checks');
 const {createConnection} = require('./connections');
 
 const MAX_BLOB_TEXT_BYTES = 512 * 1024;
@@ -73,6 +74,7 @@ function createCommitNode(context, repository, sha) {
       ),
     tree: () => createEntryObjectNode(git, findCommitEntry(git, sha, '')),
     file: ({path}) => createEntryNode(git, findCommitEntry(git, sha, path)),
+    statusCheckRollup: () => findCheckRollupNode(context, repository, sha),
     blame: ({path}) => createBlameNode(context, repository, commit, path),
   };
 }

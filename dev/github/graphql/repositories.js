@@ -1,4 +1,7 @@
-const {getRole, hasRole} = require('../model/permissions');
+const {requireFound} = require('../errors');
+const {sortIssues} = require('../model/issue_queries');
+const {findIssue} = require('../model/issues');
+const {getRole, hasRole, listCollaborators} = require('../model/permissions');
 const {
   findLatestRelease,
   getLanguages,
@@ -9,6 +12,8 @@ const {
 const {createActorNode} = require('./actors');
 const {createConnection} = require('./connections');
 const {findObjectNode, findRefNode} = require('./git_objects');
+const {createIssueNode, createLabelNode} = require('./issues');
+const {createPullNode} = require('./pull_requests');
 
 function createReleaseNode(release) {
   return (
@@ -22,9 +27,65 @@ function createReleaseNode(release) {
   );
 }
 
+function createIssueOrPullNode(context, issue) {
+  return issue.isPull
+    ? createPullNode(context, issue, createRepositoryNode)
+    : {
+        ...createIssueNode(context, issue),
+        repository: () => createRepositoryNode(context, issue.repository),
+      };
+}
+
+function createIssueFields(context, repository) {
+  function requireNode(number, typeName, isPull) {
+    const issue = findIssue(repository, number);
+    requireFound(
+      issue && (isPull ?? issue.isPull) === issue.isPull,
+      `Could not resolve to ${typeName} with the number of ${number}.`,
+    );
+    return createIssueOrPullNode(context, issue);
+  }
+
+  function listNodes(args, isPull) {
+    const issues = repository.issues.filter(
+      issue =>
+        issue.isPull === isPull &&
+        (args.states?.includes(
+          issue.mergedAt ? 'MERGED' : issue.state.toUpperCase(),
+        ) ??
+          true),
+    );
+    const {field = 'CREATED_AT', direction = 'ASC'} = args.orderBy ?? {};
+    return createConnection(
+      sortIssues(
+        issues,
+        field.replace('_AT', '').toLowerCase(),
+        direction.toLowerCase(),
+      ),
+      args,
+      issue => createIssueOrPullNode(context, issue),
+    );
+  }
+
+  return {
+    issue: ({number}) => requireNode(number, 'an Issue', false),
+    pullRequest: ({number}) => requireNode(number, 'a PullRequest', true),
+    issueOrPullRequest: ({number}) =>
+      requireNode(number, 'an issue or pull request'),
+    issues: args => listNodes(args, false),
+    pullRequests: args => listNodes(args, true),
+    labels: args => createConnection(repository.labels, args, createLabelNode),
+    assignableUsers: args =>
+      createConnection(listCollaborators(repository), args, login =>
+        createActorNode(context, login),
+      ),
+  };
+}
+
 function createRepositoryNode(context, repository) {
   const {mergeMethods, license} = repository;
   return {
+    ...createIssueFields(context, repository),
     __typename: 'Repository',
     id: `R_${repository.id}`,
     databaseId: repository.id,
@@ -104,4 +165,4 @@ function createRepositoryNode(context, repository) {
   };
 }
 
-module.exports = {createRepositoryNode};
+module.exports = {createIssueOrPullNode, createRepositoryNode};

@@ -4,9 +4,14 @@ const {canRead} = require('../model/permissions');
 const {findRepository} = require('../model/repositories');
 const {formatTimestamp} = require('../time');
 const {createActorNode} = require('./actors');
-const {createRepositoryNode} = require('./repositories');
+const {requireByNodeId} = require('./nodes');
+const {createIssueOrPullNode, createRepositoryNode} = require('./repositories');
+const {createThreadNode} = require('./reviews');
 
-const MUTATIONS = {...require('./commit_mutations')};
+const MUTATIONS = {
+  ...require('./commit_mutations'),
+  ...require('./issue_mutations'),
+};
 
 /** Returns the resolvers of the Query and Mutation types. */
 function createRoot(context) {
@@ -26,6 +31,12 @@ function createRoot(context) {
         createActorNode(context, login),
         `Could not resolve to a User with the login of '${login}'.`,
       ),
+    node({id}) {
+      const item = requireByNodeId(context, id, ['I', 'PR', 'PRRT']);
+      return item.pull
+        ? createThreadNode(context, item)
+        : createIssueOrPullNode(context, item);
+    },
     rateLimit() {
       const {limit, used, reset} = getQuota(state, viewer.login, 'graphql');
       return {

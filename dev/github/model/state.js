@@ -19,6 +19,7 @@ function createState(git) {
     trendingLists: new Map(),
     robotsTxt: 'User-agent: *\nDisallow: /*/blame/\nDisallow: /search$\n',
     pollInterval: 60,
+    pendingMergePollCount: 0,
   };
 }
 
