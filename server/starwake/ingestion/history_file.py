@@ -2,6 +2,7 @@
 
 import datetime as dt
 import gzip
+import reprlib
 import zlib
 from collections import defaultdict
 from collections.abc import Iterator
@@ -111,9 +112,22 @@ def parse_line(text: str, location: str) -> HistoryLine:
     try:
         return HistoryLine.model_validate_json(text.strip())
     except ValidationError as error:
-        problem = error.errors()[0]
-        if problem["type"] == "string_unicode":
-            message = "not UTF-8 text (the name of a gzip file must end in .gz)"
-        else:
-            message = ": ".join([*map(str, problem["loc"]), problem["msg"]])
-        raise HistoryFileError(f"{location}: {message}") from error
+        raise HistoryFileError(f"{location}: {describe_problem(error)}") from error
+
+
+def describe_problem(error: ValidationError) -> str:
+    problem = error.errors()[0]
+    if problem["type"] == "string_unicode":
+        return "not UTF-8 text (the name of a gzip file must end in .gz)"
+    if not problem["loc"]:
+        return f"{problem['msg'].replace('line 1 ', '')} (expected one JSON object a line)"
+
+    field = problem["loc"][0]
+    message = problem["msg"]
+    if problem["type"] == "missing":
+        return f"{field}: {message}"
+    if problem["type"] == "string_pattern_mismatch":
+        message = "Expected owner/name" if field == "full_name" else "Text cannot contain NUL"
+    elif problem["type"].startswith("date_"):
+        message = "Expected YYYY-MM-DD"
+    return f"{field}: {message}, got {reprlib.repr(problem['input'])}"
