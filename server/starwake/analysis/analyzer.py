@@ -11,9 +11,14 @@ from starwake.analysis.metric_scores import (
 from starwake.analysis.project_name import ProjectName
 from starwake.analysis.readme import parse_readme
 from starwake.analysis.scoring import get_evidence, sum_parts
-from starwake.analysis.summary import SummarySource, build_summary, find_readme_statement
+from starwake.analysis.summary import (
+    SummarySource,
+    build_summary,
+    find_readme_statement,
+    find_readme_tagline,
+)
 from starwake.analysis.tech_stack import build_tech_stack
-from starwake.analysis.text_scores import Presentation, score_clarity, score_pain
+from starwake.analysis.text_scores import Presentation, read_pitch, score_clarity, score_pain
 from starwake.analysis.types import Analysis, DeepDive, RepositoryFacts
 from starwake.analysis.use_cases import extract_use_cases
 
@@ -23,14 +28,16 @@ def analyze_repository(facts: RepositoryFacts) -> Analysis:
     readme = parse_readme(facts.readme_filename, facts.readme_text)
     outline = Outline(readme)
     readme_statement = find_readme_statement(outline, name)
-    summary = build_summary(facts, readme_statement)
-    features = extract_features(outline, name)
+    summary = build_summary(facts, name, readme_statement, find_readme_tagline(outline, name))
+    features = extract_features(outline, name, facts.description) if readme.text else []
     deep_dive = DeepDive(
         tech_stack=build_tech_stack(facts),
         core_features=features,
-        use_cases=extract_use_cases(outline, name, features),
+        use_cases=extract_use_cases(outline, name, features) if readme.text else [],
     )
-    presentation = Presentation(readme, outline, summary, readme_statement, deep_dive)
+    presentation = Presentation(
+        readme, read_pitch(facts, outline), summary, readme_statement, deep_dive
+    )
     parts_by_dimension = {
         "pain": score_pain(facts, presentation),
         "clarity": score_clarity(facts, presentation),

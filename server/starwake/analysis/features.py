@@ -1,57 +1,61 @@
 """Core features, from the parts of a README that are most likely to hold them."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
+from itertools import chain
 
 from starwake.analysis import headings
+from starwake.analysis.capabilities import (
+    describe_capabilities,
+    describe_enumeration,
+    get_sentences,
+)
 from starwake.analysis.headings import Outline
 from starwake.analysis.items import (
     collect_items,
+    describe_heading,
     describe_listing,
     describe_section,
     describe_titled_paragraphs,
     format_items,
+    join_label,
 )
 from starwake.analysis.patterns import compile_phrases
 from starwake.analysis.project_name import ProjectName
 from starwake.analysis.readme import Listing, Section
+from starwake.analysis.summary import read_description
 from starwake.analysis.text import count_words, split_sentences
-from starwake.analysis.wording import ACTION_VERB
+from starwake.analysis.wording import is_task
 
 MAX_FEATURE_COUNT = 8
 MIN_FEATURE_COUNT = 3
 MIN_EXPLAINED_WORDS = 5
-EARLY_SECTION_COUNT = 6
 MAX_SEARCHED_SECTION_COUNT = 30
+MAX_CATALOG_TITLE_WORDS = 4
+MAX_TASK_HEADING_WORDS = 8
 
 FEATURE_INTRODUCTION = compile_phrases(
-    "features, capabilities, highlights, supports, provides, offers, lets you, allows, you can, you get",
+    """features, capabilities, highlights, supports, provides, offers, lets you, allows, you can,
+    you get, gives you, such as""",
     "功能, 特性, 特点, 機能, 기능",
 )
-PROBLEM_INTRODUCTION = compile_phrases(
-    "problems?, pain, without, struggl\\w+, before, traditional, existing", "痛点, 问题"
-)
-CAPABILITY_SUBJECT = re.compile(r"(?:it|you can|users can|you get) |支持|提供", re.I)
-NOT_A_CAPABILITY = compile_phrases(
-    "we, our, i, my, not, here, below, above, documentation, docs, licen[sc]e, paper, examples?, this, these, if"
-)
-CAPABILITY_VERB = compile_phrases(
-    """supports?, provides?, offers?, allows?, lets, enables?, includes?, features, can, handles,
-    gives, offers, comes with, works (?:with|on), acts as, uses""",
-    "支持, 提供, 可以, 지원",
-)
+STEP_NUMBER = re.compile(r"\d")
+NOT_A_CATALOG = re.compile(r"(?:for|build|\w+ing) ", re.I)  # "For agents", "Writing plugins"
+IDENTIFIER = re.compile(r"[a-z]+[A-Z._]\w{3}|\.\w|--\w")  # Opens an entry of an API reference.
+SUPPORTED = re.compile(r"(?:currently )?(supported(?: [\w/-]+){1,2}):?$", re.I)
 
 
 def is_explanatory(listing: Listing) -> bool:
-    """Return whether `listing` explains its items, unlike steps, link lists and comparisons."""
+    """Return whether `listing` explains its items, unlike steps, links and references."""
     if listing.is_ordered or len(listing.rows) < MIN_FEATURE_COUNT or len(listing.header) > 3:
         return False
-    introduction = listing.introduction[-80:]
-    if headings.HOUSEKEEPING.search(introduction) and introduction.endswith((":", "：")):
+    if headings.is_housekeeping(listing.caption) or listing.is_quotations:
         return False
-    if PROBLEM_INTRODUCTION.search(" ".join([introduction, *listing.header])):
+    if headings.PROBLEM.search(" ".join([listing.caption, *listing.header])):
         return False
     rows = [row for row in listing.rows[:MAX_FEATURE_COUNT] if row]
+    if sum(bool(IDENTIFIER.match(row[0].text)) for row in rows) > 1:
+        return False
     explained_rows = [
         row
         for row in rows
@@ -65,88 +69,120 @@ def is_titled(listing: Listing) -> bool:
     return all(row and row[0].title for row in listing.rows[:MIN_FEATURE_COUNT])
 
 
-def describe_explanatory_listings(section: Section) -> list[str]:
-    listings = filter(is_explanatory, section.listings)
-    return format_items(text for listing in listings for text in describe_listing(listing))
+def is_introduced_as_features(listing: Listing) -> bool:
+    return bool(FEATURE_INTRODUCTION.search(" ".join([listing.caption, *listing.header])))
 
 
-def is_capability(sentence: str, name: ProjectName) -> bool:
-    """Return whether `sentence` says what the project or its user can do."""
-    if sentence.endswith((":", "：", "?", "？")) or NOT_A_CAPABILITY.search(sentence):
-        return False
-    if count_words(sentence) < MIN_EXPLAINED_WORDS or name.is_defined_by(sentence):
-        return False
-    has_subject = name.is_subject_of(sentence) or CAPABILITY_SUBJECT.match(sentence)
-    if has_subject:
-        return bool(
-            CAPABILITY_VERB.search(sentence) or ACTION_VERB.match(name.remove_prefix(sentence))
-        )
-    return bool(ACTION_VERB.match(sentence))
+def condense_listing(listing: Listing) -> list[str]:
+    """Join a list's single words to its caption: "Converts from: PDF, Word, HTML"."""
+    texts = describe_listing(listing)
+    words = [text for text in texts if count_words(text) == 1]
+    if not listing.caption or len(words) < MIN_FEATURE_COUNT:
+        return texts
+    lead_in = split_sentences(listing.introduction)[-1]
+    return [join_label(lead_in, ", ".join(words)), *(text for text in texts if text not in words)]
 
 
-def find_capability_sentences(sections: list[Section], name: ProjectName) -> list[str]:
-    sentences = [
-        sentence
-        for section in sections
-        for paragraph in section.paragraphs[:MAX_FEATURE_COUNT]
-        if not paragraph.is_quoted and not paragraph.is_mostly_links
-        for sentence in split_sentences(paragraph.text)
+def describe_listings(listings: Iterable[Listing]) -> list[str]:
+    return format_items(text for listing in listings for text in condense_listing(listing))
+
+
+def describe_explained_items(section: Section) -> list[str]:
+    return [item for item in describe_section(section) if count_words(item) >= MIN_EXPLAINED_WORDS]
+
+
+def describe_supported(section: Section) -> list[str]:
+    """Condense a list under "Supported formats" into one item."""
+    texts = []
+    for listing in section.listings:
+        if match := SUPPORTED.match(listing.caption) or SUPPORTED.match(section.title):
+            passages = [row[0] for row in listing.rows if row]
+            leaves = [leaf for passage in passages for leaf in passage.children or [passage]]
+            labels = [leaf.title or leaf.text for leaf in leaves[:20] if leaf.text]
+            texts.append(join_label(match[1], ", ".join(labels)) if labels else "")
+    return format_items(texts[:1])
+
+
+def describe_cards(outline: Outline) -> list[str]:
+    """Return the small headings, each with one paragraph, that follow the title directly."""
+    cards = [
+        section
+        for section in outline.sections
+        if section.parent is outline.title_section and section.level == headings.TAGLINE_MIN_LEVEL
+        if len(section.paragraphs) == 1 and not section.code_blocks
     ]
-    return format_items(
-        name.remove_prefix(sentence) for sentence in sentences if is_capability(sentence, name)
+    return format_items(map(describe_heading, cards)) if len(cards) >= MIN_FEATURE_COUNT else []
+
+
+def describe_task_headings(section: Section) -> list[str]:
+    titles = format_items(
+        subsection.title
+        for subsection in section.subsections
+        if count_words(subsection.title) <= MAX_TASK_HEADING_WORDS
+        and not headings.is_housekeeping(subsection.title)
+        and not (
+            STEP_NUMBER.match(subsection.title) and headings.INSTALLATION.search(section.title)
+        )
     )
+    return list(filter(is_task, titles))
 
 
-def find_named_capabilities(outline: Outline, name: ProjectName) -> list[str]:
-    """Return the first sentence of the form "Acme supports…" from each section."""
-    items = []
-    for section in outline.sections[:MAX_SEARCHED_SECTION_COUNT]:
-        if not outline.is_within(section, headings.INSTALLATION):
-            items += find_capability_sentences([section], name)[:1]
-    return items
-
-
-def iterate_feature_groups(outline: Outline, name: ProjectName) -> Iterator[list[str]]:
-    """Yield candidate lists of features, from the most reliable source to the least."""
+def iterate_listed_features(outline: Outline) -> Iterator[list[str]]:
+    """Yield the features that the author lists, from the most reliable source to the least."""
     feature_sections = outline.find_sections(headings.FEATURES)
     for section in filter(outline.is_top_level, feature_sections):
         yield describe_section(section)
     for section in outline.opening_sections:
-        for listing in section.listings:
-            if FEATURE_INTRODUCTION.search(listing.introduction[-60:]):
-                yield format_items(describe_listing(listing))
+        yield describe_listings(filter(is_introduced_as_features, section.listings))
     for section in outline.find_sections(headings.MOTIVATION):
-        if not PROBLEM_INTRODUCTION.search(section.title):
-            yield describe_explanatory_listings(section) or format_items(
-                describe_titled_paragraphs(section)
-            )
+        for part in (section, *section.subsections):
+            if not outline.is_within(part, headings.PROBLEM):
+                listed_items = describe_listings(filter(is_explanatory, part.listings))
+                yield listed_items or format_items(describe_titled_paragraphs(part))
     for section in outline.opening_sections:
-        yield describe_explanatory_listings(section)
+        yield describe_listings(filter(is_explanatory, section.listings))
     for section in feature_sections:
         yield describe_section(section)
     for section in outline.find_sections(headings.CATALOG):
-        if not outline.is_within(section, headings.INSTALLATION):
-            yield [
-                item
-                for item in describe_section(section)
-                if count_words(item) >= MIN_EXPLAINED_WORDS
-            ]
-    for section in outline.sections[:EARLY_SECTION_COUNT]:
-        if not outline.is_within(section, headings.INSTALLATION):
-            listings = [
-                item for item in section.listings if is_titled(item) and is_explanatory(item)
-            ]
-            yield format_items(text for listing in listings for text in describe_listing(listing))
+        is_catalog = count_words(
+            section.title
+        ) <= MAX_CATALOG_TITLE_WORDS and not NOT_A_CATALOG.match(section.title)
+        if is_catalog and not outline.is_within(section, headings.INSTALLATION):
+            yield describe_explained_items(section)
+
+
+def iterate_implied_features(outline: Outline, name: ProjectName) -> Iterator[list[str]]:
+    """Yield features from lists that no heading announces, from prose and from sub-headings."""
+    body_sections = [
+        section
+        for section in outline.sections[:MAX_SEARCHED_SECTION_COUNT]
+        if not outline.is_within(section, headings.INSTALLATION)
+        and not outline.is_within(section, headings.PROBLEM)
+    ]
+    for section in body_sections[: headings.EARLY_SECTION_COUNT]:
+        yield describe_listings(filter(is_titled, filter(is_explanatory, section.listings)))
+    yield describe_capabilities(chain(*map(get_sentences, outline.opening_sections)), name)
+    yield describe_cards(outline)
     for section in outline.find_sections(headings.OVERVIEW):
-        yield (
-            [item for item in describe_section(section) if count_words(item) >= MIN_EXPLAINED_WORDS]
-            if not section.listings
-            else []
-        )
-    yield find_capability_sentences(outline.opening_sections, name)
-    yield find_named_capabilities(outline, name)
+        if not section.listings:
+            yield describe_explained_items(section)
+    for section in outline.find_sections(headings.MECHANISM):
+        yield describe_listings(filter(is_titled, section.listings))
+    yield [item for section in body_sections for item in describe_supported(section)]
+    for section in outline.find_sections(headings.TUTORIAL):
+        yield describe_task_headings(section)
+    for section in outline.opening_sections:
+        for sentence in [section.title, *get_sentences(section)]:
+            yield describe_enumeration(sentence)
+    # Deep in a README, "it" and "you" can refer to anything, so the sentence must use the name.
+    for section in outline.sections[:MAX_SEARCHED_SECTION_COUNT]:
+        yield describe_capabilities(filter(name.is_prefix_of, get_sentences(section)), name)[:2]
 
 
-def extract_features(outline: Outline, name: ProjectName) -> list[str]:
-    groups = iterate_feature_groups(outline, name)
+def extract_features(outline: Outline, name: ProjectName, description: str | None) -> list[str]:
+    groups = chain(
+        iterate_listed_features(outline),
+        iterate_implied_features(outline, name),
+        map(describe_enumeration, read_description(description, name)),
+    )
     return collect_items(groups, MIN_FEATURE_COUNT, MAX_FEATURE_COUNT)

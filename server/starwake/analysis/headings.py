@@ -8,9 +8,11 @@ from starwake.analysis.readme import Readme, Section
 
 FEATURES = compile_phrases(
     """features?, highlights, capabilit(?:y|ies), functionality, at a glance, benefits, advantages,
-    what (?:\\S+ ){1,3}(?:does|do|get|offers|provides|gives), what(?:'s|’s| is) (?:inside|included|in the box),
-    funktionen, fonctionnalités, caract\\w+sticas, funcionalidades, funzionalità, tính năng, özellikler""",
-    "功能, 特性, 特点, 特色, 亮点, 能力, 能做什么, 优势, 機能, 特徴, 特長, 기능, 특징, возможност, особенност",
+    what (?:\\S+ ){1,3}(?:does|do|makes|get|offers|provides|gives),
+    what(?:'s|’s| is) (?:inside|included|in the box), funktionen, fonctionnalités, caract\\w+sticas,
+    funcionalidades, funzionalità, tính năng, özellikler""",
+    """功能, 特性, 特点, 特色, 亮点, 能力, 能做什么, 优势, 機能, 特徴, 特長, 기능, 특징, возможност,
+    особенност""",
 )
 MOTIVATION = compile_phrases(
     "why, motivation, problems?, rationale, philosophy, goals?, principles, background",
@@ -21,46 +23,69 @@ OVERVIEW = compile_phrases(
     "简介, 簡介, 介绍, 介紹, 概述, 是什么, 概要, とは, 소개, 개요, описание",
 )
 USE_CASES = compile_phrases(
-    r"""use[ -]?cases?, scenarios, when (?:to|should \w+|would \w+) use, (?:use it|use this|used) for,
-    what (?:you can|can you|can i) (?:build|make|create), ways to use, casos de uso""",
+    r"""use[ -]?cases?, scenarios, when (?:to|should \w+|would \w+) use,
+    (?:use it|use this|used) for, what (?:you can|can you|can i) (?:build|make|create),
+    casos de uso""",
     "场景, 場景, 用途, 用例, ユースケース, 활용, 사용 사례, сценари",
 )
 AUDIENCE = compile_phrases(
     r"""who(?:'s|’s| is)? (?:\S+ ){1,3}for, who should, is (?:\S+ ){1,2}(?:right )?for (?:you|me),
     audience, (?:ideal|perfect|great|useful|good) for""",
-    "适合谁, 适合人群, 适用人群, 目标用户, 面向人群, 対象, 대상, для кого",
+    "适合谁, 适合人群, 适用人群, 目标用户, 面向人群, 対象者, 対象ユーザー, 대상 사용자, для кого",
 )
 EXAMPLES = compile_phrases(
     "examples?, usage, recipes, try asking, (?:sample|example) prompts",
     "示例, 案例, 例子, 使用例, 예시, 예제, пример",
 )
+TUTORIAL = compile_phrases(
+    "get(?:ting)? started, quick ?start, how to use, guides?, usage$, scenarios"
+)
 CATALOG = compile_phrases(
     "skills, tools, agents, plugins, commands, modules, components",
-    "技能, 工具, 模块, 支持的",
+    "技能, 工具, 模块, スキル",
 )
 INSTALLATION = compile_phrases(
-    """install\\w*, set ?up, get(?:ting)? started, quick ?start, download(?:s|ing)?, deploy(?:ment)?,
-    get the app, how to (?:run|use), usage""",
-    "安装, 安裝, 快速开始, 快速上手, 部署, 下载, 使用方法, 使用说明, インストール, 使い方, 설치, 시작, установк",
+    """install\\w*, set ?up, get(?:ting)? started, quick ?start, download(?:s|ing)?,
+    deploy(?:ment)?, get the app, how to (?:run|use), usage""",
+    """安装, 安裝, 快速开始, 快速上手, 部署, 下载, 使用方法, 使用说明, インストール, 使い方, 설치,
+    시작, установк""",
 )
 # Never a source of summaries, features or use cases, and neither are their subsections.
 HOUSEKEEPING = compile_phrases(
     r"""contents, toc, index$, \w*install\w*, set ?up, prerequisites?, requirements?, dependencies,
     building, from source, compil\w+, downloads?, upgrad\w+, migrat\w+, configuration, options,
     environment variables, troubleshooting, faq, sponsor\w*, donat\w+, backers, partners?, funding,
-    support(?: us| the| this|$), supported by, contribut\w+, development$, testing$, licen[sc]\w+,
-    citation, citing, credits?, acknowledg\w+, thanks?, community, contact, team$, authors?, maintainers?,
-    star history, changelog, news, what['’]?s new, new in, updates$, release notes, roadmap, to-?do,
-    planned, upcoming, future, coming soon, experimental, limitations?, known issues, non-goals, disclaimer,
-    related, other projects, see also, resources, links, references?$, documentation, structure, layout,
-    tech(?:nology)? stack, built with, benchmarks?, comparison, vs, requests?$, flags, pricing,
-    (?:pro|premium|paid|enterprise|cloud) (?:features|edition|version|plan), not, something else""",
-    """目录, 目錄, 安装, 安裝, 部署, 配置, 赞助, 贊助, 致谢, 鸣谢, 感谢, 贡献, 许可, 协议$, 更新, 计划, 待办, 常见问题,
-    免责, 声明, 联系, 交流, 技术栈, 结构, 目次, インストール, ライセンス, 목차, 설치, 라이선스, 업데이트, установк""",
+    support(?: us| the| this|$), supported by, contribut\w+, development$, test(?:s|ing)$, ^api$,
+    ^interface$, parameters, licen[sc]\w+, citation, citing, credits?, acknowledg\w+, thanks?,
+    community, contact, team$, authors?, maintainers?, star history, changelog, news,
+    what['’]?s new, new in, ^updates?, notes?, notices?, q&a, status$, conduct, vulnerabilit\w+,
+    inspired by, learning \w+$, release notes, roadmap, to-?do, planned, upcoming, future,
+    coming soon, experimental, limitations?, known issues, non-goals, disclaimer, related,
+    other projects, see also, resources, links, references?$, documentation$, recommendation,
+    structure, layout, tech(?:nology)? stack, built with, benchmarks?, comparison, vs, requests?$,
+    flags, pricing, (?:pro|premium|paid|enterprise|cloud) (?:features|edition|version|plan),
+    for (?:enterprise|business)\w*, (?:when|is|does) not, not (?:for|a|to), something else""",
+    """目录, 目錄, 安装, 安裝, 部署, 配置, 赞助, 贊助, 致谢, 鸣谢, 感谢, 贡献, 许可, 协议$, 更新,
+    计划, 待办, 常见问题, 免责, 声明, 联系, 交流, 技术栈, 结构, 目次, インストール, ライセンス,
+    목차, 설치, 라이선스, 업데이트, установк""",
 )
 
+PROBLEM = compile_phrases(
+    r"problems?, issues, pain, without, struggl\w+, before, traditional, existing", "痛点, 问题"
+)
+MECHANISM = compile_phrases(r"how (?:\S+ ){1,2}(?:works?|runs)", "工作原理, 仕組み")
+COMPOUND_SEPARATOR = re.compile(r" (?:/|&|and) |[与和]")
 
 EARLY_SECTION_COUNT = 8
+TAGLINE_MIN_LEVEL = 3
+
+
+def is_housekeeping(title: str) -> bool:
+    """A compound title such as "Features and roadmap" is not housekeeping."""
+    return bool(HOUSEKEEPING.search(title)) and not any(
+        FEATURES.search(part) and not HOUSEKEEPING.search(part)
+        for part in COMPOUND_SEPARATOR.split(title)
+    )
 
 
 class Outline:
@@ -75,7 +100,10 @@ class Outline:
         self.title_section = next(iter(top_sections), None)
         self.sections = list(self.iterate_descendants(preamble))
         self.early_sections = readme.sections[:EARLY_SECTION_COUNT]
-        first_sections = [preamble, self.title_section, *headed_sections[:2]]
+        taglines = [
+            section for section in headed_sections[1:2] if section.level >= TAGLINE_MIN_LEVEL
+        ]
+        first_sections = [preamble, self.title_section, *headed_sections[:1], *taglines]
         self.opening_sections = [
             section
             for section in self.sections
@@ -90,7 +118,7 @@ class Outline:
             is_title = section is self.title_section and bool(
                 section.subsections or section.paragraphs
             )
-            if is_title or not HOUSEKEEPING.search(section.title):
+            if is_title or not is_housekeeping(section.title):
                 yield from self.iterate_descendants(section)
 
     def find_sections(self, heading: re.Pattern[str]) -> list[Section]:

@@ -4,7 +4,8 @@ import re
 from collections.abc import Iterable, Iterator
 from itertools import chain, zip_longest
 
-from starwake.analysis.headings import HOUSEKEEPING, INSTALLATION
+from starwake.analysis.filler import remove_filler
+from starwake.analysis.headings import HOUSEKEEPING, INSTALLATION, is_housekeeping
 from starwake.analysis.patterns import compile_phrases
 from starwake.analysis.readme import SUMMARY_LEVEL, Listing, Passage, Section
 from starwake.analysis.text import (
@@ -16,7 +17,7 @@ from starwake.analysis.text import (
     get_comparison_key,
     split_sentences,
 )
-from starwake.analysis.wording import ACTION_VERB, INSTRUCTION, NOTICE, remove_filler
+from starwake.analysis.wording import ACTION_VERB, INSTRUCTION, NOTICE
 
 MAX_ITEM_LENGTH = 160
 MAX_LISTING_ROW_COUNT = 30
@@ -31,8 +32,11 @@ UNFINISHED = re.compile(
 EMPTY_PHRASE = re.compile(
     r"(?:and |plus )?(?:(?:much|many|lots) )?more\b.{0,20}$|etc\b|更多|…|\.\.", re.I
 )
-FOOTNOTE = re.compile(r"\[\^?\w{1,3}\]| ?\((?:see|docs|more|details|read)\b[^()]*\)", re.I)
-COMMAND_LINE = re.compile(r"(?:^| )--?[a-z]\S*.*(?:^| )--[a-z]|^[$>] |[{}]|\w=\S|\(\w+, ?\w+=")
+FOOTNOTE = re.compile(r"\[\^?\w{1,3}\]| ?\((?:see|run|docs|more|details|read)\b[^()]*\)", re.I)
+COMMAND_LINE = re.compile(
+    r"(?:^| )--?[a-z]\S*.*(?:^| )--[a-z]|^[$>] |[{}]| ={2,3} |\w=\S|\(\w+, ?\w+="
+)
+COMMAND_ARGUMENT = re.compile(r" \[[^\[\]]*\]")
 DETAIL_COLUMN = compile_phrases(
     "description, details?, what, does, purpose, summary, covers, benefits?",
     "说明, 描述, 介绍, 内容, 説明, 설명, описание",
@@ -54,7 +58,7 @@ def get_first_sentences(text: str) -> str:
 
 
 def join_label(label: str, detail: str) -> str:
-    label = label.strip(EDGE_PUNCTUATION + ".。!")
+    label = COMMAND_ARGUMENT.sub("", label).strip(EDGE_PUNCTUATION + ".。!")
     detail = get_first_sentences(detail.strip(EDGE_PUNCTUATION + ".。"))
     if not label or not detail or get_comparison_key(detail) == get_comparison_key(label):
         return label or detail
@@ -65,7 +69,7 @@ def describe_passage(passage: Passage) -> str:
     """Return "Title: first sentence" if a bold title opens `passage`, or its first sentence."""
     remainder = passage.text.removeprefix(passage.title)
     is_label = passage.title.endswith((".", ":", "：", "。")) or re.match(
-        r" ?[-—–:：.]+ ?| [A-Z]|$", remainder
+        r" ?[-—–:：.→]+ ?| [A-Z]|$", remainder
     )
     if passage.title and is_label:
         label, text = passage.title, join_label(passage.title, remainder)
@@ -121,7 +125,7 @@ def describe_titled_paragraphs(section: Section) -> list[str]:
     paragraphs = [
         paragraph
         for paragraph in section.paragraphs[:MAX_LISTING_ROW_COUNT]
-        if paragraph.title and paragraph.title != paragraph.text and not paragraph.is_quoted
+        if paragraph.title and paragraph.title != paragraph.text
     ]
     return [describe_passage(paragraph) for paragraph in paragraphs] if len(paragraphs) > 1 else []
 
@@ -142,16 +146,22 @@ def describe_section(section: Section) -> list[str]:
     groups = [
         format_items(describe_listing(listing))
         for listing in section.listings
-        if not HOUSEKEEPING.search(listing.introduction[-60:]) or listing is section.listings[0]
+        if not is_housekeeping(listing.caption)
     ]
     own_items = list(interleave(groups)) or format_items(describe_titled_paragraphs(section))
     subsection_groups = [
-        describe_section(subsection) or format_items([describe_heading(subsection)])
+        describe_subsection(subsection)
         for subsection in section.subsections
         if subsection.level < SUMMARY_LEVEL or not own_items
         if not is_procedure(subsection.title)
     ]
     return own_items + list(interleave(subsection_groups))
+
+
+def describe_subsection(section: Section) -> list[str]:
+    """A single item under a sub-heading is a remark, and the heading says more."""
+    items = describe_section(section)
+    return items if len(items) > 1 else format_items([describe_heading(section)]) or items
 
 
 def is_procedure(title: str) -> bool:
@@ -167,14 +177,14 @@ def interleave(groups: list[list[str]]) -> Iterator[str]:
 
 def format_item(text: str) -> str:
     """Return `text` as a sentence, or "" if it is no finished capability of the project."""
-    if UNFINISHED.search(text):
+    if UNFINISHED.search(text) or text.count(" · ") > 1:  # Dots separate captions and links.
         return ""
     text = FOOTNOTE.sub("", ITEM_MARKER.sub("", text))
     if EMPTY_PHRASE.match(text) or URL.search(text) or NOTICE.search(text):
         return ""
     if INSTRUCTION.search(text) or COMMAND_LINE.search(text) or not any(map(str.isalpha, text)):
         return ""
-    return fit_sentence(remove_filler(text), MAX_ITEM_LENGTH)
+    return fit_sentence(remove_filler(re.sub(r",? (?:and|or)$", "", text)), MAX_ITEM_LENGTH)
 
 
 def format_items(texts: Iterable[str]) -> list[str]:

@@ -103,7 +103,7 @@ def parse_pom(text: str) -> Manifest:
 
 def get_maven_coordinates(elements: list[ElementTree.Element]) -> list[str]:
     return [
-        f"{element.findtext('{*}groupId', '').strip()}:{element.findtext('{*}artifactId', '').strip()}"
+        ":".join(element.findtext(tag, "").strip() for tag in ("{*}groupId", "{*}artifactId"))
         for element in elements
         if element.findtext("{*}scope") != "test"
     ]

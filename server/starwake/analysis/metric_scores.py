@@ -54,13 +54,13 @@ def score_value(facts: RepositoryFacts) -> list[Part]:
         name.upper().startswith(("LICEN", "COPYING")) for name in facts.root_files
     )
     checks = [
-        ("license", 1.0, has_license),
+        ("a license", 1.0, has_license),
         ("releases", 1.0, facts.latest_release_at is not None),
         ("top-level tests", 1.0, any(map(TEST_PATH.match, facts.root_files))),
-        ("docs folder", 1.0, any(map(DOCUMENTATION_PATH.match, facts.root_files))),
+        ("a docs folder", 1.0, any(map(DOCUMENTATION_PATH.match, facts.root_files))),
     ]
     archival = [Part(-2, ARCHIVED_EVIDENCE)] if facts.is_archived else []
-    return [adoption, *archival, *score_checklist(checks, "Comes with")]
+    return [adoption, *archival, *score_checklist(checks, "Comes with", "Could not find")]
 
 
 def score_momentum(facts: RepositoryFacts) -> list[Part]:

@@ -7,28 +7,40 @@ from starwake.analysis.wording import PRODUCT_NOUN
 
 # Each expression captures a subject and ends where the part worth keeping starts.
 DEFINITION = re.compile(
-    r"(?P<subject>[^,:;]{1,60}?)(?:,? \([^()]{1,80}\))?,? (?:is|are) (?=(?:an?|the|your|one) )"
+    r"(?P<subject>[^,:;]{1,60}?)(?:,? \([^()]{1,80}\)|, [^,]{1,50},)?,?"
+    r" (?:is|are) (?=(?:an?|the|your|one) )"
     r"|(?P<chinese_subject>[^，。：]{1,30}?) ?是(?=一[个款套种個])",
     re.I,
 )
 LABEL = re.compile(
-    r"(?P<subject>.{1,60}?)(?: \([^()]{1,80}\))?(?:[:：｜] ?| ?[—–]+ ?| [-|·]+ |[,，] ?)"
+    r"(?P<subject>.{1,60}?)(?: ?\([^()]{1,80}\))?(?:[:：｜] ?| ?[—–]+ ?| [-|·]+ |[,，] ?)"
 )
 PREDICATE = re.compile(
-    r"(?P<subject>.{1,40}?)(?: \([^()]{1,80}\))? (?:is |是 ?|(?=(?!(?:was|has|as|its|this|plus)\b)[a-z]+s "
-    r"(?!(?:for|and|of|in|by)\b)))"
+    r"(?P<subject>.{1,40}?)(?: \([^()]{1,80}\))? (?:is |是 ?|"
+    r"(?=(?!(?:was|has|as|its|this|plus)\b)[a-z]+s (?!(?:for|and|of|in|by)\b)))"
 )
 SELF_REFERENCE = re.compile(
-    r"(?:this|the) (?:repo|repository|project|package|library|application|app|tool|plugin)$"
-    r"|(?:this|it)$|这$|本项目$",
+    r"(?:this|the) (?:repo|repository|project|package|library|application|app|tool|plugin"
+    r"|action|module|utility)$|(?:this|it)$|这$|本项目$",
     re.I,
 )
 # "Acme markup language", but not "Acme for Android" or "Acme client".
 APPOSITION = re.compile(r"(?!(?:for|on|in|with|and|to|by)\b)\w\S* (?!(?:for|of|and|to)\b)\w")
-GREETING = re.compile(r"(?:welcome to|introducing|meet) |欢迎来到", re.I)
-CONTAINER_VERB = re.compile(r"(?:contains|hosts|holds) ")
-PROPER_NAME = re.compile(r"(?:The )?(?:[A-Z\d][\w.+!'-]* ?){1,4}$|\S+$")
+TITLE = re.compile(r"[A-Z\d]\S*(?: \S+){4}")
+GREETING = re.compile(r"(?:welcome to|introducing|meet|it['’]s(?= an? )) |欢迎来到", re.I)
+CONTAINER_VERB = re.compile(r"^(?:contains|hosts|holds) ")
+PROPER_NAME = re.compile(r"(?:The )?[A-Z\d]\S*(?: (?:by |for )?[A-Z\d]\S*){0,4}$|\S+$")
+CLAUSE_START = re.compile(r"[,:] | ?[—–] ?")
+VERB_START = re.compile(
+    r"(?:also |[a-z]+ly )?(?:can|doesn['’]t|[a-z]+s) (?!(?:for|and|of|can|are|have) )"
+)
+MIN_PARTIAL_MATCH_LENGTH = 3
+MAX_CLAUSE_COUNT = 5
 MIN_REMAINDER_WORDS = 2
+
+
+def get_subject(match: re.Match[str]) -> str:
+    return match["subject"] or match["chinese_subject"]
 
 
 class ProjectName:
@@ -50,9 +62,10 @@ class ProjectName:
             and get_comparison_key(head).removeprefix("the") == self.key
         ):
             return True
-        if len(key) < 3 or count_words(text) > 2:
+        if min(len(key), len(self.key)) < MIN_PARTIAL_MATCH_LENGTH:
             return False
-        return self.key.startswith(key) or (len(self.key) > 2 and key.endswith(self.key))
+        has_vendor = get_comparison_key(text.partition(" ")[2]) == self.key
+        return has_vendor or (self.key.startswith(key) and count_words(text) <= 2)
 
     def remove_prefix(self, sentence: str) -> str:
         """Turn "Acme is a parser", "Acme: a parser" and "Acme parses" into their predicates."""
@@ -62,25 +75,41 @@ class ProjectName:
             match = pattern.match(sentence)
             if not match:
                 continue
-            subject = match["subject"] or match["chinese_subject"]
+            subject = get_subject(match)
             is_other_name = pattern is DEFINITION and PROPER_NAME.match(subject)
-            if self.matches(subject) or SELF_REFERENCE.match(subject) or is_other_name:
+            if self.is_reference(subject) or is_other_name:
                 remainder = sentence[match.end() :]
-                if container_verb := CONTAINER_VERB.match(remainder):
-                    remainder = remainder[container_verb.end() :]
+                if SELF_REFERENCE.match(subject):
+                    remainder = CONTAINER_VERB.sub("", remainder)
                 if count_words(remainder) >= MIN_REMAINDER_WORDS:
                     return self.remove_prefix(remainder) if pattern is LABEL else remainder
         first_word, _, remainder = sentence.partition(" ")
         is_apposition = get_comparison_key(first_word) == self.key and APPOSITION.match(remainder)
-        can_stand_alone = PRODUCT_NOUN.search(remainder) or re.match(
-            r"[A-Z\d]\S*(?: \S+){4}", remainder
-        )
+        can_stand_alone = PRODUCT_NOUN.search(remainder) or TITLE.match(remainder)
         return remainder if is_apposition and can_stand_alone else sentence
 
     def is_subject_of(self, text: str) -> bool:
         matches = (DEFINITION.match(text), PREDICATE.match(text))
-        subjects = [match["subject"] or match["chinese_subject"] for match in matches if match]
-        return any(self.matches(subject) or SELF_REFERENCE.match(subject) for subject in subjects)
+        subjects = [get_subject(match) for match in matches if match]
+        return any(map(self.is_reference, subjects))
 
     def is_defined_by(self, text: str) -> bool:
         return DEFINITION.match(text) is not None and self.is_subject_of(text)
+
+    def find_predicate(self, sentence: str) -> str:
+        """Return what the first clause that has the project as its subject says, or ""."""
+        starts = [0, *(match.end() for match in CLAUSE_START.finditer(sentence))]
+        for clause in (sentence[start:] for start in starts[:MAX_CLAUSE_COUNT]):
+            words = clause.split(" ")
+            for length in (1, 2, 3):
+                subject, predicate = " ".join(words[:length]), " ".join(words[length:])
+                if VERB_START.match(predicate) and self.is_reference(subject):
+                    return predicate.removeprefix("also ").removeprefix("is ")
+        return ""
+
+    def is_prefix_of(self, sentence: str) -> bool:
+        words = sentence.split(" ")
+        return any(self.matches(" ".join(words[:length])) for length in (1, 2, 3))
+
+    def is_reference(self, subject: str) -> bool:
+        return self.matches(subject) or SELF_REFERENCE.match(subject) is not None

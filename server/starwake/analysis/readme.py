@@ -19,6 +19,7 @@ INLINE_TAGS = BOLD_TAGS | frozenset(
     | {"samp", "small", "source", "span", "sub", "sup", "tt", "u"}
 )
 MAX_PASSAGE_LENGTH = 2000
+MAX_CAPTION_LENGTH = 70
 MAX_TITLE_WORDS = 12
 
 
@@ -31,7 +32,6 @@ class Passage:
     link_length: int = 0
     anchor_length: int = 0  # The part of `link_length` that points into the README itself.
     code_length: int = 0
-    is_quoted: bool = False
     children: list["Passage"] = field(default_factory=list)
 
     @cached_property
@@ -62,6 +62,17 @@ class Listing:
     header: list[str] = field(default_factory=list)
     is_ordered: bool = False
     is_table: bool = False
+
+    @property
+    def caption(self) -> str:
+        """The end of the preceding paragraph, if it leads into the listing."""
+        is_lead_in = self.introduction.endswith((":", "：")) or count_words(self.introduction) <= 5
+        return self.introduction[-MAX_CAPTION_LENGTH:] if is_lead_in else ""
+
+    @property
+    def is_quotations(self) -> bool:
+        """Quoted items are example prompts or testimonials."""
+        return not self.is_table and all(row[0].text.startswith(tuple('"“「')) for row in self.rows)
 
     @property
     def is_table_of_contents(self) -> bool:
@@ -124,20 +135,26 @@ def read_passage(element: HtmlElement) -> Passage:
 
 def iterate_blocks(container: HtmlElement) -> Iterator[HtmlElement | Passage]:
     """Yield headings, lists, tables and code as elements, and each inline run as a passage."""
-    is_quoted = next(container.iterancestors("blockquote", "aside"), None) is not None
-    passage = Passage(container.text or "", is_quoted=is_quoted)
+    passage = Passage(container.text or "")
     for child in container:
         if child.tag in INLINE_TAGS:
             append_element(passage, child)
-        elif child.tag not in IGNORED_TAGS:
+        elif child.tag not in IGNORED_TAGS and not is_alert(child):
             yield passage
-            passage = Passage(is_quoted=is_quoted)
+            passage = Passage()
             if is_leaf_block(child):
                 yield child
             else:
                 yield from iterate_blocks(child)
         passage.raw_text += child.tail or ""
     yield passage
+
+
+def is_alert(element: HtmlElement) -> bool:
+    """Return whether `element` is a "[!NOTE]" block or a reStructuredText admonition."""
+    if element.tag == "blockquote":
+        return bool(element.findtext("p", "").startswith("[!"))
+    return bool(element.tag == "aside")
 
 
 def is_leaf_block(element: HtmlElement) -> bool:

@@ -53,12 +53,14 @@ def format_list(phrases: list[str], conjunction: str = "and") -> str:
     return f"{', '.join(phrases[:-1])} {conjunction} {phrases[-1]}"
 
 
-def score_checklist(checks: list[tuple[str, float, bool]], prefix: str) -> list[Part]:
+def score_checklist(
+    checks: list[tuple[str, float, bool]], passed_prefix: str, failed_prefix: str
+) -> list[Part]:
     """Return a part for the passed `checks` (label, points, result) and one naming the failed."""
     passed = [label for label, _, is_passed in checks if is_passed]
     failed = [label for label, _, is_passed in checks if not is_passed]
     points = sum(points for _, points, is_passed in checks if is_passed)
     return [
-        Part(points, f"{prefix} {format_list(passed)}" if passed else ""),
-        Part(0, f"No {format_list(failed, 'or')} found" if failed else ""),
+        Part(points, f"{passed_prefix} {format_list(passed)}" if passed else ""),
+        Part(0, f"{failed_prefix} {format_list(failed, 'or')}" if failed else ""),
     ]

@@ -1,45 +1,31 @@
 """The one-line summary, taken from the description or else the README."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import Enum, auto
+from itertools import islice
 
 from starwake.analysis.headings import OVERVIEW, Outline
 from starwake.analysis.project_name import ProjectName
-from starwake.analysis.text import (
-    CJK_RANGE,
-    EDGE_PUNCTUATION,
-    URL,
-    clean_text,
-    count_words,
-    fit_sentence,
-    format_sentence,
-    get_comparison_key,
-    is_latin_script,
-    normalize_spaces,
-    split_sentences,
-)
+from starwake.analysis.sentences import extract_sentences, join_sentences
+from starwake.analysis.text import clean_text, count_words, split_sentences
 from starwake.analysis.types import RepositoryFacts
 from starwake.analysis.wording import (
     ACTION_VERB,
     INSTRUCTION,
-    NOTICE,
     PRODUCT_NOUN,
     SLOGAN,
     count_specific_words,
     is_notice,
+    is_noun_phrase,
     is_statement,
-    remove_filler,
 )
 
-MAX_SUMMARY_LENGTH = 140
 MAX_DESCRIPTION_LENGTH = 1000
 MAX_OPENING_PARAGRAPH_COUNT = 12
-MAX_POINTER_WORDS = 6
-MIN_ENGLISH_WORDS = 3
+MAX_CANDIDATE_COUNT = 3
 MIN_README_STATEMENT_WORDS = 4
-SUFFICIENT_WORD_COUNT = 12  # Past this, a further sentence adds detail and not meaning.
 
 NOT_READ_SUMMARY = (
     "Its description does not say what it does, and its README has not been read yet."
@@ -47,23 +33,7 @@ NOT_READ_SUMMARY = (
 NO_DESCRIPTION_SUMMARY = "It has no description, and its README has not been read yet."
 UNDESCRIBED_SUMMARY = "Neither its description nor its README says what it does."
 
-SEGMENT_BOUNDARY = re.compile(r" [|｜•]+ |｜|\s//\s| [-—–] (?=[A-Z]\w+ is an? )")
-# Where a text in one script runs into its translation without a full stop.
-TRANSLATION_BOUNDARY = re.compile(
-    rf"(?<=[{CJK_RANGE}）])[ /|,.!—–-]+(?=[A-Z][^{CJK_RANGE}]{{25,}}$)"
-    rf"|(?<=[.!])\s*(?=[{CJK_RANGE}])"
-)
-ENGLISH_HEAD = re.compile(
-    rf"([^{CJK_RANGE}]{{25,}}?[a-z.)])(?: ?[/|(（—–-]+ ?|[ ,，]+)(?=\w*[{CJK_RANGE}])"
-)
-LINK_ASIDE = re.compile(
-    rf" ?[(（\[][^()（）\[\]]{{0,60}}?{URL.pattern}[^()（）\[\]]{{0,60}}[)）\]]", re.I
-)
-BRACKETED_TAG = re.compile(r"^(?:\[[^\[\]]{1,40}\]|【[^【】]{1,20}】) ?(?=\w)| \[[^\[\]]{1,60}\]$")
-POINTER_END = re.compile(
-    r"(?:[:：>→]|(?:\bat|\bto|\bon|here|\bsee|\bvia|\bfrom|\bof|\bin|\bfor))\W*$", re.I
-)
-CLAUSE_BOUNDARY = re.compile(r"[，；;]|, | [-—–]+ ")
+ADJECTIVE_LIST = re.compile(r"[\w-]+, [\w-]+,? ")
 CONTINUATION = re.compile(
     r"(?:[\w-]+s|built|based|powered|written|made|free|no|with|and|all|now|available|compatible) ",
     re.I,
@@ -83,85 +53,17 @@ class Summary:
     source: SummarySource
 
 
-def remove_last_clause(text: str) -> str:
-    boundaries = list(CLAUSE_BOUNDARY.finditer(text))
-    return text[: boundaries[-1].start()] if boundaries else ""
-
-
-def remove_links(sentence: str) -> str:
-    """Remove URLs, together with the clause that only points at one."""
-    head, *tails = URL.split(LINK_ASIDE.sub("", sentence))
-    if not tails and not head.endswith(":"):
-        return head
-    if not POINTER_END.search(head):
-        return head if count_words(head) > 1 else ""
-    shortened_head = remove_last_clause(head)
-    if shortened_head or count_words(head) <= MAX_POINTER_WORDS:
-        return shortened_head
-    return POINTER_END.sub("", head)
-
-
-def remove_notice(sentence: str) -> str:
-    """Keep the clauses that precede a notice."""
-    notice = NOTICE.search(sentence)
-    if not notice:
-        return sentence
-    head = remove_last_clause(sentence[: notice.start()])
-    return head if PRODUCT_NOUN.search(head) else ""
-
-
-def split_translations(sentence: str) -> list[str]:
-    if sentence.isascii():
-        return [sentence]
-    english_head = ENGLISH_HEAD.match(sentence)
-    if english_head and count_words(english_head[1]) > MIN_ENGLISH_WORDS:
-        return [english_head[1], sentence[english_head.end() :]]
-    return TRANSLATION_BOUNDARY.split(sentence)
-
-
-def extract_sentences(text: str, name: ProjectName) -> list[str]:
-    """Split cleaned `text` into sentences without links, notices, filler or a leading name."""
-    text = URL.sub(lambda match: f" {match.group()} ", text) if "://" in text else text
-    sentences = []
-    for segment in SEGMENT_BOUNDARY.split(normalize_spaces(text)):
-        for mixed_sentence in split_sentences(segment):
-            for sentence in split_translations(mixed_sentence):
-                sentence = BRACKETED_TAG.sub("", remove_notice(remove_links(sentence)).strip())
-                sentence = sentence.strip(EDGE_PUNCTUATION)
-                sentences.append(remove_filler(name.remove_prefix(sentence)))
-    return [sentence for sentence in sentences if count_specific_words(sentence, frozenset())]
-
-
-def prefer_english(sentences: list[str], name: ProjectName) -> list[str]:
-    english = [sentence for sentence in sentences if is_latin_script(sentence)]
-    other = [sentence for sentence in sentences if not is_latin_script(sentence)]
-    has_english_half = count_specific_words(" ".join(english), name.words) >= MIN_ENGLISH_WORDS
-    has_english_statement = any(is_statement(sentence, name.words) for sentence in english)
-    return english if has_english_statement or has_english_half else other or english
-
-
-def join_sentences(sentences: Sequence[str]) -> str:
-    """Return the first sentence, and as many following ones as are needed and fit whole."""
-    summary = fit_sentence(sentences[0], MAX_SUMMARY_LENGTH)
-    for sentence in map(format_sentence, sentences[1:]):
-        if count_words(summary) >= SUFFICIENT_WORD_COUNT or not summary:
-            break
-        if SLOGAN.search(sentence) or get_comparison_key(sentence) in get_comparison_key(summary):
-            continue
-        separator = "" if summary.endswith("。") else " "
-        if len(summary + separator + sentence) > MAX_SUMMARY_LENGTH:
-            break
-        summary += separator + sentence
-    return summary
-
-
 def summarize_statements(sentences: list[str], name: ProjectName) -> str:
-    """Start at the first statement, unless it continues a short one that names the subject."""
-    for index, sentence in enumerate(sentences):
-        if is_statement(sentence, name.words):
-            is_continuation = index == 1 and CONTINUATION.match(sentence)
-            return join_sentences(sentences[0 if is_continuation else index :])
-    return ""
+    """Start at the first statement, or at the sentence that it continues."""
+    statements = [sentence for sentence in sentences if is_statement(sentence, name.words)]
+    if not statements:
+        return ""
+    first = statements[0]
+    if ADJECTIVE_LIST.match(first) and not PRODUCT_NOUN.search(first):
+        first = next(filter(is_noun_phrase, statements), first)
+    index = sentences.index(first)
+    is_continuation = index == 1 and CONTINUATION.match(first) and not SLOGAN.search(sentences[0])
+    return join_sentences(sentences[0 if is_continuation else index :])
 
 
 def iterate_opening_texts(outline: Outline, name: ProjectName) -> Iterator[str]:
@@ -173,39 +75,61 @@ def iterate_opening_texts(outline: Outline, name: ProjectName) -> Iterator[str]:
                 yield paragraph.text
     # A definition can follow any heading, such as a link to the documentation.
     for section in outline.early_sections:
-        yield from filter(
-            name.is_defined_by, (paragraph.text for paragraph in section.paragraphs[:3])
-        )
+        texts = (paragraph.text for paragraph in section.paragraphs[:MAX_CANDIDATE_COUNT])
+        yield from (text for text in texts if name.is_prefix_of(text) and name.is_defined_by(text))
+
+
+def iterate_readme_statements(
+    outline: Outline, name: ProjectName
+) -> Iterator[tuple[str, list[str]]]:
+    """Yield each opening text that starts with a statement, along with its sentences."""
+    for text in iterate_opening_texts(outline, name):
+        if not text or is_navigation(text) or is_notice(split_sentences(text)[0]):
+            continue
+        sentences = extract_sentences(text, name)
+        first = next(iter(sentences), "")
+        if not is_statement(first, name.words) or INSTRUCTION.search(first):
+            continue
+        is_descriptive = is_noun_phrase(first) or ACTION_VERB.match(first)
+        if name.is_subject_of(text) or (
+            is_descriptive and count_words(first) >= MIN_README_STATEMENT_WORDS
+        ):
+            yield text, sentences
 
 
 def find_readme_statement(outline: Outline, name: ProjectName) -> str:
-    """Prefer a sentence about the project by name ("Acme is a…") to one that names a kind of thing."""
-    candidates: list[tuple[int, list[str]]] = []
-    for text in iterate_opening_texts(outline, name):
-        if is_navigation(text) or is_notice(next(iter(split_sentences(text)), "")):
-            continue
-        sentences = prefer_english(extract_sentences(text, name), name)
-        if not sentences or not is_statement(sentences[0], name.words):
-            continue
-        first_sentence = sentences[0]
-        if INSTRUCTION.search(first_sentence):
-            continue
-        if name.is_subject_of(text):
-            candidates.append((0, sentences))
-        elif count_words(first_sentence) < MIN_README_STATEMENT_WORDS:
-            continue
-        elif PRODUCT_NOUN.search(first_sentence) or ACTION_VERB.match(first_sentence):
-            candidates.append((1, sentences))
+    """Return the first statement, unless a definition ("Acme is a…") follows closely."""
+    candidates = list(islice(iterate_readme_statements(outline, name), MAX_CANDIDATE_COUNT))
     if not candidates:
         return ""
-    return join_sentences(min(candidates[:3], key=lambda candidate: candidate[0])[1])
+    definitions = (sentences for text, sentences in candidates if name.is_defined_by(text))
+    return join_sentences(next(definitions, candidates[0][1]))
+
+
+def find_readme_tagline(outline: Outline, name: ProjectName) -> str:
+    """Return the first prose under the title, even if no rule recognizes it as a statement."""
+    section = outline.title_section or outline.sections[0]
+    for paragraph in section.paragraphs[:MAX_CANDIDATE_COUNT]:
+        text = paragraph.text
+        if paragraph.is_mostly_links or is_navigation(text) or text.endswith((":", "：")):
+            continue
+        sentences = extract_sentences(text, name)
+        if (
+            sentences
+            and count_words(sentences[0]) >= MIN_README_STATEMENT_WORDS
+            and not INSTRUCTION.search(text)
+        ):
+            return join_sentences(sentences)
+    return ""
 
 
 def is_informative(sentence: str, name: ProjectName) -> bool:
     """Return whether `sentence` is more than a question or the project's name."""
-    if sentence.endswith(("?", "？")) or name.matches(sentence.partition(" for ")[0]):
+    if sentence.endswith(("?", "？")) or count_specific_words(sentence, frozenset()) < 2:
         return False
-    return count_specific_words(sentence, frozenset()) >= 2 and (
+    if count_words(sentence) > 2 and PRODUCT_NOUN.search(sentence):
+        return True
+    return not name.matches(sentence.partition(" for ")[0]) and (
         count_specific_words(sentence, name.words) > 0 or count_words(sentence) > 2
     )
 
@@ -216,11 +140,12 @@ def is_navigation(text: str) -> bool:
 
 def read_description(description: str | None, name: ProjectName) -> list[str]:
     text = clean_text((description or "")[:MAX_DESCRIPTION_LENGTH])
-    return prefer_english(extract_sentences(text, name), name)
+    return extract_sentences(text, name)
 
 
-def build_summary(facts: RepositoryFacts, readme_statement: str) -> Summary:
-    name = ProjectName(facts.full_name)
+def build_summary(
+    facts: RepositoryFacts, name: ProjectName, readme_statement: str, readme_tagline: str
+) -> Summary:
     sentences = read_description(facts.description, name)
     if text := summarize_statements(sentences, name):
         return Summary(text, SummarySource.DESCRIPTION)
@@ -230,6 +155,8 @@ def build_summary(facts: RepositoryFacts, readme_statement: str) -> Summary:
     sentences.sort(key=lambda sentence: SLOGAN.search(sentence) is not None)
     if sentences and (text := join_sentences(sentences)):
         return Summary(text, SummarySource.SLOGAN)
+    if readme_tagline:
+        return Summary(readme_tagline, SummarySource.README)
     if facts.is_enriched or facts.readme_text:
         return Summary(UNDESCRIBED_SUMMARY, SummarySource.NONE)
     return Summary(

@@ -1,6 +1,6 @@
 """Well-known technologies: display name to the packages that indicate it, as glob patterns."""
 
-# These shape a whole project. They count even as development dependencies, as bundled apps list them.
+# These shape a whole project. Bundled apps list them as development dependencies, which count.
 FRAMEWORKS = {
     "Next.js": "next",
     "Nuxt": "nuxt",
@@ -69,7 +69,7 @@ LIBRARIES = {
     "AI SDK": "ai @ai-sdk/*",
     "LiteLLM": "litellm",
     "ONNX Runtime": "onnxruntime* ort",
-    "PostgreSQL": "pg postgres psycopg* asyncpg tokio-postgres */jackc/pgx */lib/pq org.postgresql:*",
+    "PostgreSQL": "pg postgres psycopg* asyncpg *-postgres */jackc/pgx */lib/pq org.postgresql:*",
     "MySQL": "mysql mysql2 pymysql mysqlclient */go-sql-driver/mysql com.mysql:* mysql:*",
     "SQLite": "sqlite3 better-sqlite3 aiosqlite rusqlite sqflite */go-sqlite3 modernc.org/sqlite",
     "MongoDB": "mongodb mongoose pymongo go.mongodb.org/*",
@@ -118,7 +118,7 @@ LIBRARIES = {
     "Tree-sitter": "tree-sitter web-tree-sitter",
     "FFmpeg": "ffmpeg-* fluent-ffmpeg imageio-ffmpeg",
     "yt-dlp": "yt-dlp",
-    "AWS SDK": "boto3 @aws-sdk/* aws-sdk-* aws/aws-sdk-php github.com/aws/* software.amazon.awssdk:*",
+    "AWS SDK": "boto3 @aws-sdk/* aws-sdk-* aws/aws-sdk-php github.com/aws/* *.awssdk:*",
     "OpenTelemetry": "opentelemetry* @opentelemetry/* go.opentelemetry.io/*",
     "Pydantic": "pydantic",
     "Zod": "zod",
@@ -140,12 +140,12 @@ LIBRARIES = {
 # Lint, test, documentation and packaging tools, and compatibility shims.
 TOOLING = """
     *lint* *test* *mock* *prettier* *coverage* *assert* *junit* *jest* @types/* types-* *-stubs
-    typescript tslib tsx ts-node ruff black isort flake8* mypy* pyright pre-commit tox nox hypothesis
-    mocha chai cypress @playwright/* husky @biomejs/* *phpunit* *phpstan* *ginkgo *gomega */go-cmp
-    criterion insta sphinx* mkdocs* setuptools* wheel pip build twine typing-* *polyfill* *lombok
-    golang.org/x/* importlib-* exceptiongroup tomli colorama packaging six
-    @babel/* babel-* *webpack* *-loader esbuild vite rollup postcss* bandit *dotenv* certifi cc
-    cupertino_icons path_provider flutter_localizations
+    typescript tslib tsx ts-node ruff black isort flake8* mypy* pyright pre-commit tox nox
+    hypothesis mocha chai cypress @playwright/* husky @biomejs/* *phpunit* *phpstan* *ginkgo *gomega
+    */go-cmp criterion insta sphinx* mkdocs* setuptools* wheel pip build twine typing-* *polyfill*
+    *lombok golang.org/x/* importlib-* exceptiongroup tomli colorama packaging six @babel/* babel-*
+    *webpack* *-loader esbuild vite rollup postcss* bandit *dotenv* certifi cc cupertino_icons
+    path_provider flutter_localizations
 """
 
 ROOT_FILE_TECHNOLOGIES = {

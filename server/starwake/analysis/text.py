@@ -12,7 +12,7 @@ CJK_CHARACTERS_PER_WORD = 1.7
 WORD = re.compile(rf"[^\W_{CJK_RANGE}]+")
 NON_LATIN_LETTER = re.compile(r"[^\W\d_\x00-\u024f\u1e00-\u1eff]")
 # The scheme has no word boundary: archived descriptions lose the space before a link.
-URL = re.compile(r"(?:(?:https?|ftp)://|\bwww\.)[^\s<>()，。；）\u3400-\u9fff]*(?<![.,;:!?])", re.I)
+URL = re.compile(r"(?:(?:https?|ftp)://|www\.)[^\s<>()，。；）\u3400-\u9fff]*(?<![.,;:!?])", re.I)
 
 SHORTCODE = re.compile(r":[a-z0-9_+-]{1,40}:")
 # Symbols, controls, format characters, surrogates, private use and enclosing marks.
@@ -25,7 +25,7 @@ HTML_TAG_NAMES = "a|b|i|p|u|br|em|img|div|span|strong|code|sub|sup|small|center|
 MARKUP_REPLACEMENTS = [
     (re.compile(pattern), replacement)
     for pattern, replacement in [
-        (r"!\[[^\[\]]{0,200}\]\([^()]{0,500}\)", " "),
+        (r"!\[[^\[\]]{0,200}\](?:\([^()]{0,500}\)|\[[^\[\]]{0,50}\])", " "),
         (r"\[([^\[\]]{0,200})\](?:\([^()]{0,500}\)|\[[^\[\]]{0,50}\])", r"\1"),
         (rf"(?i)</?(?:{HTML_TAG_NAMES})\b[^<>]{{0,500}}>|\[![A-Z]+\]", " "),
         (r"(?<!\w)</?([A-Za-z][\w -]{0,30}?) ?/?>", r"\1"),
@@ -44,7 +44,8 @@ PARENTHETICAL = re.compile(r" \([^()]*\)(?!\w)|（[^（）]*）")
 # A cut before one of these leaves a complete phrase.
 CLAUSE_BOUNDARY = re.compile(
     r"[;；，]| ?[—–]+ | - |—|: |：| \("
-    r"|, (?=(?:\w{3,}ing|which|where|with|without|while|so|but|plus|from|such as|all|then|no"
+    r"|, (?=(?:provid|enabl|mak|allow|offer|support|featur|bring|giv|lett|help|us|combin)ing )"
+    r"|, (?=(?:which|where|with|without|while|so|but|plus|from|such as|all|then|no"
     r"|built|based|powered|designed|written|made|and (?:it|its|is|you|a|an|the))\b)"
     r"| (?=(?:such as|including|so that|so you|while|without|powered by|built (?:on|with))\b)"
 )
@@ -54,7 +55,7 @@ DANGLING_WORDS = re.compile(
     re.I,
 )
 EDGE_PUNCTUATION = " ,;:|·•*=~—–-→，、；：｜"
-BRACKET_PAIRS = ("()", "（）", "[]", "“”", "「」", "【】")
+BRACKET_PAIRS = {"(": ")", "（": "）", "[": "]", "“": "”", "「": "」", "【": "】"}
 QUOTATION = re.compile(r'^["“「]([^"“”「」]*)["”」][.。]?$')
 MIN_CLAUSE_FRACTION = 0.4
 
@@ -107,7 +108,7 @@ def get_comparison_key(text: str) -> str:
 
 
 def remove_unclosed_bracket(text: str) -> str:
-    for opening, closing in BRACKET_PAIRS:
+    for opening, closing in BRACKET_PAIRS.items():
         if text.count(opening) > text.count(closing):
             head, _, tail = text.rpartition(opening)
             text = head or tail

@@ -8,6 +8,7 @@ from collections import Counter
 from dataclasses import dataclass
 
 from starwake.analysis import headings
+from starwake.analysis.filler import count_filler
 from starwake.analysis.headings import Outline
 from starwake.analysis.patterns import compile_phrases
 from starwake.analysis.readme import Readme, Section
@@ -15,22 +16,23 @@ from starwake.analysis.scoring import Part, format_count, scale_logarithmically,
 from starwake.analysis.summary import Summary, SummarySource
 from starwake.analysis.text import clean_text, count_words, split_sentences
 from starwake.analysis.types import DeepDive, RepositoryFacts
-from starwake.analysis.wording import count_filler
 
 MAX_PITCH_LENGTH = 4000
 MAX_CLEAR_README_WORDS = 6000
 MIN_SECTION_WORDS = 12
 
 ALTERNATIVE = compile_phrases(
-    "alternatives?, replace(?:s|ment)?, instead of, drop-in, unlike, compared (?:to|with), rather than",
+    """alternatives?, replace(?:s|ment)?, instead of, drop-in, unlike, compared (?:to|with),
+    rather than""",
     "替代, 代替, 平替, 取代, 相比, 不同于, 대체, 대신, альтернатив",
 )
 BURDEN = compile_phrases(
-    r"""without, no (?:more|need|longer), tired of, tedious, painful, hassle, frustrat\w+, struggl\w+,
-    hard to, difficult, expensive, manually, error-prone, boilerplate, bloat\w*, lock-in, sav(?:es?|ing) (?:you|time),
-    reduces?, eliminates?, avoids?, simplif(?:y|ies), automat(?:es?|ically), solves?""",
-    """无需, 不用, 不再, 告别, 繁琐, 麻烦, 痛点, 解决, 节省, 降低, 简化, 自动, 一键, 不要, 自動, 없이, 자동, без\\b,
-    автоматич""",
+    r"""without, no (?:more|need|longer), tired of, tedious, painful, hassle, frustrat\w+,
+    struggl\w+, hard to, difficult, expensive, manually, error-prone, boilerplate, bloat\w*,
+    lock-in, sav(?:es?|ing) (?:you|time), reduces?, eliminates?, avoids?, simplif(?:y|ies),
+    automat(?:es?|ically), solves?""",
+    """无需, 不用, 不再, 告别, 繁琐, 麻烦, 痛点, 解决, 节省, 降低, 简化, 自动, 一键, 不要, 自動,
+    없이, 자동, без\\b, автоматич""",
 )
 INSTALL_COMMAND = re.compile(
     r"\b(?:install|npx|uvx|docker (?:run|compose)|go get|git clone|cargo add)\b"
@@ -44,11 +46,20 @@ GRAMMAR_WORD = re.compile(r"\b(?:the|a|an|to|of|and|is|it|for|with|that|you|your
 
 
 @dataclass(frozen=True)
+class Pitch:
+    """The description, the README's introduction and its rationale, without keyword lists."""
+
+    prose: str
+    has_rationale: bool
+    has_keyword_list: bool
+
+
+@dataclass(frozen=True)
 class Presentation:
     """How a project presents itself."""
 
     readme: Readme
-    outline: Outline
+    pitch: Pitch
     summary: Summary
     readme_statement: str
     deep_dive: DeepDive
@@ -78,41 +89,42 @@ def is_keyword_list(sentence: str) -> bool:
     return sentence.isascii() and len(keywords) >= 25 and not GRAMMAR_WORD.search(sentence)
 
 
-def split_pitch(facts: RepositoryFacts, outline: Outline) -> tuple[str, bool]:
-    """Return the description, introduction and rationale without keyword lists, and if it had any."""
+def read_pitch(facts: RepositoryFacts, outline: Outline) -> Pitch:
+    rationale = get_prose(outline.find_sections(headings.MOTIVATION))
     description = clean_text((facts.description or "")[:MAX_PITCH_LENGTH])
-    texts = [
-        description,
-        get_prose(outline.opening_sections),
-        get_prose(outline.find_sections(headings.MOTIVATION)),
-    ]
-    lines = "\n".join(texts).splitlines()
+    lines = "\n".join([description, get_prose(outline.opening_sections), rationale]).splitlines()
     sentences = [sentence for line in lines for sentence in split_sentences(line)]
     prose = [sentence for sentence in sentences if not is_keyword_list(sentence)]
-    return "\n".join(prose), len(prose) < len(sentences)
+    reasons = [line for line in rationale.splitlines() if not is_keyword_list(line)]
+    return Pitch(
+        prose="\n".join(prose),
+        has_rationale=count_words(" ".join(reasons)) >= MIN_SECTION_WORDS,
+        has_keyword_list=len(prose) < len(sentences),
+    )
 
 
 def score_pain(facts: RepositoryFacts, presentation: Presentation) -> list[Part]:
-    pitch, _ = split_pitch(facts, presentation.outline)
-    names_alternative = bool(ALTERNATIVE.search(pitch))
-    names_burden = bool(BURDEN.search(pitch))
+    pitch = presentation.pitch
+    names_alternative = bool(ALTERNATIVE.search(pitch.prose))
+    names_burden = bool(BURDEN.search(pitch.prose))
     if facts.forks is None:
         demand = Part(1.5)
     else:
         points = 3 * scale_logarithmically(facts.forks, 30, 20_000)
         demand = Part(points, f"{format_count(facts.forks, 'fork')} as a sign of demand")
-    checks = [("work it saves", 2.0, names_burden), ("tool it replaces", 1.5, names_alternative)]
-    if not facts.is_enriched:
-        passed, _ = score_checklist(checks, "The description names the")
-        return [Part(2.5, "README not read yet"), passed, demand]
-    rationale = get_prose(presentation.outline.find_sections(headings.MOTIVATION))
-    has_rationale = count_words(rationale) >= MIN_SECTION_WORDS and not is_keyword_list(rationale)
     checks = [
-        ("reason it exists", 2.0, has_rationale),
+        ("the work it saves", 2.0, names_burden),
+        ("what it replaces", 1.5, names_alternative),
+    ]
+    if not facts.is_enriched:
+        passed, _ = score_checklist(checks, "The description states", "Does not state")
+        return [Part(2.5, "README not read yet"), passed, demand]
+    checks = [
+        ("why it exists", 2.0, pitch.has_rationale),
         *checks,
         ("use cases", 1.0, bool(presentation.deep_dive.use_cases)),
     ]
-    passed, failed = score_checklist(checks, "States the")
+    passed, failed = score_checklist(checks, "States", "Does not state")
     has_statement = presentation.summary.source in {SummarySource.DESCRIPTION, SummarySource.README}
     return [Part(float(has_statement)), passed, demand, failed]
 
@@ -129,12 +141,11 @@ def score_description(summary: Summary) -> Part:
 
 
 def score_clarity(facts: RepositoryFacts, presentation: Presentation) -> list[Part]:
-    readme, outline = presentation.readme, presentation.outline
+    readme, pitch = presentation.readme, presentation.pitch
     description = score_description(presentation.summary)
-    pitch, has_keyword_list = split_pitch(facts, outline)
-    filler_count = count_filler(pitch)
+    filler_count = count_filler(pitch.prose)
     penalties = []
-    if has_keyword_list:
+    if pitch.has_keyword_list:
         penalties.append(Part(-3, "Padded with keywords"))
     if filler_count >= (3 if facts.is_enriched else 1):
         points = -1 if filler_count < 6 else -2
@@ -150,12 +161,12 @@ def score_clarity(facts: RepositoryFacts, presentation: Presentation) -> list[Pa
     code_blocks = [block for section in readme.sections for block in section.code_blocks]
     has_setup = any(headings.INSTALLATION.search(section.title) for section in readme.sections)
     checks = [
-        ("opening statement", 1.5, bool(presentation.readme_statement)),
-        ("feature list", 2.0, len(presentation.deep_dive.core_features) >= 3),
+        ("a clear opening", 1.5, bool(presentation.readme_statement)),
+        ("features", 2.0, len(presentation.deep_dive.core_features) >= 3),
         ("setup steps", 1.5, has_setup or any(map(INSTALL_COMMAND.search, code_blocks))),
         ("code examples", 1.0, not all(map(INSTALL_COMMAND.search, code_blocks))),
         ("pictures", 1.0, not all(map(BADGE_URL.search, readme.image_urls))),
-        ("docs link", 1.0, any(map(DOCUMENTATION_URL.search, readme.link_urls))),
+        ("links to docs", 1.0, any(map(DOCUMENTATION_URL.search, readme.link_urls))),
     ]
-    passed, failed = score_checklist(checks, "README:")
+    passed, failed = score_checklist(checks, "The README has", "Could not find")
     return [passed, *penalties, description, failed]

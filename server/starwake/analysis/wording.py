@@ -1,14 +1,14 @@
-"""Classifies a sentence as a notice, a slogan or a statement, and removes marketing filler."""
+"""Classifies a sentence as a notice, a slogan, an instruction or a statement."""
 
 import re
 
 from starwake.analysis.patterns import compile_phrases, join_phrases
-from starwake.analysis.text import count_words, normalize_spaces
+from starwake.analysis.text import count_words, is_latin_script
 
-NOT_AGENT_NOUN = (
-    r"\w*(?:other|ever|power)|together|better|faster|smarter|after|under|super|developer"
+NOT_AGENT_NOUN = join_phrases(
+    r"""\w*other, \w*ever, \w*power, together, better, faster, smarter, after, under, super, former,
+    developer, creator, author, maintainer, contributor, customer, beginner, order, number"""
 )
-NOT_AGENT_NOUN += r"|creator|author|maintainer|contributor|former|order|number|customer|beginner"
 # Nouns that name a kind of project. The last expression covers "parser", "emulator" and the like.
 PRODUCT_NOUN = compile_phrases(
     rf"""librar(?:y|ies), lib, frameworks?, \w*tools?, tooling, \w*kits?, toolchain, toolset,
@@ -22,56 +22,73 @@ PRODUCT_NOUN = compile_phrases(
     components?, widget, integration, alternative, replacement, store, cache, index, queue, harness,
     pipeline, workspace, ide, cms, crm, erp, orm, vpn, wallet, daemon, distribution, environment,
     algorithms?, config(?:uration)?s?, dotfiles, icons?, fonts?, boilerplate, sandbox, panel,
-    management, automation, actions?, workflows?, infrastructure, solution,
-    \w+ilation, (?!{NOT_AGENT_NOUN})\w{{3,}}[eo]r""",
-    """工具, 框架, 平台, 系统, 系統, 库, 应用, 软件, 客户端, 插件, 引擎, 助手, 模型, 教程, 器, 服务, 脚本,
-    合集, 指南, ツール, アプリ, ライブラリ, 도구, 앱, 라이브러리""",
+    management, automation, actions?, workflows?, infrastructure, solution, \w+ilation,
+    (?!{NOT_AGENT_NOUN}\b)\w{{3,}}[eo]r""",
+    """工具, 框架, 平台, 系统, 系統, 库, 应用, 软件, 客户端, 插件, 引擎, 助手, 模型, 教程, 器, 服务,
+    脚本, 合集, 指南, ツール, アプリ, ライブラリ, 도구, 앱, 라이브러리""",
 )
 # Verbs that open a sentence about what the project does.
 ACTION_VERB = re.compile(
     join_phrases(
         """access, add, allow, analy[sz]e, automate, back up, block, browse, build, capture, check,
-        collect, compile, connect, control, convert, create, debug, deploy, detect, display,
-        download, edit, enable, explore, export, extract, find, fine-tune, generate, give, help,
-        host, import, inspect, integrate, keep, learn, let, manage, mirror, monitor, orchestrate,
-        organi[sz]e, parse, play, provide, read, record, remove, render, run, scan, scrape, search,
-        send, serve, share, show, store, stream, sync, test, track, train, transfer, translate,
-        turn, use, view, visuali[sz]e, watch, write"""
+        collect, compile, compress, connect, control, convert, create, debug, deploy, detect,
+        display, download, edit, enable, explore, export, extract, fetch, find, fine-tune,
+        format, generate, give, help, host, implement, import, inspect, integrate, keep, learn,
+        let, list, manage, measure, mirror, monitor, orchestrate, organi[sz]e, parse, play,
+        print, provide, push, read, record, remove, render, return, run, scan, scrape, search,
+        send, serve, share, show, store, stream, summari[sz]e, sync, test, track, train,
+        transfer, transform, translate, turn, use, view, visuali[sz]e, watch, write"""
     )
     + r"(?:e?s)? ",
     re.I,
 )
-PURPOSE = re.compile(
-    r"\w (?:for|in|with) (?:\w+ ){0,2}(?:[A-Z.]|[a-z]+[A-Z])"
-)  # "Icons for Neovim"
+# A caption that opens with one of these is about operating the project, not about its purpose.
+OPERATING_VERB = compile_phrases(
+    """us(?:e|ing), run(?:ning)?, add(?:ing)?, import, enabl(?:e|ing), build(?:ing)?, test(?:ing)?,
+    check, keep, provide, help, creat(?:e|ing), connect, [gs]etting, updating, starting, working""",
+)
+NOT_A_TASK = compile_phrases("is, are, will, demo, things, ^watch")
+GERUND_PHRASE = re.compile(
+    r"(?!\w*thing|[Ee]xisting|During)\w{3,}ing \w|[\w-]+ \w{3,}ing(?: \(|\.?$)"
+)
+# A phrase that names a technology, as in "Icons for Neovim".
+PURPOSE = re.compile(r"\w (?:for|in|with) (?:\w+ ){0,2}(?:[A-Z.]|[a-z]+[A-Z])")
 # Calls to action, pointers and housekeeping: nothing about what the project does.
 NOTICE = compile_phrases(
-    r"""please, star (?:us|it|this|the repo), (?:give|leave|drop) (?:\w+ ){1,2}star, follow (?:us|me),
-    join (?:us|our|the), sponsor(?:s|ed|ship)?, donat\w+, hiring, contributions? (?:are )?welcome,
-    (?:prs?|pull requests?) (?:are )?(?:welcome|accepted|ignored), help us, (?:has |have |was )?moved (?:to|here),
-    no longer (?:\w+ )?(?:maintained|developed|supported), mirror only, (?:is|been) (?:now )?(?:archived|deprecated),
+    r"""please, star (?:us|it|this|the repo), (?:give|leave|drop) (?:\w+ ){1,2}star,
+    follow (?:us|me), join (?:us|our|the), sponsored by, (?:a|our) sponsors?, ^sponsor,
+    sponsor(?:ing)? (?:us|me|this|the), donate (?:to us|via|here), donations are, we.{1,2}re hiring,
+    contributions? (?:are )?welcome, (?:prs?|pull requests?) (?:are )?(?:welcome|accepted|ignored),
+    help us, (?:has |have |was )?moved (?:to|here),
+    no longer (?:\w+ )?(?:maintained|developed|supported), mirror only,
+    (?:is|been) (?:now )?(?:archived|deprecated),
     (?:official|main|canonical) (?:repo|repository|source) is, only official, licensed under,
-    (?:report|file|submit|log) (?:\w+ )?(?:issues|bugs) (?:at|to|on|in|here), for more (?:info\w*|details),
-    (?:learn|read|find out) more, click here, this readme, copyright, thanks? (?:to|you),
-    trusted by, backed by, not affiliated, waitlist, (?:is|are) now (?:available|live|out), \d+% off""",
-    r"""^(?:see|visit|check out|refer|try|sign up|contact|note|warning|important|news|new:|update:)\b,
+    (?:report|file|submit|log) (?:\w+ )?(?:issues|bugs) (?:at|to|on|in|here),
+    for more (?:info\w*|details), (?:learn|read|find out) more, click here, this readme,
+    copyright (?:\(c|\d+),
+    ^thanks?, ^trusted by, ^backed by, not affiliated, the waitlist,
+    (?:is|are) now (?:available|live|out), \d+% off""",
+    r"""^see (?!\w+ your),
+    ^(?:visit|check out|refer|try|sign up|contact (?:us|me))\b,
+    ^(?:note|warning|important|news|new|update|contact) ?[:!],
     ^(?:docs?|documentation|website|homepage|demo|discord|telegram|download)s?(?: here| at)?\W*$,
-    ^(?:pronounced|formerly|previously|maintained by|supported by|made with|created by|developed by)\b,
-    ^\W*(?:\w+ )?20\d\d\b\S*:, 欢迎(?!来到), 歡迎, 赞助, 交流群, 加群, [Qq]群, 公众号, 官网, 求\s?star, 点个,
-    停止维护, 仅供学习, 免责""",
+    ^(?:pronounced|formerly|previously|made with|(?:maintained|supported|created|developed) by)\b,
+    ^\W*(?:\w+ )?20\d\d\b\S*:, 欢迎(?!来到), 歡迎, 赞助, 交流群, 加群, [Qq]群, 公众号, 官网,
+    求\s?star, 点个, 停止维护, 仅供学习, 免责""",
 )
 # Steps to install or configure the project.
 INSTRUCTION = compile_phrases(
-    r"""(?:pip|npm|pnpm|yarn|brew|cargo|go|apt|winget|gem|uv) (?:install|add|i|get), git clone, npx,
-    docker (?:run|pull), make sure, (?:follow|see) (?:the|these|our), the following, to get started""",
-    r"""^(?:install|clone|cd|(?:path|option|method) \w:|sign in|log in|restart|requires?|step \d)\b(?![-:]), ^to (?:install|use|run),
-    ^download (?:the|it|from)\b""",
+    r"""(?:pip|npm|pnpm|yarn|brew|cargo|go|apt|winget|gem|uv) (?:install|add|i|get|test|run \w+$),
+    git clone, npx, docker (?:run|pull), make sure, installation is,
+    (?:follow|see) (?:the|these|our), the following, to get started""",
+    r"""^(?:install|clone|cd|sign in|log in|restart|requires?|step \d)\b(?![-:]),
+    ^to (?:install|use|run), ^(?:path|option|method) \w:, ^download (?:the|it|from)\b""",
 )
 SLOGAN = compile_phrases(
-    """you(?:'ll| will)? (?:ever )?need, you (?:like|love|deserve), your dreams, re-?imagin\\w+,
-    re-?invented, redefined, done right, made (?:simple|easy), simplified, just works, that works,
-    for (?:everyone|humans|the rest of us), the future of, speed of thought, your way,
-    make it yours, say (?:goodbye|hello), welcome to, superpowers, nothing you, why""",
+    """you(?:'ll| will)? (?:ever )?need, you (?:like|love|deserve), your dreams,
+    re-?imagin(?:ed|ation), re-?invented, redefined, done right, made (?:simple|easy), simplified,
+    just works, that works, for (?:everyone|humans|the rest of us), the future of, speed of thought,
+    your way, make it yours, say (?:goodbye|hello), welcome to, superpowers, nothing you, why""",
     r"[?？]$, 集大成",
 )
 # Words that say only that this is a repository.
@@ -82,70 +99,11 @@ GENERIC_WORDS = compile_phrases(
     "官方, 仓库, 开源, 项目",
 )
 
-FILLER = join_phrases(
-    r"""(?:blazing(?:ly)?|lightning|insanely|ridiculously|incredibly|ultra|super)[ -]?(?:fast|quick),
-    (?:world|best|first)[ -](?:in-)?class(?= (?!support|citizen)), industry[ -]leading, next[ -]gen(?:eration)?,
-    cutting[ -]edge, state[ -]of[ -]the[ -]art, battle[ -]tested(?! by| at| in), feature[ -](?:rich|packed),
-    (?:production|enterprise|industrial)[ -](?:grade|ready), brand[ -]new, game[ -]changing,
-    award[ -]winning, one and only, world['’]s (?:most \w+|first|best|\w+est|leading), \#1, no\. ?1,
-    most (?:popular|powerful|advanced|loved|complete|intelligent|comprehensive), powerful, ultimate,
-    revolutionary, amazing, incredible, stunning, gorgeous, beautiful, elegant, delightful, sleek,
-    premier, definitive, leading(?! to| zero), seamless, effortless, supercharged, groundbreaking,
-    best(?![ -](?:practi|of|for|way|effort|match))"""
+SUBORDINATE_OPENING = re.compile(
+    r"(?:if|on|when|as|after|since|while|for|we|i|our|you|available) ", re.I
 )
-FILLER_ADVERB = re.compile(
-    r" (?:seamlessly|effortlessly|beautifully|with ease)\b(?! and)"
-    r"|^(?:seamlessly|effortlessly) (?!and)",
-    re.I,
-)
-# Filler counts only before a noun or another adjective: "is powerful" would lose its predicate.
-LEADING_FILLER = re.compile(
-    rf"(?<![\w#/-])(?P<article>(?:an?|the) )?(?:(?:very|most|more|extremely|truly) )?{FILLER}"
-    r"(?:,? (?:and|yet|but|&)|,)? (?=(?P<next>[\w.]+))",
-    re.I,
-)
-COORDINATED_FILLER = re.compile(
-    rf"^(?P<head>(?:(?:an?|the) )?[\w-]+(?:, [\w-]+)*),? (?:and|yet|but|&) {FILLER},?(?= \w)", re.I
-)
-FUNCTION_WORD = re.compile(
-    r"(?:and|or|for|to|in|on|with|of|by|as|at|than|that|when|it|enough|way|is|are)$", re.I
-)
-COPULA_END = re.compile(r"\b(?:is|are|be|it|them|and|yet|but|more|as|so) $", re.I)
-CHINESE_FILLER = re.compile(
-    r"(?:功能)?(?:最强大?|强大|极致|优雅|革命性|下一代|新一代|业界领先|全网最[全强])(?:的|、|且)"
-)
+MAX_MODIFIER_WORDS = 8
 MIN_STATEMENT_WORDS = 7
-
-
-def choose_article(word: str) -> str:
-    if word[:2].isupper():  # An initialism is read letter by letter.
-        return "an" if word[0] in "AEFHILMNORSX" else "a"
-    return "an" if re.match(r"[aeio]|u(?!s[ea]|ni|ti)", word, re.I) else "a"
-
-
-def replace_filler(match: re.Match[str]) -> str:
-    article = match["article"] or ""
-    preceding_text = match.string[max(match.start() - 10, 0) : match.start()]
-    is_predicate = not article and COPULA_END.search(preceding_text)
-    if is_predicate or FUNCTION_WORD.match(match["next"]):
-        return match.group()
-    if article.lower() in {"a ", "an "}:
-        return article[0] + choose_article(match["next"])[1:] + " "
-    return "" if match.start() == 0 else article
-
-
-def remove_filler(text: str) -> str:
-    text = CHINESE_FILLER.sub("", FILLER_ADVERB.sub("", text))
-    text = COORDINATED_FILLER.sub(r"\g<head>", text)
-    for _ in range(3):  # Each pass removes one of several adjacent adjectives.
-        text, replacement_count = LEADING_FILLER.subn(replace_filler, text)
-        if not replacement_count:
-            break
-    return normalize_spaces(text)
-
-
-def count_filler(text: str) -> int:
-    return len(LEADING_FILLER.findall(text))
 
 
 def is_notice(sentence: str) -> bool:
@@ -156,6 +114,25 @@ def count_specific_words(sentence: str, name_words: frozenset[str]) -> int:
     """Count the words that are neither generic nor part of the repository's own name."""
     words = re.split(r"[\W_]+", GENERIC_WORDS.sub(" ", sentence).casefold())
     return count_words(" ".join(word for word in words if word not in name_words))
+
+
+def is_task(caption: str) -> bool:
+    """Return whether `caption` names a task, as "Export to PDF" and "Rate limiting" do."""
+    is_verb_phrase = ACTION_VERB.match(caption) or GERUND_PHRASE.match(caption)
+    return (
+        bool(is_verb_phrase)
+        and not OPERATING_VERB.match(caption)
+        and not NOT_A_TASK.search(caption)
+    )
+
+
+def is_noun_phrase(sentence: str) -> bool:
+    """Return whether `sentence` opens by naming a kind of project, as in "A tiny CSV parser…"."""
+    noun = PRODUCT_NOUN.search(sentence)
+    if not noun or SUBORDINATE_OPENING.match(sentence):
+        return False
+    modifier_count = count_words(sentence[: noun.start()])
+    return modifier_count <= MAX_MODIFIER_WORDS or not is_latin_script(sentence)
 
 
 def is_statement(sentence: str, name_words: frozenset[str]) -> bool:

@@ -1,0 +1,77 @@
+"""Removes marketing adjectives and adverbs, and repairs the grammar around them."""
+
+import re
+
+from starwake.analysis.patterns import join_phrases
+from starwake.analysis.text import normalize_spaces
+
+FILLER = join_phrases(
+    r"""(?:blazing(?:ly)?|lightning|insanely|incredibly|ultra|super)[ -]?(?:fast|quick),
+    (?:world|best|first)[ -](?:in-)?class(?= (?!support|citizen)), industry[ -]leading,
+    next[ -]gen(?:eration)?, cutting[ -]edge, state[ -]of[ -]the[ -]art,
+    battle[ -]tested(?! by| at| in), feature[ -](?:rich|packed),
+    (?:production|enterprise|industrial)[ -](?:grade|ready), brand[ -]new, game[ -]changing,
+    award[ -]winning, one and only, world['’]s (?:most \w+|first|best|\w+est|leading), \#1, no\. ?1,
+    most (?:popular|powerful|advanced|loved|complete|intelligent|comprehensive), powerful, ultimate,
+    revolutionary, amazing, incredible, stunning, gorgeous, beautiful, elegant, delightful, sleek,
+    premier, definitive, leading(?! to| zero), seamless, effortless, supercharged, groundbreaking,
+    (?:^|(?<=^the ))(?:best|fastest|largest|easiest)(?![ -](?:practi|of|for|way|effort|match))""",
+)
+FILLER_ADVERB = re.compile(
+    r"(?<=\w) (?:seamlessly|effortlessly|beautifully|with ease)\b(?! and)"
+    r"|(?:^|(?<=: ))(?:seamlessly|effortlessly) (?!and)",
+    re.I,
+)
+# Filler counts only before a noun or another adjective: "is powerful" would lose its predicate.
+LEADING_FILLER = re.compile(
+    rf"(?<![\w#/-])(?P<article>(?:an?|the) )?(?:(?:very|most|more|extremely|truly) )?{FILLER}"
+    r"(?:,? (?:and|yet|but|&)|,)? (?=(?P<next>[\w.]+))",
+    re.I,
+)
+ADJECTIVE = join_phrases(
+    r"""\w+(?:ive|ble|ple|al|ent|ed|ful|ic|ous|less|weight), fast, modern, free, small, tiny, clean,
+    secure, robust, easy, new"""
+)
+# Filler that follows another adjective goes with the comma or conjunction between them.
+COORDINATED_FILLER = re.compile(
+    rf"\b(?P<head>{ADJECTIVE})(?:,? (?:and|yet|but|&)|,) {FILLER}(?= (?!and\b|yet\b)\w)", re.I
+)
+FUNCTION_WORD = re.compile(
+    r"(?:and|or|for|to|in|on|with|of|by|as|at|than|that|when|it|enough|way|is|are)$", re.I
+)
+COPULA_END = re.compile(r"\b(?:is|are|be|it|them|and|yet|but|more|as|so) $", re.I)
+CHINESE_FILLER = re.compile(
+    r"(?:功能)?(?:最强大?|最好用|强大|极致|优雅|革命性|下一代|新一代|业界领先|全网最[全强])(?:的|、|且)"
+)
+MAX_ADJACENT_FILLER_COUNT = 3
+
+
+def choose_article(word: str) -> str:
+    if word[:2].isupper():  # An initialism is read letter by letter.
+        return "an" if word[0] in "AEFHILMNORSX" else "a"
+    return "an" if re.match(r"[aeio]|u(?!s[ea]|ni|ti)", word, re.I) else "a"
+
+
+def replace_filler(match: re.Match[str]) -> str:
+    article = match["article"] or ""
+    preceding_text = match.string[max(match.start() - 10, 0) : match.start()]
+    is_predicate = not article and COPULA_END.search(preceding_text)
+    if is_predicate or FUNCTION_WORD.match(match["next"]):
+        return match.group()
+    if article.lower() in {"a ", "an "}:
+        return article[0] + choose_article(match["next"])[1:] + " "
+    return "" if match.start() == 0 else article
+
+
+def remove_filler(text: str) -> str:
+    text = CHINESE_FILLER.sub("", FILLER_ADVERB.sub("", text))
+    text = COORDINATED_FILLER.sub(r"\g<head>", text)
+    for _ in range(MAX_ADJACENT_FILLER_COUNT):
+        text, replacement_count = LEADING_FILLER.subn(replace_filler, text)
+        if not replacement_count:
+            break
+    return normalize_spaces(text)
+
+
+def count_filler(text: str) -> int:
+    return len(LEADING_FILLER.findall(text))

@@ -1,0 +1,126 @@
+"""Splits a description or a paragraph into clean sentences, and joins them into a summary."""
+
+import re
+from collections.abc import Sequence
+
+from starwake.analysis.filler import remove_filler
+from starwake.analysis.project_name import ProjectName
+from starwake.analysis.text import (
+    CJK_RANGE,
+    EDGE_PUNCTUATION,
+    URL,
+    count_words,
+    fit_sentence,
+    format_sentence,
+    get_comparison_key,
+    is_latin_script,
+    normalize_spaces,
+    split_sentences,
+)
+from starwake.analysis.wording import (
+    NOTICE,
+    PRODUCT_NOUN,
+    SLOGAN,
+    count_specific_words,
+    is_statement,
+)
+
+MAX_SUMMARY_LENGTH = 140
+MAX_POINTER_WORDS = 6
+MIN_ENGLISH_WORDS = 3
+SUFFICIENT_WORD_COUNT = 10  # Past this, a further sentence adds detail and not meaning.
+
+SEGMENT_BOUNDARY = re.compile(r" [|｜•]+ |｜|\s//\s| [-—–] (?=[A-Z]\w+ is an? )")
+# Where a text in one script runs into its translation without a full stop.
+TRANSLATION_BOUNDARY = re.compile(
+    rf"(?<=[{CJK_RANGE}）])[ /|,.!—–-]+(?=[A-Z][^{CJK_RANGE}]{{25,}}$)"
+    rf"|(?<=[.!])\s*(?=[{CJK_RANGE}])"
+)
+ENGLISH_HEAD = re.compile(
+    rf"([^{CJK_RANGE}]{{25,}}?[a-z.)])(?: ?[/|(（—–-]+ ?|[ ,，]+)(?=\w*[{CJK_RANGE}])"
+)
+LINK_ASIDE = re.compile(
+    rf" ?[(（\[][^()（）\[\]]{{0,60}}?{URL.pattern}[^()（）\[\]]{{0,60}}[)）\]]", re.I
+)
+BRACKETED_TAG = re.compile(r"^(?:\[[^\[\]]{1,40}\]|【[^【】]{1,40}】) ?(?=\w)| \[[^\[\]]{1,60}\]$")
+POINTER_END = re.compile(
+    r"(?:[:：>→]|(?:\bat|\bto|\bon|here|\bsee|\bvia|\bfrom|\bof|\bin|\bfor))\W*$", re.I
+)
+CLAUSE_BOUNDARY = re.compile(r"[，；;]|, | [-—–]+ ")
+OPAQUE_TOKEN = re.compile(r"\b[A-Za-z0-9]{32,}\b")  # A wallet address or a hash.
+
+
+def remove_last_clause(text: str) -> str:
+    boundaries = list(CLAUSE_BOUNDARY.finditer(text))
+    return text[: boundaries[-1].start()] if boundaries else ""
+
+
+def remove_links(sentence: str) -> str:
+    """Remove URLs, together with the clause that only points at one."""
+    head, *tails = URL.split(LINK_ASIDE.sub("", sentence))
+    if not tails and not head.endswith(":"):
+        return head
+    if not POINTER_END.search(head):
+        return head if count_words(head) > 1 else ""
+    shortened_head = remove_last_clause(head)
+    if shortened_head or count_words(head) <= MAX_POINTER_WORDS:
+        return shortened_head
+    return POINTER_END.sub("", head)
+
+
+def remove_notice(sentence: str) -> str:
+    """Keep the clauses that precede a notice."""
+    notice = NOTICE.search(sentence)
+    if not notice:
+        return sentence
+    head = remove_last_clause(sentence[: notice.start()])
+    return head if PRODUCT_NOUN.search(head) else ""
+
+
+def split_translations(sentence: str) -> list[str]:
+    if sentence.isascii():
+        return [sentence]
+    english_head = ENGLISH_HEAD.match(sentence)
+    if english_head and count_words(english_head[1]) > MIN_ENGLISH_WORDS:
+        return [english_head[1], sentence[english_head.end() :]]
+    return TRANSLATION_BOUNDARY.split(sentence)
+
+
+def extract_sentences(text: str, name: ProjectName) -> list[str]:
+    """Split cleaned `text` into sentences without links, notices, filler or a leading name."""
+    text = URL.sub(lambda match: f" {match.group()} ", text) if "://" in text else text
+    text = BRACKETED_TAG.sub("", OPAQUE_TOKEN.sub("", text))
+    sentences = []
+    for segment in SEGMENT_BOUNDARY.split(normalize_spaces(text)):
+        for mixed_sentence in split_sentences(segment):
+            for sentence in split_translations(mixed_sentence):
+                sentence = remove_notice(remove_links(sentence)).strip(EDGE_PUNCTUATION)
+                sentences.append(remove_filler(name.remove_prefix(sentence)))
+    return prefer_english(
+        [text for text in sentences if count_specific_words(text, frozenset())], name
+    )
+
+
+def prefer_english(sentences: list[str], name: ProjectName) -> list[str]:
+    english = [sentence for sentence in sentences if is_latin_script(sentence)]
+    other = [sentence for sentence in sentences if not is_latin_script(sentence)]
+    if not english or not other:
+        return sentences
+    has_english_half = count_specific_words(" ".join(english), name.words) >= MIN_ENGLISH_WORDS
+    has_english_statement = any(is_statement(sentence, name.words) for sentence in english)
+    return english if has_english_statement or has_english_half else other
+
+
+def join_sentences(sentences: Sequence[str]) -> str:
+    """Return the first sentence, and as many following ones as are needed and fit whole."""
+    summary = fit_sentence(sentences[0], MAX_SUMMARY_LENGTH)
+    for sentence in map(format_sentence, sentences[1:]):
+        if count_words(summary) >= SUFFICIENT_WORD_COUNT or not summary:
+            break
+        if SLOGAN.search(sentence) or get_comparison_key(sentence) in get_comparison_key(summary):
+            continue
+        separator = "" if summary.endswith("。") else " "
+        if len(summary + separator + sentence) > MAX_SUMMARY_LENGTH:
+            break
+        summary += separator + sentence
+    return summary
