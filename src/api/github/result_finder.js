@@ -1,0 +1,34 @@
+// The device's clock and GitHub's can disagree.
+const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
+
+function normalizeValue(value) {
+  return String(value ?? '')
+    .replace(/\r\n/g, '\n')
+    .trim();
+}
+
+/**
+ * Builds the `findResult` of a write that creates an issue, a comment or a review.
+ *
+ * @param {object} options
+ * @param {string} options.login The author.
+ * @param {object} options.fields Values that the created item has, such as `{body}`.
+ * @param {(since: string) => object} options.createListRequest Lists the candidates.
+ *   `since` is an ISO 8601 time shortly before the first attempt.
+ */
+export function createResultFinder(api, {login, fields, createListRequest}) {
+  return async sentAt => {
+    const earliestTime = sentAt - CLOCK_TOLERANCE_MS;
+    const since = new Date(earliestTime).toISOString();
+    const items = await api.fetchBody(createListRequest(since));
+    return items.find(
+      item =>
+        item.user?.login === login &&
+        Date.parse(item.created_at ?? item.submitted_at) >= earliestTime &&
+        Object.entries(fields).every(
+          ([name, value]) =>
+            normalizeValue(item[name]) === normalizeValue(value),
+        ),
+    );
+  };
+}

@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import {useStore} from './use_store';
+import {useWrite} from './use_write';
+
+/**
+ * Returns the write of a form. `draft` is cleared only when `onSubmit` succeeds.
+ * `onDone` navigates, so it gets the result only if the user is still on the form;
+ * otherwise a toast reports the outcome.
+ */
+export function useDraftSubmission(draft, {onSubmit, onDone}) {
+  const navigation = useNavigation();
+  const {messages} = useStore();
+  return useWrite(
+    async () => {
+      const result = await onSubmit().catch(error => {
+        if (!navigation.isFocused()) {
+          messages.showError(error);
+        }
+        throw error;
+      });
+      draft.clear();
+      if (navigation.isFocused()) {
+        onDone(result);
+      } else {
+        messages.showToast({text: 'Saved on GitHub'});
+      }
+    },
+    {showsErrorInline: true},
+  );
+}
