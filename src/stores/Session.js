@@ -1,8 +1,24 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {ApiError} from '../api/api_error';
-import {parseScopes} from '../api/github/scopes';
+import {cleanPastedToken, fetchAccount} from '../api/github/account';
+import {
+  authorizeInBrowser,
+  hasExpired,
+  refreshCredentials,
+  revokeCredentials,
+} from '../api/oauth';
+import {createTaskQueue} from '../utils/task_queue';
 
-const FINE_GRAINED_TOKEN_PREFIX = 'github_pat_';
+const MESSAGES = {
+  ended: 'GitHub ended your sign-in. Your notes are kept.',
+  notLoaded: 'Your saved sign-in could not be read from the keychain',
+  notSaved: 'Your sign-in could not be saved in the keychain. Try again.',
+  notRenewed:
+    'The keychain could not be updated, so you will need to sign in again next time',
+  notRemoved:
+    'You are still signed in: the keychain could not be updated. Try again.',
+  cacheNotCleared: 'Cached GitHub data could not be deleted. Use Clear cache.',
+};
 
 /**
  * The signed-in account. `credentials` stay in this closure and in the token
@@ -30,51 +46,174 @@ const Session = types
   }))
   .actions(self => {
     const {tokenStorage} = getEnv(self).services;
+    // Every change of `credentials` runs in this queue, so the token storage always matches.
+    const enqueueChange = createTaskQueue();
+    /** @type {import('../api/oauth').Credentials | null} */
     let credentials = null;
+    let pendingRenewal = null;
+
+    function showToast(text) {
+      getRoot(self).messages.showToast({text});
+    }
+
+    // Best effort: the device forgets the tokens whether or not the server is reachable.
+    function revokeInBackground(oauthCredentials) {
+      revokeCredentials(getRoot(self).api.feed, oauthCredentials).catch(
+        () => {},
+      );
+    }
+
+    function revokeCurrentCredentials() {
+      if (self.account?.authMethod === 'oauth') {
+        revokeInBackground(credentials);
+      }
+    }
+
+    /** Leaving an account deletes its cached data. */
+    async function switchAccount(account, newCredentials) {
+      const {api, connection} = getRoot(self);
+      const isLeavingAccount =
+        self.isSignedIn && self.accountId !== account?.id;
+      credentials = newCredentials;
+      api.loader.detachPendingFetches('github');
+      self.setAccount(account);
+      if (isLeavingAccount) {
+        await api.cache
+          .clear('github')
+          .catch(() => showToast(MESSAGES.cacheNotCleared));
+      } else {
+        // A new token of the same account may have other scopes.
+        connection.recordResume();
+      }
+    }
+
+    async function signIn(authMethod, newCredentials) {
+      const {github} = getRoot(self).api;
+      const user = await fetchAccount(github, newCredentials.accessToken);
+      const account = {...user, authMethod};
+      await enqueueChange(async () => {
+        await tokenStorage
+          .save({account, credentials: newCredentials})
+          .catch(cause => {
+            throw new Error(MESSAGES.notSaved, {cause});
+          });
+        revokeCurrentCredentials();
+        await switchAccount(account, newCredentials);
+      });
+    }
+
+    /** Resolves with the next credentials, or with null when GitHub issues none. */
+    async function fetchRenewedCredentials() {
+      if (!credentials.refreshToken) {
+        return null;
+      }
+      try {
+        return await refreshCredentials(getRoot(self).api.feed, credentials);
+      } catch (error) {
+        if (error.kind === 'unauthorized') {
+          return null;
+        }
+        throw error;
+      }
+    }
+
+    async function endRefusedSession() {
+      const error = new ApiError('unauthorized', {message: MESSAGES.ended});
+      // If this fails, the dead token is refused again at the next launch.
+      await tokenStorage.clear().catch(() => {});
+      getRoot(self).messages.showError(error);
+      await switchAccount(null, null);
+      return error;
+    }
+
+    async function replaceRejectedToken(rejectedToken) {
+      if (credentials === null) {
+        throw new ApiError('cancelled');
+      }
+      if (credentials.accessToken !== rejectedToken) {
+        return credentials.accessToken;
+      }
+      const renewed = await fetchRenewedCredentials();
+      if (renewed === null) {
+        throw await endRefusedSession();
+      }
+      await tokenStorage
+        .save({account: self.account, credentials: renewed})
+        .catch(() => showToast(MESSAGES.notRenewed));
+      credentials = renewed;
+      return renewed.accessToken;
+    }
 
     return {
-      hydrate: flow(function* () {
-        const stored = yield tokenStorage.load();
-        credentials = stored?.credentials ?? null;
-        self.account = stored?.account ?? null;
-      }),
-
-      signInWithToken: flow(function* (pastedToken) {
-        const accessToken = pastedToken.trim();
-        const {body, headers} = yield getRoot(self).api.github.sendWithToken(
-          {url: '/user'},
-          accessToken,
-        );
-        const account = {
-          id: body.id,
-          login: body.login,
-          avatarUrl: body.avatar_url,
-          authMethod: 'pat',
-          scopes: accessToken.startsWith(FINE_GRAINED_TOKEN_PREFIX)
-            ? null
-            : parseScopes(headers['x-oauth-scopes']),
-        };
-        yield tokenStorage.save({account, credentials: {accessToken}});
-        credentials = {accessToken};
+      setAccount(account) {
         self.account = account;
-      }),
-
-      getAccessToken() {
-        return credentials?.accessToken ?? null;
       },
 
-      renewAccessToken: flow(function* () {
-        yield self.signOut();
-        throw new ApiError('unauthorized');
+      /** An unreadable keychain starts the app signed out, and is left as it is. */
+      hydrate: flow(function* () {
+        try {
+          const stored = yield tokenStorage.load();
+          credentials = stored?.credentials ?? null;
+          self.account = credentials && stored.account;
+        } catch {
+          showToast(MESSAGES.notLoaded);
+        }
       }),
 
-      signOut: flow(function* () {
-        const {api} = getRoot(self);
-        credentials = null;
-        self.account = null;
-        api.loader.detachPendingFetches('github');
-        yield Promise.all([tokenStorage.clear(), api.cache.clear('github')]);
-      }),
+      /** Like `signInWithOAuth`, it replaces the current sign-in only when it succeeds. */
+      signInWithToken(pastedToken) {
+        return signIn('pat', {accessToken: cleanPastedToken(pastedToken)});
+      },
+
+      async signInWithOAuth() {
+        const {feed} = getRoot(self).api;
+        const newCredentials = await authorizeInBrowser(feed, getEnv(self));
+        try {
+          await signIn('oauth', newCredentials);
+        } catch (error) {
+          revokeInBackground(newCredentials);
+          throw error;
+        }
+      },
+
+      async getAccessToken() {
+        return credentials && hasExpired(credentials)
+          ? self.renewAccessToken(credentials.accessToken)
+          : (credentials?.accessToken ?? null);
+      },
+
+      /**
+       * Resolves with the token that replaces `rejectedToken`, refreshing once for
+       * all callers. It signs out only when GitHub refuses, never on a network error.
+       */
+      renewAccessToken(rejectedToken) {
+        if (pendingRenewal?.rejectedToken !== rejectedToken) {
+          const renewal = {rejectedToken};
+          renewal.promise = enqueueChange(() =>
+            replaceRejectedToken(rejectedToken),
+          ).finally(() => {
+            if (pendingRenewal === renewal) {
+              pendingRenewal = null;
+            }
+          });
+          pendingRenewal = renewal;
+        }
+        return pendingRenewal.promise;
+      },
+
+      /** Never rejects. If the token cannot be deleted, it says so and stays signed in. */
+      signOut() {
+        return enqueueChange(async () => {
+          try {
+            await tokenStorage.clear();
+          } catch {
+            showToast(MESSAGES.notRemoved);
+            return;
+          }
+          revokeCurrentCredentials();
+          await switchAccount(null, null);
+        });
+      },
     };
   });
 

@@ -1,1 +1,8 @@
-export default [];
+export default [
+  {
+    name: 'SignIn',
+    title: 'Sign in',
+    hidesTabBar: true,
+    getComponent: () => require('./SignIn').default,
+  },
+];
