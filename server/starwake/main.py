@@ -1,5 +1,6 @@
 """The ASGI application: `uvicorn starwake.main:app`."""
 
+import gc
 import logging
 
 from fastapi import FastAPI
@@ -51,3 +52,5 @@ def create_app(settings: Settings) -> FastAPI:
 
 disable_client_address_logs()
 app = create_app(get_settings())
+# Excludes imported objects from full collections, which would stall the current request.
+gc.freeze()

@@ -11,7 +11,7 @@ from starwake.feed.pick_rules import Candidate, PickRules
 from starwake.feed.queries import (
     SCORE_COLUMNS,
     SCORE_SUM,
-    compute_total_score,
+    TOTAL_SCORE,
     fetch_latest_day,
     get_window_start,
 )
@@ -93,14 +93,16 @@ def fetch_ids_by_name(session: Session, rules: PickRules) -> dict[str, int]:
     return dict(rows.all())
 
 
-def fetch_picks_by_id(session: Session, ids: list[int]) -> dict[int | None, schemas.Pick]:
-    return {
-        repository.id: schemas.Pick(
-            repo_full_name=repository.full_name,
-            repo_id=repository.github_id,
-            summary=repository.summary,
-            language=repository.language,
-            total_score=compute_total_score(repository.scores),
+def fetch_picks_by_id(session: Session, ids: list[int]) -> dict[int, schemas.Pick]:
+    statement = (
+        select(col(Repository.id), col(Repository.full_name).label("repo_full_name"))
+        .add_columns(
+            col(Repository.github_id).label("repo_id"),
+            col(Repository.summary),
+            col(Repository.language),
+            TOTAL_SCORE.label("total_score"),
         )
-        for repository in session.exec(select(Repository).where(col(Repository.id).in_(ids)))
-    }
+        .where(col(Repository.id).in_(ids))
+    )
+    rows = session.connection().execute(statement).mappings()
+    return {row["id"]: schemas.Pick.model_validate(row) for row in rows}
