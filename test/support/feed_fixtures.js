@@ -64,3 +64,27 @@ export function buildInsight(overrides) {
     ...overrides,
   };
 }
+
+export function buildDeepDive(overrides) {
+  return {
+    repoFullName: REPOSITORY.repoFullName,
+    techStack: ['Python', 'FastAPI'],
+    coreFeatures: ['Keeps tables and headings.'],
+    useCases: ['Index an archive of invoices.'],
+    isProvisional: false,
+    ...overrides,
+  };
+}
+
+export function buildSummary(overrides) {
+  const {repoFullName, repoId, summary, totalScore} = REPOSITORY;
+  return {
+    repoFullName,
+    repoId,
+    summary,
+    totalScore,
+    currentRank: 1,
+    rankListLanguage: null,
+    ...overrides,
+  };
+}

@@ -1,0 +1,85 @@
+import {TEST_TOKENS} from '../../../dev/test_logins';
+import {createTestStore} from '../../support/create_test_store';
+import {setUpTestServers} from '../../support/test_servers';
+
+const servers = setUpTestServers();
+const STAR = {method: 'PUT', path: '/user/starred/acme/pagefold'};
+
+function createStore(token = TEST_TOKENS.main) {
+  return createTestStore(servers, {token});
+}
+
+function countWrites() {
+  return servers.github.requests.filter(({method}) => method === 'PUT').length;
+}
+
+test('a write makes GitHub resources revalidate', async () => {
+  const {api, connection} = await createStore();
+  const revision = connection.getRevision('github');
+
+  await api.write(STAR);
+
+  expect(connection.getRevision('github')).toBeGreaterThan(revision);
+});
+
+test('a token without the scope is refused before sending', async () => {
+  const {api} = await createStore(TEST_TOKENS.noScopes);
+
+  await expect(api.write(STAR)).rejects.toThrow(
+    'Your sign-in lacks permission',
+  );
+  expect(countWrites()).toBe(0);
+});
+
+test('a fine-grained token is tried although it reports no scopes', async () => {
+  const {api} = await createStore(TEST_TOKENS.fineGrained);
+
+  await api.write(STAR);
+
+  expect(servers.github.isStarred('acme/pagefold')).toBe(true);
+});
+
+test('a 404 that names a missing scope is a permission error', async () => {
+  const {api} = await createStore();
+  servers.github.injectFault({method: 'PUT', fault: 'missing_scope'});
+
+  await expect(api.write(STAR)).rejects.toMatchObject({kind: 'permission'});
+});
+
+test('nothing is sent while offline', async () => {
+  const {api, services} = await createStore();
+  services.network.setOnline(false);
+
+  await expect(api.write(STAR)).rejects.toMatchObject({kind: 'offline'});
+  expect(countWrites()).toBe(0);
+});
+
+test('an unconfirmed write says that it may have gone through', async () => {
+  const {api} = await createStore();
+  servers.github.injectFault({method: 'PUT', fault: 'apply_then_drop'});
+
+  await expect(api.write(STAR)).rejects.toThrow('may have gone through');
+});
+
+test('an unconfirmed write succeeds when its result is found', async () => {
+  const {api} = await createStore();
+  servers.github.injectFault({method: 'PUT', fault: 'apply_then_drop'});
+
+  const result = await api.write({...STAR, findResult: async () => ({id: 7})});
+
+  expect(result).toEqual({id: 7});
+});
+
+test('a retry is not sent when the first attempt turns out to be applied', async () => {
+  const {api} = await createStore();
+  servers.github.injectFault({method: 'PUT', fault: 'apply_then_drop'});
+  const findResult = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('offline'))
+    .mockResolvedValue({id: 7});
+  await api.write({...STAR, findResult}).catch(() => {});
+
+  await api.write({...STAR, findResult});
+
+  expect(countWrites()).toBe(1);
+});

@@ -1,0 +1,49 @@
+import {createTestStore} from '../support/create_test_store';
+import {setUpTestServers} from '../support/test_servers';
+
+const servers = setUpTestServers();
+const PAGEFOLD = {repoFullName: 'acme/pagefold', repoId: 1};
+
+let store;
+
+beforeEach(async () => {
+  store = await createTestStore(servers);
+  await store.watchlist.watch({...PAGEFOLD, currentRank: 3, totalScore: 8.5});
+});
+
+test('an item survives a restart with its baseline', async () => {
+  const {watchlist} = await createTestStore(servers, {
+    services: store.services,
+  });
+
+  expect(watchlist.items).toMatchObject([
+    {...PAGEFOLD, lastRank: 3, lastScore: 8.5},
+  ]);
+});
+
+test('an item follows a rename', async () => {
+  await store.watchlist.followRename({repoId: 1, repoFullName: 'acme/fold'});
+
+  expect(store.watchlist.items).toMatchObject([{repoFullName: 'acme/fold'}]);
+});
+
+test('a repository that took over the name is not watched', () => {
+  expect(store.watchlist.isWatching({...PAGEFOLD, repoId: 2})).toBe(false);
+});
+
+test('an import keeps the existing item', async () => {
+  await store.watchlist.importItems([
+    {repoFullName: 'ACME/Pagefold', addedAt: '2026-01-01T00:00:00Z'},
+  ]);
+
+  expect(store.watchlist.items).toMatchObject([{...PAGEFOLD, lastRank: 3}]);
+});
+
+test('a failed save adds nothing', async () => {
+  store.services.storage.isFull = true;
+
+  await expect(store.watchlist.watch({repoFullName: 'a/b'})).rejects.toThrow(
+    'Could not save',
+  );
+  expect(store.watchlist.items).toHaveLength(1);
+});
