@@ -9,6 +9,7 @@ export function createApi({
   config,
   cacheFiles,
   session,
+  drafts,
   getCacheLimitBytes,
   isOnline,
   onWrite,
@@ -31,6 +32,7 @@ export function createApi({
   const writer = new GitHubWriter({
     client: github,
     session,
+    drafts,
     isOnline,
     onWrite: () => {
       loader.detachPendingFetches('github');

@@ -1,5 +1,4 @@
-import {sha256} from '@noble/hashes/sha2.js';
-import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
+import {hashText} from '../utils/hashes';
 
 // Increment when the shape of a cached body changes; old entries then age out.
 const CACHE_VERSION = 1;
@@ -17,8 +16,7 @@ const MEMORY_ENTRY_LIMIT = 200;
  */
 
 function getFileName({source, key}) {
-  const bytes = utf8ToBytes(`${CACHE_VERSION} ${key}`);
-  return `${source}-${bytesToHex(sha256(bytes))}.json`;
+  return `${source}-${hashText(`${CACHE_VERSION} ${key}`)}.json`;
 }
 
 /**

@@ -47,6 +47,7 @@ const Root = types
         config: self.config,
         cacheFiles: self.services.cacheFiles,
         session: self.session,
+        drafts: self.drafts,
         getCacheLimitBytes: () => self.settings.cacheLimitMb * BYTES_PER_MB,
         isOnline: () => self.connection.isOnline,
         onWrite: self.connection.recordWrite,

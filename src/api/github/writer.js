@@ -1,3 +1,4 @@
+import {hashText} from '../../utils/hashes';
 import {ApiError} from '../api_error';
 import {hasScope} from './scopes';
 
@@ -10,10 +11,11 @@ export class GitHubWriter {
   #session;
   #isOnline;
   #onWrite;
-  // Identity of each write whose outcome is unknown, to the time it was first sent.
-  #unconfirmedWrites = new Map();
+  #drafts;
 
-  constructor({client, session, isOnline, onWrite}) {
+  /** @param {object} options `drafts` keeps the send time of unconfirmed writes across restarts. */
+  constructor({client, session, drafts, isOnline, onWrite}) {
+    this.#drafts = drafts;
     this.#client = client;
     this.#session = session;
     this.#isOnline = isOnline;
@@ -42,12 +44,11 @@ export class GitHubWriter {
     findResult,
   }) {
     this.assertWritable(scopes);
-    const id = JSON.stringify([this.#session.accountId, method, path, body]);
+    const request = {method, url: path, body, isWrite: true};
     try {
-      return (
-        (await this.#findUnconfirmedResult(id, findResult)) ??
-        (await this.#send(id, {method, url: path, body}, findResult))
-      );
+      return await (findResult
+        ? this.#sendOnce(request, findResult)
+        : this.#send(request));
     } finally {
       if (revalidates) {
         this.#onWrite();
@@ -73,41 +74,41 @@ export class GitHubWriter {
     }
   }
 
-  async #send(id, request, findResult) {
-    const sentAt = Date.now();
+  async #send(request) {
     try {
-      const response = await this.#client.send({...request, isWrite: true});
-      this.#unconfirmedWrites.delete(id);
-      return response.body;
+      return (await this.#client.send(request)).body;
     } catch (error) {
-      if (!error.isUnreachable) {
-        throw error;
-      }
-      this.#unconfirmedWrites.set(
-        id,
-        this.#unconfirmedWrites.get(id) ?? sentAt,
-      );
-      const result = await this.#findUnconfirmedResult(id, findResult).catch(
-        () => null,
-      );
-      if (result) {
-        return result;
-      }
-      throw new ApiError(error.kind, {
-        status: error.status,
-        message: UNCONFIRMED_MESSAGE,
-      });
+      throw error.isUnreachable
+        ? new ApiError(error.kind, {
+            status: error.status,
+            message: UNCONFIRMED_MESSAGE,
+          })
+        : error;
     }
   }
 
-  async #findUnconfirmedResult(id, findResult) {
-    if (!findResult || !this.#unconfirmedWrites.has(id)) {
-      return null;
+  async #sendOnce(request, findResult) {
+    const key = `unconfirmed-write/${hashText(JSON.stringify(request))}`;
+    const earlierSentAt = this.#drafts.getDraft(key);
+    const sentAt = earlierSentAt ?? Date.now();
+    // Stored before sending, because the app may be killed before the reply.
+    this.#drafts.setDraft(key, sentAt);
+    await this.#drafts.flush();
+
+    let result = earlierSentAt && (await findResult(sentAt));
+    try {
+      result ||= await this.#send(request);
+    } catch (error) {
+      if (!error.isUnreachable) {
+        this.#drafts.clearDraft(key);
+        throw error;
+      }
+      result = await findResult(sentAt).catch(() => null);
+      if (!result) {
+        throw error;
+      }
     }
-    const result = await findResult(this.#unconfirmedWrites.get(id));
-    if (result) {
-      this.#unconfirmedWrites.delete(id);
-    }
-    return result || null;
+    this.#drafts.clearDraft(key);
+    return result;
   }
 }

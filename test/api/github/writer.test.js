@@ -70,8 +70,8 @@ test('an unconfirmed write succeeds when its result is found', async () => {
   expect(result).toEqual({id: 7});
 });
 
-test('a retry is not sent when the first attempt turns out to be applied', async () => {
-  const {api} = await createStore();
+test('a retry after a restart is not sent when the first attempt was applied', async () => {
+  const {api, services} = await createStore();
   servers.github.injectFault({method: 'PUT', fault: 'apply_then_drop'});
   const findResult = jest
     .fn()
@@ -79,7 +79,8 @@ test('a retry is not sent when the first attempt turns out to be applied', async
     .mockResolvedValue({id: 7});
   await api.write({...STAR, findResult}).catch(() => {});
 
-  await api.write({...STAR, findResult});
+  const restartedStore = await createTestStore(servers, {services});
+  await restartedStore.api.write({...STAR, findResult});
 
   expect(countWrites()).toBe(1);
 });

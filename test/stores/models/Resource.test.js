@@ -34,14 +34,13 @@ test('after a restart the cached body shows before the reply', async () => {
   await loadResource(REPOSITORY);
   await store.api.cache.trim();
   const {api} = await createTestStore(servers, {services: store.services});
-  servers.github.injectFault({path: REPOSITORY.url, fault: 'timeout'});
   const resource = createResource(api, REPOSITORY);
 
-  resource.load();
+  const loading = resource.load();
   await when(() => resource.hasData);
 
   expect(resource).toMatchObject({isFetching: true, data: {name: 'pagefold'}});
-  resource.cancel();
+  await loading;
 });
 
 test('an unchanged body is revalidated with a 304', async () => {
