@@ -62,7 +62,7 @@ const StarNotes = createAccountCollection({
      * @param {object} listing
      * @param {import('../api/github/stars').Star[]} listing.stars
      * @param {number} listing.startedAt Epoch milliseconds. Later stars may be missing.
-     * @param {boolean} listing.isPartial Single sign-on hid some stars.
+     * @param {boolean} listing.isPartial Some stars may be missing, as when single sign-on hides them.
      * @param {boolean} listing.includesPrivate The token sees every private repository.
      */
     reconcileListing({stars, startedAt, isPartial, includesPrivate}) {

@@ -87,6 +87,27 @@ const Stars = types
         });
       },
 
+      /** Updates the notes and the watchlist from `resource`, once it has loaded every page of stars. */
+      async reconcileListing({pages, items, updatedAt}) {
+        const {scopes} = root.session;
+        await self.notes.reconcileListing({
+          stars: items,
+          startedAt: updatedAt,
+          // "Load more" after a failed page leaves earlier cached pages in place.
+          isPartial: pages.some(
+            ({entry}) => entry.isPartial || entry.fetchedAt < updatedAt,
+          ),
+          includesPrivate: scopes?.includes('repo') ?? false,
+        });
+        const watchedIds = new Set(
+          root.watchlist.items.map(item => item.repoId),
+        );
+        const watchedStars = items.filter(star => watchedIds.has(star.repoId));
+        await Promise.all(
+          watchedStars.map(star => root.watchlist.followRename(star)),
+        );
+      },
+
       async deleteOrphanedNote({repoId}) {
         const note = self.notes.getRecord(repoId);
         await self.notes.removeRecord(repoId);

@@ -4,4 +4,9 @@ export default [
     title: 'Stars',
     getComponent: () => require('./Stars').default,
   },
+  {
+    name: 'StarGroups',
+    title: 'Groups',
+    getComponent: () => require('./StarGroups').default,
+  },
 ];

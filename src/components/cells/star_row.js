@@ -1,0 +1,74 @@
+import {View} from 'react-native';
+import {GUTTER, TARGET_SIZE} from '../../theme/tokens';
+import {createThemedStyles} from '../../theme/use_theme';
+import {formatShortDate} from '../../utils/dates';
+import ActionMenu from '../controls/action_menu';
+import Touchable from '../controls/touchable';
+import Icon from '../icon';
+import RepositoryName from '../repository_name';
+import Text from '../text';
+
+/**
+ * A star with its reason and summary. `actions` open on a long press, or from the row's menu button.
+ *
+ * @param {{row: import('../../utils/star_sections').StarRow, summary?: string}} props
+ */
+export default function StarRow({row, summary, actions, onPress}) {
+  const styles = useStyles();
+  const date = formatShortDate(row.starredAt);
+  const menuLabel = `Actions for ${row.repoFullName}`;
+  const description = [
+    row.repoFullName,
+    row.isPrivate && 'private',
+    row.reason && `reason: ${row.reason}`,
+    summary,
+    row.isOrphaned ? 'no longer starred' : `starred ${date}`,
+  ];
+  return (
+    <View>
+      <ActionMenu opensOnLongPress label={menuLabel} actions={actions}>
+        <Touchable
+          aria-label={description.filter(Boolean).join(', ')}
+          onPress={() => onPress()}
+          style={styles.row}>
+          <View style={styles.heading}>
+            <RepositoryName repoFullName={row.repoFullName} />
+            {row.isPrivate && (
+              <Icon name="lock" size={13} style={styles.lock} />
+            )}
+            <Text variant="meta" color="muted" style={styles.date}>
+              {date}
+            </Text>
+          </View>
+          {row.reason !== '' && (
+            <View style={styles.reason}>
+              <Text variant="summary">{row.reason}</Text>
+            </View>
+          )}
+          {Boolean(summary) && (
+            <Text variant="summary" color="muted" numberOfLines={3}>
+              {summary}
+            </Text>
+          )}
+        </Touchable>
+      </ActionMenu>
+      <View style={styles.menu}>
+        <ActionMenu label={menuLabel} actions={actions} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {gap: 6, paddingHorizontal: GUTTER, paddingVertical: 12},
+  heading: {flexDirection: 'row', gap: 6, paddingRight: TARGET_SIZE - 14},
+  lock: {marginTop: 5},
+  date: {marginLeft: 'auto', paddingTop: 2},
+  reason: {
+    backgroundColor: colors.note,
+    borderRadius: 8,
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+  },
+  menu: {position: 'absolute', right: 6, top: 1},
+}));
