@@ -1,5 +1,6 @@
 const {HttpError, requireFound} = require('./errors');
 const {findAccount} = require('./model/accounts');
+const {refuseDisabledIssues} = require('./model/issue_edits');
 const {findIssue} = require('./model/issues');
 const {requireViewer} = require('./model/permissions');
 const {getRefs, resolveRef} = require('./model/repositories');
@@ -49,12 +50,6 @@ function requireIssue({repository, params}) {
   return issue;
 }
 
-function refuseDisabledIssues(repository) {
-  if (!repository.hasIssues) {
-    throw new HttpError(410, 'Issues are disabled for this repo');
-  }
-}
-
 function requirePull(request) {
   const issue = requireIssue(request);
   return requireFound(issue.isPull && issue);
@@ -78,7 +73,6 @@ function requireReviewComment({context, repository, params}) {
 }
 
 module.exports = {
-  refuseDisabledIssues,
   requireComment,
   requireIssue,
   requirePull,

@@ -1,14 +1,18 @@
-const {HttpError} = require('../errors');
+const {HttpError, requireFound} = require('../errors');
 const {
+  createIssue,
   requireCommentWrite,
   requireIssueWrite,
   requireUnlocked,
 } = require('../model/issue_edits');
+const {listIssueTemplates} = require('../model/issue_templates');
 const issues = require('../model/issues');
+const {canRead, listCollaborators} = require('../model/permissions');
+const {findRepositoryById} = require('../model/repositories');
 const {REACTION_CONTENTS, listReactionGroups} = require('./issues');
 const {requireByNodeId} = require('./nodes');
 const {createPullNode} = require('./pull_requests');
-const {createRepositoryNode} = require('./repositories');
+const {createIssueOrPullNode, createRepositoryNode} = require('./repositories');
 const {canResolve, createThreadNode} = require('./reviews');
 
 function setResolution(context, threadId, isResolved) {
@@ -59,7 +63,36 @@ function setReaction(context, input, hasReacted) {
   };
 }
 
+/** Unlike REST, this applies a Markdown template's labels and assignees whatever the viewer's role. */
+function createIssueFromTemplate(
+  context,
+  {repositoryId, title, body, issueTemplate},
+) {
+  const repository = findRepositoryById(
+    context.state,
+    Number(repositoryId.replace('R_', '')),
+  );
+  requireFound(
+    repository && canRead(context, repository),
+    `Could not resolve to a node with the global id of '${repositoryId}'`,
+  );
+  const issue = createIssue(context, repository, {title, body});
+  const template = listIssueTemplates(context.state, repository).find(
+    ({name}) => name === issueTemplate,
+  );
+  if (template) {
+    issue.labels = template.labels
+      .map(name => issues.findLabel(repository, name))
+      .filter(Boolean);
+    issue.assignees = template.assignees.filter(login =>
+      listCollaborators(repository).includes(login),
+    );
+  }
+  return {issue: createIssueOrPullNode(context, issue)};
+}
+
 module.exports = {
+  createIssue: createIssueFromTemplate,
   resolveReviewThread: (context, {threadId}) =>
     setResolution(context, threadId, true),
   unresolveReviewThread: (context, {threadId}) =>

@@ -1,7 +1,8 @@
-const {HttpError, createValidationError} = require('../errors');
+const {HttpError, createValidationError, requireFields} = require('../errors');
 const {findAccount} = require('./accounts');
 const {
   addEvent,
+  addIssue,
   closeIssue,
   findOrAddLabel,
   isAuthorOrRole,
@@ -197,6 +198,33 @@ function requireIssueWrite(context, issue, role) {
   );
 }
 
+function refuseDisabledIssues(repository) {
+  if (!repository.hasIssues) {
+    throw new HttpError(410, 'Issues are disabled for this repo');
+  }
+}
+
+/** Opens an issue as the viewer, from the fields of the REST route. */
+function createIssue(context, repository, fields) {
+  requireWrite(context, repository, 'issues');
+  refuseDisabledIssues(repository);
+  if (
+    repository.issueCreationPolicy !== 'ALL' &&
+    !hasRole(context, repository, 'write')
+  ) {
+    throw new HttpError(403, 'Issue creation is restricted to collaborators.');
+  }
+  requireFields(fields, ['title']);
+  checkIssueFields(context, repository, fields);
+  const issue = addIssue(context.state, repository, {
+    title: fields.title,
+    body: fields.body || null,
+    author: context.viewer.login,
+  });
+  applyMetadata(context, issue, fields);
+  return issue;
+}
+
 /** Applies the body of a PATCH to an issue or a pull request. */
 function editIssue(context, issue, fields) {
   requireIssueWrite(context, issue);
@@ -260,5 +288,7 @@ module.exports = {
   checkBody,
   checkIssueFields,
   editIssue,
+  createIssue,
+  refuseDisabledIssues,
   requireIssueWrite,
 };

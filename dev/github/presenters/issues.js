@@ -50,6 +50,7 @@ function presentLabel(context, repository, label) {
     node_id: `LA_${label.id}`,
     url: `${getRepositoryUrls(context, repository).url}/labels/${encodeURIComponent(label.name)}`,
     default: false,
+    archived_at: null,
   };
 }
 

@@ -44,17 +44,15 @@ router
     const issue = requireIssue(request);
     requireUnlocked(context, issue);
     checkBody('IssueComment', body, {isRequired: true});
-    response
-      .status(201)
-      .json(
-        presentComment(
-          context,
-          addComment(context.state, issue, {
-            author: context.viewer.login,
-            body,
-          }),
-        ),
-      );
+    response.status(201).json(
+      presentComment(
+        context,
+        addComment(context.state, issue, {
+          author: context.viewer.login,
+          body,
+        }),
+      ),
+    );
   });
 
 module.exports = router;

@@ -1,9 +1,9 @@
 const {Router} = require('express');
 const {sortBy} = require('../collections');
-const {HttpError, requireFields, requireFound} = require('../errors');
+const {requireFound} = require('../errors');
 const {
   applyMetadata,
-  checkIssueFields,
+  createIssue,
   editIssue,
   requireIssueWrite,
 } = require('../model/issue_edits');
@@ -13,19 +13,15 @@ const {
   matchesState,
   sortIssues,
 } = require('../model/issue_queries');
-const {addIssue, findLabel} = require('../model/issues');
-const {
-  hasRole,
-  listCollaborators,
-  requireWrite,
-} = require('../model/permissions');
+const {findLabel} = require('../model/issues');
+const {listCollaborators} = require('../model/permissions');
 const {sendPage} = require('../pagination');
 const {
   presentIssue,
   presentLabel,
   presentMilestone,
 } = require('../presenters/issues');
-const {refuseDisabledIssues, requireIssue} = require('../requests');
+const {requireIssue} = require('../requests');
 const {formatTimestamp} = require('../time');
 
 const router = Router();
@@ -54,25 +50,7 @@ router
     );
   })
   .post(({context, repository, body}, response) => {
-    requireWrite(context, repository, 'issues');
-    refuseDisabledIssues(repository);
-    if (
-      repository.issueCreationPolicy !== 'ALL' &&
-      !hasRole(context, repository, 'write')
-    ) {
-      throw new HttpError(
-        403,
-        'Issue creation is restricted to collaborators.',
-      );
-    }
-    requireFields(body, ['title']);
-    checkIssueFields(context, repository, body);
-    const issue = addIssue(context.state, repository, {
-      title: body.title,
-      body: body.body || null,
-      author: context.viewer.login,
-    });
-    applyMetadata(context, issue, body);
+    const issue = createIssue(context, repository, body);
     response.status(201).json(presentIssue(context, issue));
   });
 

@@ -68,17 +68,15 @@ function sendReply(request, commentId) {
       'Replies to replies are not supported.',
     );
   }
-  response
-    .status(201)
-    .json(
-      presentReviewComment(
-        context,
-        reviews.addReply(context.state, parent.thread, {
-          author: context.viewer.login,
-          body,
-        }),
-      ),
-    );
+  response.status(201).json(
+    presentReviewComment(
+      context,
+      reviews.addReply(context.state, parent.thread, {
+        author: context.viewer.login,
+        body,
+      }),
+    ),
+  );
 }
 
 router

@@ -103,7 +103,11 @@ function listSearchedRepositories(context, qualifiers) {
   );
 }
 
-function sendResults(request, results, {present, objectType, getTexts, terms}) {
+function sendResults(
+  request,
+  results,
+  {present, objectType, getTexts, terms, searchType},
+) {
   const {
     context,
     query: {page = 1, per_page: pageSize = 30},
@@ -125,13 +129,12 @@ function sendResults(request, results, {present, objectType, getTexts, terms}) {
           : undefined,
     };
   });
-  request.res
-    .set('Cache-Control', 'no-cache')
-    .json({
-      total_count: results.length,
-      incomplete_results: Boolean(context.hasIncompleteResults),
-      items,
-    });
+  request.res.set('Cache-Control', 'no-cache').json({
+    total_count: results.length,
+    search_type: searchType,
+    incomplete_results: Boolean(context.hasIncompleteResults),
+    items,
+  });
 }
 
 router.get('/search/repositories', request => {
@@ -192,6 +195,7 @@ router.get('/search/issues', request => {
   sendResults(request, sortIssues(issues, query.sort, query.order), {
     present: presentIssue,
     objectType: 'Issue',
+    searchType: 'lexical',
     getTexts: ({title, body}) => ({title, body}),
     terms,
   });
