@@ -36,7 +36,7 @@ function Headline({headline: {kind, title, repoFullName}}) {
         size={18}
         color="accentText"
       />
-      <Text style={styles.title}>
+      <Text variant="summary" style={styles.title}>
         <Text variant="inherit" weight="semibold">
           {name}
         </Text>
