@@ -1,0 +1,13 @@
+import {createContext, useContext} from 'react';
+
+export const DocumentContext = createContext(null);
+
+/** Returns `{openLink, sourceUrl, proxyResource, isFoldOpen, setFoldsOpen}`. */
+export function useDocument() {
+  return useContext(DocumentContext);
+}
+
+/** Returns the rows that no closed `details` hides. */
+export function getVisibleRows(rows, isFoldOpen) {
+  return rows.filter(row => row.folds.every(isFoldOpen));
+}

@@ -1,0 +1,110 @@
+import {FlashList} from '@shopify/flash-list';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from '../../hooks/use_store';
+import {GUTTER} from '../../theme/tokens';
+import {normalizeAnchor} from '../../utils/markdown/links';
+import {LinesSkeleton} from '../states/skeleton';
+import {getVisibleRows} from './document_context';
+import DocumentProvider from './document_provider';
+import {DocumentRow} from './document_row';
+import {useDocumentRows, useFolds} from './use_document_rows';
+
+const KEEP_SCROLL_OFFSET = {disabled: true};
+const TOP_ANCHORS = ['', 'top', 'readme'];
+
+function getRowType(row) {
+  return row.type;
+}
+
+/**
+ * A virtualized README or Markdown file. Other props go to the FlashList.
+ *
+ * @param {object} props
+ * @param {string} [props.source] Markdown.
+ * @param {string} [props.html] GitHub's HTML, for a file in another format.
+ * @param {{repoFullName: string, ref?: string, path?: string}} props.context
+ * @param {string} [props.anchor] The fragment to scroll to.
+ */
+export default function MarkdownDocument({
+  source,
+  html,
+  context,
+  header,
+  footer,
+  anchor,
+  ...listProps
+}) {
+  const {messages} = useStore();
+  const listRef = useRef(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [pendingAnchor, setPendingAnchor] = useState(anchor ?? null);
+  const parsedDocument = useDocumentRows({source, html, context});
+  const {rows, isComplete} = parsedDocument;
+  const folds = useFolds();
+  const visibleRows = useMemo(
+    () => getVisibleRows(rows, folds.isFoldOpen),
+    [rows, folds],
+  );
+  const {left, right} = useSafeAreaInsets();
+  const width = useWindowDimensions().width - left - right - 2 * GUTTER;
+
+  // The target may not be parsed yet, or may be inside a closed `details`.
+  useEffect(() => {
+    if (pendingAnchor === null || !isLoaded) {
+      return;
+    }
+    const name = normalizeAnchor(pendingAnchor);
+    const target = rows.find(row => row.anchors.includes(name));
+    if (target && !visibleRows.includes(target)) {
+      folds.setFoldsOpen(target.folds, true);
+    } else if (target || isComplete) {
+      setPendingAnchor(null);
+      if (target || TOP_ANCHORS.includes(name)) {
+        const index = target ? visibleRows.indexOf(target) : 0;
+        listRef.current.scrollToIndex({index});
+      } else {
+        messages.showToast({text: 'This document has no such section'});
+      }
+    }
+  }, [pendingAnchor, isLoaded, rows, visibleRows, isComplete, folds, messages]);
+
+  function renderRow({item, index}) {
+    return (
+      <View
+        testID="markdown-row"
+        style={[styles.row, index === 0 && styles.firstRow]}>
+        <DocumentRow row={item} width={width} isFirst={index === 0} />
+      </View>
+    );
+  }
+
+  return (
+    <DocumentProvider
+      parsedDocument={parsedDocument}
+      folds={folds}
+      onOpenAnchor={setPendingAnchor}>
+      <FlashList
+        ref={listRef}
+        data={visibleRows}
+        renderItem={renderRow}
+        getItemType={getRowType}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          isComplete ? footer : <LinesSkeleton lineCount={4} />
+        }
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        contentContainerStyle={styles.content}
+        onLoad={() => setIsLoaded(true)}
+        {...listProps}
+      />
+    </DocumentProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingBottom: 24},
+  row: {paddingHorizontal: GUTTER},
+  firstRow: {paddingTop: 16},
+});

@@ -1,0 +1,8 @@
+export default [
+  {
+    name: 'SelectText',
+    title: 'Select text',
+    hidesTabBar: true,
+    getComponent: () => require('./SelectText').default,
+  },
+];
