@@ -3,6 +3,7 @@
 import gc
 import logging
 
+from anyio import CapacityLimiter
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
@@ -38,6 +39,7 @@ def create_app(settings: Settings) -> FastAPI:
         redirect_slashes=False,
     )
     app.state.pick_rules = load_pick_rules(settings.picks_file or DEFAULT_PICKS_PATH)
+    app.state.summaries_limiter = CapacityLimiter(1)
     app.state.github_oauth = oauth_routes.create_github_oauth(settings)
     app.state.oauth_rate_limiter = RateLimiter(settings.oauth_requests_per_minute)
 

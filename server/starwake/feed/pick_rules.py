@@ -32,6 +32,12 @@ class Candidate(NamedTuple):
     activity: int
     freshness: int
 
+    @property
+    def score_sum(self) -> int:
+        return (
+            self.pain + self.clarity + self.value + self.momentum30 + self.activity + self.freshness
+        )
+
 
 class PicksFileModel(BaseModel):
     model_config = ConfigDict(extra="forbid", frozen=True, str_strip_whitespace=True)

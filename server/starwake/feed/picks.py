@@ -10,7 +10,6 @@ from starwake.feed import schemas
 from starwake.feed.pick_rules import Candidate, PickRules
 from starwake.feed.queries import (
     SCORE_COLUMNS,
-    SCORE_SUM,
     TOTAL_SCORE,
     fetch_latest_day,
     get_window_start,
@@ -78,9 +77,10 @@ def fetch_candidates(session: Session, last_day: datetime.date) -> list[Candidat
             ~col(Repository.is_archived),
             ~col(Repository.is_unavailable),
         )
-        .order_by(SCORE_SUM.desc(), col(Repository.stars).desc(), col(Repository.id))
     )
-    return list(map(Candidate._make, session.connection().execute(statement).all()))
+    # ORDER BY would extract every score from its JSON a second time.
+    candidates = map(Candidate._make, session.connection().execute(statement).all())
+    return sorted(candidates, key=lambda item: (-item.score_sum, -item.stars, item.id))
 
 
 def fetch_ids_by_name(session: Session, rules: PickRules) -> dict[str, int]:

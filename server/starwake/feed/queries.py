@@ -19,8 +19,7 @@ from starwake.models import (
 )
 
 SCORE_COLUMNS = [col(Repository.scores)[key].as_integer() for key in Scores.model_fields]
-SCORE_SUM = sum(SCORE_COLUMNS, literal(0))
-TOTAL_SCORE = func.round(SCORE_SUM / len(SCORE_COLUMNS), 1)
+TOTAL_SCORE = func.round(sum(SCORE_COLUMNS, literal(0)) / len(SCORE_COLUMNS), 1)
 
 # Joins a repository to its row on the served daily list that `rank_list_language` names.
 IS_CURRENT_RANK = and_(

@@ -1,5 +1,6 @@
 """HTTP routes of the feed."""
 
+from anyio import to_thread
 from fastapi import APIRouter, Request, Response
 
 from starwake.api_model import describe_errors
@@ -16,7 +17,7 @@ from starwake.feed.parameters import (
 )
 from starwake.feed.picks import fetch_picks
 from starwake.feed.queries import open_snapshot
-from starwake.feed.summaries import fetch_summaries_json
+from starwake.feed.summaries import render_summaries
 from starwake.feed.trending import fetch_trending
 from starwake.models import Period
 
@@ -70,9 +71,10 @@ def read_picks(request: Request) -> schemas.Picks:
 
 
 @router.get("/summaries", response_model=schemas.Summaries)
-def read_summaries() -> Response:
-    with open_snapshot() as session:
-        return Response(fetch_summaries_json(session), media_type="application/json")
+async def read_summaries(request: Request) -> Response:
+    # One render at a time, because each holds several copies of a body of over a megabyte.
+    body = await to_thread.run_sync(render_summaries, limiter=request.app.state.summaries_limiter)
+    return Response(body, media_type="application/json")
 
 
 @router.get("/health", responses={503: {"model": schemas.Health}})

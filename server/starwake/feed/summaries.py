@@ -4,17 +4,27 @@ import datetime
 
 from sqlmodel import Session, Text, cast, col, func, select
 
-from starwake.feed.queries import IS_CURRENT_RANK, TOTAL_SCORE, fetch_latest_day, get_window_start
+from starwake.feed.queries import (
+    IS_CURRENT_RANK,
+    TOTAL_SCORE,
+    fetch_latest_day,
+    get_window_start,
+    open_snapshot,
+)
 from starwake.models import Repository, TrendingListItem
 
 SUMMARY_WINDOW_DAYS = 180
 
 
+def render_summaries() -> bytes:
+    with open_snapshot() as session:
+        return fetch_summaries_json(session).encode()
+
+
 def fetch_summaries_json(session: Session) -> str:
     """Returns the body of schemas.Summaries.
 
-    PostgreSQL serializes it, because thousands of Python models for each concurrent request
-    would more than double the memory of the process.
+    PostgreSQL serializes it, which takes less time and memory than thousands of Python models.
     """
     last_day = fetch_latest_day(session) or datetime.date.max
     rows = (

@@ -1,17 +1,22 @@
 """Calls to GitHub's OAuth endpoints. No token outlives the call that handles it."""
 
 import logging
+import warnings
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from typing import Any
 
 import httpx
+from authlib.deprecate import AuthlibDeprecationWarning
 from authlib.integrations.base_client import OAuthError
-from authlib.integrations.httpx_client import AsyncOAuth2Client
 
 from starwake.errors import ApiError
 from starwake.oauth.schemas import TokenResponse
+
+# Authlib prefers httpx2, and warns at import that it uses httpx, as the rest of the server does.
+with warnings.catch_warnings(action="ignore", category=AuthlibDeprecationWarning):
+    from authlib.integrations.httpx_client import AsyncOAuth2Client
 
 logger = logging.getLogger(__name__)
 
