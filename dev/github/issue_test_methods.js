@@ -2,6 +2,7 @@ const {createRange} = require('./collections');
 const issues = require('./model/issues');
 const {addCheck, addPullRequest} = require('./model/pull_requests');
 const reviews = require('./model/reviews');
+const {checkAnchor, locateThread} = require('./model/thread_anchors');
 
 /** Returns the test methods for issues and pull requests. */
 function createIssueTestMethods(github) {
@@ -57,7 +58,7 @@ function createIssueTestMethods(github) {
       reviews.addReview(github.state, getIssue(fullName, number), fields),
     addReviewThread(fullName, number, {replies = [], ...fields}) {
       const pull = getIssue(fullName, number);
-      reviews.checkAnchor(pull, fields);
+      checkAnchor(pull, fields);
       const thread = reviews.addThread(github.state, pull, fields);
       replies.forEach(reply => reviews.addReply(github.state, thread, reply));
       return thread;
@@ -69,7 +70,7 @@ function createIssueTestMethods(github) {
         side: thread.side,
         startSide: thread.startSide,
         isResolved: Boolean(thread.resolvedBy),
-        ...reviews.locateThread(thread),
+        ...locateThread(thread),
         comments: thread.comments.map(({id, author, body}) => ({
           id,
           author,

@@ -6,6 +6,7 @@ const {injectFault} = require('./middleware/faults');
 const {getQuota} = require('./middleware/rate_limits');
 const accounts = require('./model/accounts');
 const {addNotification} = require('./model/notifications');
+const {addRelease} = require('./model/releases');
 const repositories = require('./model/repositories');
 const {setStar} = require('./model/stars');
 const {HOUR_MS} = require('./time');
@@ -84,7 +85,7 @@ function createTestMethods(github) {
     deleteRepository: fullName =>
       repositories.deleteRepository(github.state, getRepository(fullName)),
     addRelease: (fullName, fields) =>
-      repositories.addRelease(github.state, getRepository(fullName), fields),
+      addRelease(github.state, getRepository(fullName), fields),
 
     getSha,
     getEntry,

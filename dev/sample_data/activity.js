@@ -1,10 +1,7 @@
 const {findAccount} = require('../github/model/accounts');
 const {addNotification} = require('../github/model/notifications');
-const {
-  findLatestRelease,
-  findRepository,
-  getBranchSha,
-} = require('../github/model/repositories');
+const {findLatestRelease} = require('../github/model/releases');
+const {findRepository, getBranchSha} = require('../github/model/repositories');
 const {MAIN_LOGIN, SECOND_LOGIN} = require('../test_logins');
 const {getPastTimestamp} = require('./clock');
 

@@ -1,9 +1,6 @@
 const {createRange} = require('../github/collections');
-const {
-  addRelease,
-  addRepository,
-  commitFiles,
-} = require('../github/model/repositories');
+const {addRelease} = require('../github/model/releases');
+const {addRepository, commitFiles} = require('../github/model/repositories');
 const {CATALOG} = require('./catalog');
 const {getPastTimestamp} = require('./clock');
 const {computeStarGain} = require('./history');

@@ -1,7 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const {addRelease} = require('../github/model/releases');
 const {
-  addRelease,
   addRepository,
   commitFiles,
   findRepository,

@@ -2,13 +2,8 @@ const {requireFound} = require('../errors');
 const {sortIssues} = require('../model/issue_queries');
 const {findIssue} = require('../model/issues');
 const {getRole, hasRole, listCollaborators} = require('../model/permissions');
-const {
-  findLatestRelease,
-  getLanguages,
-  getRefs,
-  listRefs,
-  listReleases,
-} = require('../model/repositories');
+const {findLatestRelease, listReleases} = require('../model/releases');
+const {getLanguages, getRefs, listRefs} = require('../model/repositories');
 const {createActorNode} = require('./actors');
 const {createConnection} = require('./connections');
 const {findObjectNode, findRefNode} = require('./git_objects');

@@ -1,10 +1,6 @@
 const {isAuthorOrRole} = require('../model/issues');
-const {
-  canSeeReview,
-  getOriginalHunk,
-  listReviewComments,
-  locateThread,
-} = require('../model/reviews');
+const {canSeeReview, listReviewComments} = require('../model/reviews');
+const {getOriginalHunk, locateThread} = require('../model/thread_anchors');
 const {getIssueUrls} = require('../presenters/issues');
 const {createActorNode} = require('./actors');
 const {createConnection} = require('./connections');

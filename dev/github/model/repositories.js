@@ -257,44 +257,6 @@ function commitFiles(
   return sha;
 }
 
-/** Adds a release, and its tag on the default branch unless it exists or `isDraft` is set. */
-function addRelease(state, repository, {assets = [], ...fields}) {
-  const release = {
-    id: createId(state),
-    repository,
-    name: fields.tag,
-    body: '',
-    author: 'maintainer',
-    isDraft: false,
-    isPrerelease: false,
-    publishedAt: formatTimestamp(),
-    assets: assets.map(asset => ({
-      id: createId(state),
-      size: 0,
-      downloadCount: 0,
-      ...asset,
-    })),
-    ...fields,
-  };
-  if (!release.isDraft && !getRefs(repository).has(`tags/${release.tag}`)) {
-    getRefs(repository).set(`tags/${release.tag}`, getBranchSha(repository));
-  }
-  repository.releases.unshift(release);
-  return release;
-}
-
-function listReleases(repository) {
-  // `createHistory` may add releases.
-  getRefs(repository);
-  return repository.releases;
-}
-
-function findLatestRelease(repository) {
-  return listReleases(repository).find(
-    release => !release.isDraft && !release.isPrerelease,
-  );
-}
-
 /** Returns byte counts by language name, largest first. */
 function getLanguages(repository) {
   return (
@@ -304,11 +266,9 @@ function getLanguages(repository) {
 }
 
 module.exports = {
-  addRelease,
   addRepository,
   commitFiles,
   deleteRepository,
-  findLatestRelease,
   findRepository,
   findRepositoryById,
   forkRepository,
@@ -316,7 +276,6 @@ module.exports = {
   getLanguages,
   getRefs,
   listRefs,
-  listReleases,
   listRepositories,
   renameRepository,
   resolveHead,

@@ -51,6 +51,7 @@ function presentLabel(context, repository, label) {
     url: `${getRepositoryUrls(context, repository).url}/labels/${encodeURIComponent(label.name)}`,
     default: false,
     archived_at: null,
+    archived_by: null,
   };
 }
 

@@ -5,12 +5,8 @@ const {
   listPullFiles,
   readMergeState,
 } = require('../model/pull_requests');
-const {
-  canSeeReview,
-  getOriginalHunk,
-  listReviewComments,
-  locateThread,
-} = require('../model/reviews');
+const {canSeeReview, listReviewComments} = require('../model/reviews');
+const {getOriginalHunk, locateThread} = require('../model/thread_anchors');
 const {presentTeam, presentUser} = require('./accounts');
 const {
   getIssueUrls,

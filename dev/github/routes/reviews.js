@@ -7,6 +7,7 @@ const {
   requireUnlocked,
 } = require('../model/issue_edits');
 const reviews = require('../model/reviews');
+const {checkAnchor} = require('../model/thread_anchors');
 const {sendPage} = require('../pagination');
 const {
   presentReview,
@@ -122,7 +123,7 @@ router
     const pull = requireReviewablePull(request);
     requireFields(body, ['commit_id']);
     const fields = readThreadFields(body, body.commit_id);
-    reviews.checkAnchor(pull, fields);
+    checkAnchor(pull, fields);
     const thread = reviews.addThread(context.state, pull, {
       ...fields,
       author: context.viewer.login,
@@ -152,7 +153,7 @@ router
     const threads = comments.map(comment =>
       readThreadFields(comment, commitSha),
     );
-    threads.forEach(fields => reviews.checkAnchor(pull, fields));
+    threads.forEach(fields => checkAnchor(pull, fields));
     if (event) {
       reviews.checkSubmission(pull, author, {
         event,

@@ -193,7 +193,8 @@ router.get('/search/issues', request => {
         ),
     );
   sendResults(request, sortIssues(issues, query.sort, query.order), {
-    present: presentIssue,
+    present: (_, issue) =>
+      presentIssue(context, {...issue, body: issue.body ?? ''}),
     objectType: 'Issue',
     searchType: 'lexical',
     getTexts: ({title, body}) => ({title, body}),

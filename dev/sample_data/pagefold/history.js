@@ -1,6 +1,6 @@
 const {MODES} = require('../../github/git/trees');
+const {addRelease} = require('../../github/model/releases');
 const {
-  addRelease,
   commitFiles,
   getBranchSha,
   getRefs,
