@@ -61,10 +61,10 @@ export async function setReaction(api, {subjectId, content, isAdded}) {
   const data = await api.mutate(
     `mutation SetReaction($subjectId: ID!, $content: ReactionContent!) {
       ${mutationName}(input: {subjectId: $subjectId, content: $content}) {
-        subject { ${REACTION_GROUPS} }
+        ${REACTION_GROUPS}
       }
     }`,
     {subjectId, content},
   );
-  return data[mutationName].subject.reactionGroups;
+  return data[mutationName].reactionGroups;
 }
