@@ -1,0 +1,110 @@
+import {useRoute} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useEffect, useMemo, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {buildTimelineItems} from '../../utils/timeline_items';
+import GroupHeader from '../cells/group_header';
+import ResourceList from '../states/resource_list';
+import {RowsSkeleton} from '../states/skeleton';
+import ConversationComment from './conversation_comment';
+import TimelineEvent from './timeline_event';
+
+const EMPTY_STATE = {isCompact: true, title: 'No comments yet'};
+
+/** Loads pages until the comment `commentId` is among `items`, then scrolls to it once. */
+function useScrollToComment(commentId, items, timeline) {
+  const listRef = useRef(null);
+  const shownCommentId = useRef(null);
+  const index = items.findIndex(item => item.comment?.id === commentId);
+  const canLoadMore =
+    timeline.hasMore && !timeline.isFetching && !timeline.error;
+
+  useEffect(() => {
+    if (!commentId || shownCommentId.current === commentId) {
+      return;
+    }
+    if (index >= 0) {
+      shownCommentId.current = commentId;
+      listRef.current.scrollToIndex({index, viewOffset: -12});
+    } else if (canLoadMore) {
+      timeline.loadMore();
+    }
+  }, [commentId, index, canLoadMore, timeline]);
+
+  return listRef;
+}
+
+/**
+ * The description and the paged timeline of an issue or pull request, as one list.
+ * It scrolls to the comment that the route's `commentId` param names.
+ *
+ * @param {object} props
+ * @param {object} props.conversation From `useConversation`, with its `issue` loaded.
+ * @param {*} [props.header] Drawn above the description.
+ * @param {*} [props.summary] Drawn between the description and the timeline.
+ * @param {object[]} [props.relatedResources] Also reloaded by pull to refresh.
+ */
+function Conversation({
+  conversation,
+  header,
+  summary,
+  footer,
+  relatedResources = [],
+}) {
+  const {repoFullName, issue, timeline, markdownContext} = conversation;
+  const commentId = useRoute().params?.commentId;
+  const events = timeline.items;
+  const items = useMemo(
+    () => buildTimelineItems(events, {repoFullName, issue}),
+    [events, repoFullName, issue],
+  );
+  const listRef = useScrollToComment(commentId, items, timeline);
+
+  function renderItem({item}) {
+    return item.type === 'comment' ? (
+      <ConversationComment
+        conversation={conversation}
+        comment={item.comment}
+        isHighlighted={item.comment.id === commentId}
+      />
+    ) : (
+      <TimelineEvent item={item} context={markdownContext} />
+    );
+  }
+
+  return (
+    <ResourceList
+      resource={timeline}
+      items={items}
+      listRef={listRef}
+      relatedResources={[
+        conversation.issueResource,
+        conversation.repositoryResource,
+        conversation.reactions,
+        ...relatedResources,
+      ]}
+      header={
+        <View style={styles.header}>
+          {header}
+          <ConversationComment conversation={conversation} comment={issue} />
+          {summary}
+          <GroupHeader title="Activity" />
+        </View>
+      }
+      footer={<View style={styles.footer}>{footer}</View>}
+      empty={EMPTY_STATE}
+      skeleton={<RowsSkeleton rowCount={2} />}
+      ItemSeparatorComponent={null}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      renderItem={renderItem}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {paddingBottom: 8},
+  footer: {paddingBottom: 16},
+});
+
+export default observer(Conversation);

@@ -1,0 +1,135 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {View} from 'react-native';
+import {deleteComment} from '../../api/github/issue_comments';
+import {useCopyText} from '../../hooks/use_copy_text';
+import {useStore} from '../../hooks/use_store';
+import {useWrite} from '../../hooks/use_write';
+import {GUTTER, RADIUS} from '../../theme/tokens';
+import {createThemedStyles} from '../../theme/use_theme';
+import CommentCard from './comment_card';
+import ReactionBar from './reaction_bar';
+import {useCommentComposer} from './use_comment_composer';
+
+const ASSOCIATION_BADGES = {
+  OWNER: 'Owner',
+  MEMBER: 'Member',
+  COLLABORATOR: 'Collaborator',
+};
+
+function getBadge(comment, issue) {
+  const isByAuthor =
+    comment !== issue && comment.user && comment.user.id === issue.user?.id;
+  return isByAuthor ? 'Author' : ASSOCIATION_BADGES[comment.author_association];
+}
+
+function useCommentDeletion({repoFullName, timeline}) {
+  const {api, messages} = useStore();
+  return useWrite(async commentId => {
+    const isConfirmed = await messages.confirm({
+      title: 'Delete this comment?',
+      message: 'This cannot be undone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteComment(api, {repoFullName, commentId});
+      timeline.updateBodies(events =>
+        events.filter(
+          ({event, id}) => event !== 'commented' || id !== commentId,
+        ),
+      );
+    }
+  });
+}
+
+/** A comment of `conversation` with its menu and reactions. `comment` may be the issue itself. */
+function ConversationComment({conversation, comment, isHighlighted}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const copyText = useCopyText();
+  const composer = useCommentComposer(conversation);
+  const deletion = useCommentDeletion(conversation);
+  const {repoFullName, number, issue, login, permissions, reactions} =
+    conversation;
+  const isDescription = comment === issue;
+  const hasBody = Boolean(comment.body);
+  const canChangeComment =
+    !isDescription && permissions.canComment && comment.user?.login === login;
+  const actions = [
+    hasBody &&
+      permissions.canComment && {
+        title: 'Quote reply',
+        onPress: () => composer.openQuoteReply(comment.body),
+      },
+    hasBody && {title: 'Copy text', onPress: () => copyText(comment.body)},
+    {title: 'Copy link', onPress: () => copyText(comment.html_url)},
+    isDescription &&
+      permissions.canEdit && {
+        title: 'Edit',
+        onPress: () => navigation.push('EditIssue', {repoFullName, number}),
+      },
+    canChangeComment && {
+      title: 'Edit',
+      onPress: () => composer.openEditor(comment),
+    },
+    canChangeComment && {
+      title: 'Delete',
+      isDestructive: true,
+      isDisabled: deletion.isDisabled,
+      onPress: () => deletion.run(comment.id),
+    },
+  ];
+  const subjectId = comment.node_id;
+
+  function showReactions(reactionGroups) {
+    reactions.updateBodies(page => ({
+      ...page,
+      subjects: page.subjects.map(subject =>
+        subject.id === subjectId ? {...subject, reactionGroups} : subject,
+      ),
+    }));
+  }
+
+  return (
+    <View
+      style={[
+        isDescription ? styles.description : styles.card,
+        isHighlighted && styles.highlighted,
+      ]}>
+      <CommentCard
+        comment={comment}
+        context={conversation.markdownContext}
+        badge={getBadge(comment, issue)}
+        actions={actions}
+        menuLabel={isDescription ? 'Actions for the description' : undefined}>
+        <ReactionBar
+          key={subjectId}
+          subjectId={subjectId}
+          restCounts={comment.reactions}
+          reactionGroups={
+            reactions.items.find(({id}) => id === subjectId)?.reactionGroups
+          }
+          canReact={permissions.canReact}
+          onChange={showReactions}
+        />
+      </CommentCard>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  description: {paddingBottom: 4, paddingHorizontal: GUTTER},
+  card: {
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    marginHorizontal: 12,
+    marginVertical: 6,
+    paddingHorizontal: 12,
+    paddingVertical: 2,
+  },
+  highlighted: {borderColor: colors.accent},
+}));
+
+export default observer(ConversationComment);

@@ -1,0 +1,48 @@
+import {CommonActions} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {createComment, updateComment} from '../../api/github/issue_comments';
+import ComposerForm from '../../components/conversation/composer_form';
+import {getCommentDraftKey} from '../../components/conversation/use_comment_composer';
+import Text from '../../components/text';
+import {useStore} from '../../hooks/use_store';
+
+/** Writes a comment, or edits the comment `commentId`. `originKey` is the route that then shows it. */
+function Comment({navigation, route}) {
+  const {api, session} = useStore();
+  const {repoFullName, number, title, commentId, originKey} = route.params;
+
+  function saveComment(body) {
+    const login = session.account?.login;
+    return commentId
+      ? updateComment(api, {repoFullName, commentId, body})
+      : createComment(api, {repoFullName, number, login, body});
+  }
+
+  function showComment(comment) {
+    navigation.dispatch({
+      ...CommonActions.setParams({commentId: comment.id}),
+      source: originKey,
+    });
+    navigation.goBack();
+  }
+
+  return (
+    <ComposerForm
+      draftKey={getCommentDraftKey({repoFullName, number, commentId})}
+      initialText={route.params.body}
+      label="Your comment"
+      submitLabel={commentId ? 'Save comment' : 'Post comment'}
+      context={{repoFullName}}
+      onSubmit={saveComment}
+      onDone={showComment}>
+      <Text variant="rowTitle" weight="semibold" numberOfLines={2}>
+        {title}
+        <Text variant="inherit" weight="regular" color="muted">
+          {` #${number}`}
+        </Text>
+      </Text>
+    </ComposerForm>
+  );
+}
+
+export default observer(Comment);

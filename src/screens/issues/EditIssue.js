@@ -1,0 +1,89 @@
+import {observer} from 'mobx-react-lite';
+import {createIssueRequest, updateIssue} from '../../api/github/issues';
+import Button from '../../components/controls/button';
+import Form from '../../components/controls/form';
+import TextField from '../../components/controls/text_field';
+import MarkdownField from '../../components/conversation/markdown_field';
+import DiscardDraftButton from '../../components/header/discard_draft_button';
+import ResourceView from '../../components/states/resource_view';
+import WriteError from '../../components/states/write_error';
+import {useDraft} from '../../hooks/use_draft';
+import {useDraftSubmission} from '../../hooks/use_draft_submission';
+import {useResource} from '../../hooks/use_resource';
+import {useStore} from '../../hooks/use_store';
+import {getBodyError, getTitleError} from '../../utils/issue_text';
+import {normalizeRepoFullName} from '../../utils/repository_names';
+
+/** Edits an issue or pull request. The draft holds only the changed fields, and only they are sent. */
+function EditIssue({navigation, route}) {
+  const {api} = useStore();
+  const {repoFullName, number} = route.params;
+  const resource = useResource(createIssueRequest(repoFullName, number));
+  const draft = useDraft(
+    `issue/${normalizeRepoFullName(repoFullName)}/${number}`,
+    {},
+  );
+  const write = useDraftSubmission(draft, {
+    onSubmit: async () => {
+      const {title, body} = draft.value;
+      const storedIssue = await updateIssue(api, {
+        repoFullName,
+        number,
+        changes: {title: title?.trim(), body},
+      });
+      resource.updateBodies(() => storedIssue);
+    },
+    onDone: () => navigation.goBack(),
+  });
+
+  function renderForm(issue) {
+    const {title = issue.title, body = issue.body ?? ''} = draft.value;
+    const titleError = getTitleError(title);
+    const bodyError = getBodyError(body);
+    return (
+      <Form
+        footer={
+          <>
+            <WriteError write={write} />
+            <Button
+              variant="primary"
+              label="Save changes"
+              isPending={write.isPending}
+              isDisabled={
+                write.isDisabled ||
+                !draft.hasDraft ||
+                Boolean(titleError || bodyError)
+              }
+              onPress={write.run}
+            />
+          </>
+        }>
+        <TextField
+          label="Title"
+          value={title}
+          onChangeText={text => draft.setValue({...draft.value, title: text})}
+          error={titleError}
+        />
+        <MarkdownField
+          isTall
+          label="Description"
+          value={body}
+          onChangeText={text => draft.setValue({...draft.value, body: text})}
+          error={bodyError}
+          context={{repoFullName}}
+        />
+      </Form>
+    );
+  }
+
+  return (
+    <>
+      <DiscardDraftButton draft={draft} />
+      <ResourceView resource={resource} layout="fill">
+        {renderForm}
+      </ResourceView>
+    </>
+  );
+}
+
+export default observer(EditIssue);

@@ -1,0 +1,173 @@
+import {CommonActions} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useMemo, useRef, useState} from 'react';
+import {View} from 'react-native';
+import {submitTemplate} from '../../api/github/issue_templates';
+import {createRepositoryRequest} from '../../api/github/repositories';
+import Button from '../../components/controls/button';
+import FieldError from '../../components/controls/field_error';
+import Form from '../../components/controls/form';
+import TextField from '../../components/controls/text_field';
+import MarkdownField from '../../components/conversation/markdown_field';
+import DiscardDraftButton from '../../components/header/discard_draft_button';
+import WriteError from '../../components/states/write_error';
+import Text from '../../components/text';
+import {useDraft} from '../../hooks/use_draft';
+import {useDraftSubmission} from '../../hooks/use_draft_submission';
+import {useOpenInBrowser} from '../../hooks/use_open_url';
+import {useStore} from '../../hooks/use_store';
+import {
+  buildFormBody,
+  buildFormUrl,
+  getAnswer,
+  getFieldErrors,
+} from '../../utils/issue_forms';
+import {getBodyError, getTitleError} from '../../utils/issue_text';
+import FormField from './form_field';
+import {getIssueDraftKey} from './issue_creation';
+
+const CREATION_ROUTE_NAMES = ['NewIssue', 'IssueForm'];
+
+/** Opens the issue in place of the form and its chooser, so that Back skips both. */
+function showCreatedIssue(navigation, params) {
+  navigation.dispatch(state => {
+    const keptRoutes = [...state.routes];
+    while (CREATION_ROUTE_NAMES.includes(keptRoutes.at(-1).name)) {
+      keptRoutes.pop();
+    }
+    return CommonActions.reset({
+      ...state,
+      routes: [...keptRoutes, {name: 'Issue', params}],
+      index: keptRoutes.length,
+    });
+  });
+}
+
+/** The draft is `{title?, body?, ...answers}`: only what differs from `template`. */
+function IssueForm({navigation, route}) {
+  const {api, config, session} = useStore();
+  const openInBrowser = useOpenInBrowser();
+  const {repoFullName, template} = route.params;
+  const {fields = []} = template;
+  const context = useMemo(() => ({repoFullName}), [repoFullName]);
+  const draft = useDraft(getIssueDraftKey(repoFullName, template), {});
+  const [showsErrors, setShowsErrors] = useState(false);
+  const scrollRef = useRef(null);
+  const fieldOffsets = useRef({});
+
+  const answers = draft.value;
+  const {title = template.title} = answers;
+  const body = template.fields
+    ? buildFormBody(fields, answers)
+    : (answers.body ?? template.body);
+  const errors = {
+    title: getTitleError(title),
+    ...getFieldErrors(fields, answers),
+    body: getBodyError(body),
+  };
+  const shownErrors = showsErrors ? errors : {body: errors.body};
+
+  const write = useDraftSubmission(draft, {
+    onSubmit: async () =>
+      submitTemplate(api, {
+        repository: await api.fetchBody(createRepositoryRequest(repoFullName)),
+        template,
+        login: session.account?.login,
+        title: title.trim(),
+        body,
+      }),
+    onDone: number => showCreatedIssue(navigation, {repoFullName, number}),
+  });
+
+  function setAnswer(key, answer) {
+    draft.setValue({...answers, [key]: answer});
+  }
+
+  function validateAndSubmit() {
+    const invalidKey = Object.keys(errors).find(key => errors[key]);
+    if (invalidKey) {
+      setShowsErrors(true);
+      scrollRef.current.scrollTo({y: fieldOffsets.current[invalidKey] ?? 0});
+    } else {
+      write.run();
+    }
+  }
+
+  function openFormInBrowser() {
+    const webUrl = config.githubWebUrl;
+    openInBrowser(
+      buildFormUrl({webUrl, repoFullName, template, title, answers}),
+    );
+  }
+
+  function renderField(field) {
+    return (
+      <View
+        key={field.key}
+        onLayout={({nativeEvent}) => {
+          fieldOffsets.current[field.key] = nativeEvent.layout.y - 12;
+        }}>
+        <FormField
+          field={field}
+          answer={getAnswer(field, answers)}
+          error={shownErrors[field.key]}
+          context={context}
+          onChange={answer => setAnswer(field.key, answer)}
+          onOpenInBrowser={openFormInBrowser}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <Form
+      scrollRef={scrollRef}
+      footer={
+        <>
+          {template.fields && errors.body && (
+            <FieldError error={`The answers are ${errors.body}`} />
+          )}
+          <WriteError write={write} />
+          <Button
+            variant="primary"
+            label="Create issue"
+            isPending={write.isPending}
+            isDisabled={write.isDisabled}
+            onPress={validateAndSubmit}
+          />
+        </>
+      }>
+      <DiscardDraftButton draft={draft} />
+      <View>
+        <Text variant="section" role="heading">
+          {template.name}
+        </Text>
+        <Text variant="meta" color="muted">
+          {repoFullName}
+        </Text>
+      </View>
+      <TextField
+        label="Title"
+        placeholder="Sum it up in one line"
+        value={title}
+        onChangeText={text => setAnswer('title', text)}
+        error={shownErrors.title}
+      />
+      {template.fields ? (
+        fields.map(renderField)
+      ) : (
+        <MarkdownField
+          isTall
+          label="Description"
+          placeholder="Describe it. Markdown works."
+          value={body}
+          onChangeText={text => setAnswer('body', text)}
+          error={errors.body}
+          context={context}
+        />
+      )}
+    </Form>
+  );
+}
+
+export default observer(IssueForm);
