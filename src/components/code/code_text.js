@@ -18,7 +18,7 @@ export function useColumnWidth() {
 /**
  * Highlighted code. Other props go to the Text.
  *
- * @param {{tokens: {text: string, kind?: string, mark?: 'match' | 'currentMatch'}[]}} props
+ * @param {{tokens: {text: string, kind?: string, mark?: 'match' | 'currentMatch' | 'addedWord' | 'removedWord'}[]}} props
  */
 function CodeText({tokens, ...textProps}) {
   const styles = useStyles();
@@ -45,6 +45,8 @@ function CodeText({tokens, ...textProps}) {
 const useStyles = createThemedStyles(colors => ({
   match: {backgroundColor: `${colors.accent}55`, color: colors.text},
   currentMatch: {backgroundColor: colors.accent, color: colors.onAccent},
+  addedWord: {backgroundColor: `${colors.success}38`},
+  removedWord: {backgroundColor: `${colors.danger}30`},
 }));
 
 export default memo(CodeText);
