@@ -11,7 +11,7 @@ import {
 export const BACKUP_SIZE_LIMIT_BYTES = 20 * 1024 * 1024;
 const FORMAT = 'starwake-backup';
 const VERSION = 1;
-const REPO_FULL_NAME_PATTERN = /^[\w.-]+\/[\w.-]+$/;
+const REPO_FULL_NAME_PATTERN = /^[\w-]+\/(?!\.\.?$)[\w.-]+$/;
 
 /**
  * @typedef {object} Backup
