@@ -9,6 +9,7 @@ import pullRoutes from '../pulls/routes';
 import repositoryRoutes from '../repository/routes';
 import reviewRoutes from '../review/routes';
 import searchRoutes from '../search/routes';
+import selectTextRoutes from '../select_text/routes';
 import settingsRoutes from '../settings/routes';
 import signInRoutes from '../sign_in/routes';
 import starRoutes from '../stars/routes';
@@ -32,6 +33,7 @@ export const ROUTES = [
   ...searchRoutes,
   ...repositoryRoutes,
   ...fileRoutes,
+  ...selectTextRoutes,
   ...editingRoutes,
   ...issueRoutes,
   ...pullRoutes,

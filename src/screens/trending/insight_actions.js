@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/controls/button';
+import StarButton from '../../components/star_button';
 import {useStore} from '../../hooks/use_store';
 
 export default function InsightActions({insight}) {
@@ -19,6 +20,12 @@ export default function InsightActions({insight}) {
 
   return (
     <View style={styles.actions}>
+      <StarButton
+        repoFullName={repoFullName}
+        repoId={insight.repoId}
+        variant="primary"
+        style={styles.action}
+      />
       <Button label="Deep dive" onPress={openDeepDive} style={styles.action} />
       <Button
         icon="repo"
