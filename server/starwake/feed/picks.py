@@ -16,7 +16,7 @@ from starwake.feed.queries import (
 )
 from starwake.models import Repository, RepositoryName
 
-CANDIDATE_WINDOW_DAYS = 7
+CANDIDATE_WINDOW_DAYS = 2
 
 
 def fetch_picks(session: Session, rules: PickRules) -> schemas.Picks:
