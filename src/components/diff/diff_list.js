@@ -1,0 +1,172 @@
+import {FlashList} from '@shopify/flash-list';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {isGeneratedFile} from '../../utils/diff/changed_files';
+import {createDiffRows, getDiffRowKey} from '../../utils/diff/diff_rows';
+import DiffLine from './diff_line';
+import {FileNotice, HunkHeader} from './diff_notices';
+import DiffToolbar from './diff_toolbar';
+import FileHeader from './file_header';
+import FileJumpSheet from './file_jump_sheet';
+
+const NO_ANNOTATIONS = [];
+const KEEP_SCROLL_OFFSET = {disabled: true};
+
+function getRowType(row) {
+  return row.type;
+}
+
+function isRowSelected({file, line}, selection) {
+  return (
+    selection?.file === file &&
+    line.index >= selection.startIndex &&
+    line.index <= selection.endIndex
+  );
+}
+
+/**
+ * One virtualized unified diff. Other props go to the FlashList.
+ *
+ * @param {object} props
+ * @param {object[]} props.files In REST shape. Each object is parsed once, so keep them between renders.
+ * @param {*} [props.empty] Drawn while there are no files.
+ * @param {(file: object) => object[]} [props.getFileActions] Entries for a file's menu.
+ * @param {Set<string>} [props.viewedPaths] Memoized. With `onToggleViewed`, adds viewed marks.
+ * @param {import('../../utils/diff/diff_rows').Annotation[]} [props.annotations]
+ *   Memoized, and drawn by `renderAnnotation`.
+ * @param {(file: object, line: object) => void} [props.onPressLine]
+ * @param {{file: object, startIndex: number, endIndex: number}} [props.selection]
+ */
+export default function DiffList({
+  files,
+  header,
+  footer,
+  empty,
+  getFileActions,
+  viewedPaths,
+  onToggleViewed,
+  annotations = NO_ANNOTATIONS,
+  renderAnnotation,
+  onPressLine,
+  selection,
+  ...listProps
+}) {
+  const listRef = useRef(null);
+  const [collapsedByPath, setCollapsedByPath] = useState(new Map());
+  const [isJumpListOpen, setIsJumpListOpen] = useState(false);
+  const [scrollTarget, setScrollTarget] = useState(null);
+  const {rows, headerIndices} = useMemo(
+    () =>
+      createDiffRows(files, {
+        annotations,
+        isCollapsed: (file, annotationCount) =>
+          collapsedByPath.get(file.filename) ??
+          (Boolean(viewedPaths?.has(file.filename)) ||
+            (annotationCount === 0 && isGeneratedFile(file))),
+      }),
+    [files, annotations, collapsedByPath, viewedPaths],
+  );
+
+  useEffect(() => {
+    if (scrollTarget) {
+      setScrollTarget(null);
+      listRef.current.scrollToIndex({
+        index: headerIndices[files.indexOf(scrollTarget)],
+      });
+    }
+  }, [scrollTarget, files, headerIndices]);
+
+  /** An undefined `isCollapsed` restores the default. */
+  function setCollapsed(file, isCollapsed, scrollsToFile) {
+    setCollapsedByPath(
+      new Map(collapsedByPath).set(file.filename, isCollapsed),
+    );
+    setScrollTarget(scrollsToFile ? file : null);
+  }
+
+  function jumpToFile(fileIndex) {
+    setIsJumpListOpen(false);
+    setCollapsed(files[fileIndex], false, true);
+  }
+
+  const openJumpList = () => setIsJumpListOpen(true);
+
+  // Collapsing from the stuck header removes rows above the viewport, so the list returns to that header.
+  function renderFileHeader(row, isStuck) {
+    const {file, isCollapsed} = row;
+    const isViewed = Boolean(viewedPaths?.has(file.filename));
+    function toggleViewed() {
+      setCollapsed(file, isViewed ? undefined : true, isStuck);
+      onToggleViewed(file);
+    }
+    return (
+      <FileHeader
+        row={row}
+        isViewed={isViewed}
+        actions={[
+          files.length > 1 && {title: 'Jump to file', onPress: openJumpList},
+          ...(getFileActions?.(file) ?? []),
+        ]}
+        onToggleCollapsed={() => setCollapsed(file, !isCollapsed, isStuck)}
+        onToggleViewed={onToggleViewed && toggleViewed}
+      />
+    );
+  }
+
+  function renderRow({item: row, target}) {
+    switch (row.type) {
+      case 'file':
+        return renderFileHeader(row, target === 'StickyHeader');
+      case 'notice':
+        return <FileNotice {...row.notice} />;
+      case 'hunk':
+        return <HunkHeader text={row.line.text} />;
+      case 'annotation':
+        return renderAnnotation(row.annotation);
+      default:
+        return (
+          <DiffLine
+            row={row}
+            isSelected={isRowSelected(row, selection)}
+            onPress={onPressLine}
+          />
+        );
+    }
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getDiffRowKey}
+        getItemType={getRowType}
+        stickyHeaderIndices={headerIndices}
+        ListHeaderComponent={
+          <>
+            {header}
+            {files.length > 1 && (
+              <DiffToolbar
+                fileCount={files.length}
+                viewedCount={viewedPaths?.size}
+                onJump={openJumpList}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={rows.length === 0 ? empty : null}
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        {...listProps}
+      />
+      <FileJumpSheet
+        isOpen={isJumpListOpen}
+        onClose={() => setIsJumpListOpen(false)}
+        files={files}
+        viewedPaths={viewedPaths}
+        onSelect={jumpToFile}
+      />
+    </>
+  );
+}

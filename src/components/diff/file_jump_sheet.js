@@ -1,0 +1,38 @@
+import {splitFilePath} from '../../utils/diff/changed_files';
+import PickerSheet from '../sheets/picker_sheet';
+
+const STATUS_ICONS = {
+  added: {icon: 'diff-added', iconColor: 'success'},
+  removed: {icon: 'diff-removed', iconColor: 'danger'},
+  renamed: {icon: 'diff-renamed'},
+};
+const MODIFIED_ICON = {icon: 'diff-modified', iconColor: 'accentText'};
+
+function createOption(file, fileIndex) {
+  const {directory, name} = splitFilePath(file.filename);
+  const changes = `+${file.additions} −${file.deletions}`;
+  return {
+    ...(STATUS_ICONS[file.status] ?? MODIFIED_ICON),
+    value: fileIndex,
+    label: name,
+    subtitle: [directory, changes].filter(Boolean).join(' · '),
+    'aria-label': `${file.filename}, ${file.status}`,
+  };
+}
+
+/** Lists the files of a diff, with a check on the viewed ones. `onSelect` gets an index into `files`. */
+export default function FileJumpSheet({files, viewedPaths, ...sheetProps}) {
+  const options = sheetProps.isOpen ? files.map(createOption) : [];
+  return (
+    <PickerSheet
+      {...sheetProps}
+      title="Jump to file"
+      searchPlaceholder="Search file names"
+      emptyText=""
+      options={options}
+      selectedValues={options
+        .map(option => option.value)
+        .filter(fileIndex => viewedPaths?.has(files[fileIndex].filename))}
+    />
+  );
+}
