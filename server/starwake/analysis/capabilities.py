@@ -19,7 +19,8 @@ MIN_PREDICATE_WORDS = 3
 
 CAPABILITY_VERB = compile_phrases(
     """supports?, provides?, offers?, allows?, lets, enables?, includes?, features, can, handles,
-    gives, comes with, ships with, works, acts as, uses, reduces, designed to, makes it easy""",
+    gives, has an?, comes with, ships with, works, acts as, uses, reduces, designed to,
+    makes it easy""",
     "支持, 提供, 可以, 지원",
 )
 CAPABILITY_SUBJECT = re.compile(
@@ -38,7 +39,7 @@ SERIES_SEPARATOR = re.compile(r"(,? (?:and|or) (?=[a-z]+s )|, (?:and |or )?)")
 PREDICATE = re.compile(r"(?!(?:as|its|this|plus|was|is|less)\b)[a-z]+[^s\W]s (?!(?:for|and|of) )\w")
 ENUMERATION = re.compile(r"(?: with|featuring|including| —|:) ([^—:,]{3,60}, [^—:]+)")
 NOUN_PHRASE = re.compile(
-    r"(?!(?:then|only|it|more|making|with|without|no|start)\b)\S+(?: \S+){0,4}"
+    r"(?!(?:then|only|it|more|making|with|without|no|start)\b)\S+(?: \S+){0,6}"
 )
 PAIRED_ABILITIES = re.compile(r"(?:allows|lets|enables) (?:you|users) [^,]+, and [^,]+")
 RELATIVE_CLAUSE = re.compile(r" (?:that|which) (?=[a-z]+s )")
@@ -90,8 +91,10 @@ def describe_enumeration(sentence: str) -> list[str]:
     if not match or not is_noun_phrase(sentence) or OFF_TOPIC.search(sentence):
         return []
     phrases = list(takewhile(NOUN_PHRASE.fullmatch, re.split(r",? and |, ", match[1].rstrip("."))))
-    phrases = [phrase for phrase in phrases if count_words(phrase) > 1]
-    return format_items(phrases) if len(phrases) >= MIN_ENUMERATION_LENGTH else []
+    # Single words are mostly names, as in "with React, Vue and Svelte".
+    is_descriptive = sum(count_words(phrase) > 1 for phrase in phrases) * 2 >= len(phrases)
+    is_enumeration = is_descriptive and len(phrases) >= MIN_ENUMERATION_LENGTH
+    return format_items(phrases) if is_enumeration else []
 
 
 def get_sentences(section: Section) -> list[str]:

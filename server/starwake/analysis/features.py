@@ -158,6 +158,7 @@ def iterate_implied_features(outline: Outline, name: ProjectName) -> Iterator[li
         for section in outline.sections[:MAX_SEARCHED_SECTION_COUNT]
         if not outline.is_within(section, headings.INSTALLATION)
         and not outline.is_within(section, headings.PROBLEM)
+        and not outline.is_within(section, headings.EXAMPLES)
     ]
     for section in body_sections[: headings.EARLY_SECTION_COUNT]:
         yield describe_listings(filter(is_titled, filter(is_explanatory, section.listings)))

@@ -43,6 +43,7 @@ COPULA_END = re.compile(r"\b(?:is|are|be|it|them|and|yet|but|more|as|so) $", re.
 CHINESE_FILLER = re.compile(
     r"(?:功能)?(?:最强大?|最好用|强大|极致|优雅|革命性|下一代|新一代|业界领先|全网最[全强])(?:的|、|且)"
 )
+LEFTOVER_COMMA = re.compile(r"^((?:(?:an?|the) )?[\w-]+),(?= and )", re.I)
 MAX_ADJACENT_FILLER_COUNT = 3
 
 
@@ -64,13 +65,17 @@ def replace_filler(match: re.Match[str]) -> str:
 
 
 def remove_filler(text: str) -> str:
-    text = CHINESE_FILLER.sub("", FILLER_ADVERB.sub("", text))
-    text = COORDINATED_FILLER.sub(r"\g<head>", text)
+    result = CHINESE_FILLER.sub("", FILLER_ADVERB.sub("", text))
+    result = COORDINATED_FILLER.sub(r"\g<head>", result)
     for _ in range(MAX_ADJACENT_FILLER_COUNT):
-        text, replacement_count = LEADING_FILLER.subn(replace_filler, text)
+        result, replacement_count = LEADING_FILLER.subn(replace_filler, result)
         if not replacement_count:
             break
-    return normalize_spaces(text)
+    if result != text:
+        result = LEFTOVER_COMMA.sub(r"\1", result)
+        if text[0].isupper() and re.match(r"[a-z]+:", result):
+            result = result[0].upper() + result[1:]
+    return normalize_spaces(result)
 
 
 def count_filler(text: str) -> int:

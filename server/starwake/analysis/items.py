@@ -105,6 +105,8 @@ def describe_row(header: list[str], cells: list[Passage]) -> list[str]:
         for name, cell in zip(header, cells, strict=False)
         if DETAIL_COLUMN.search(name) and cell in others
     ]
+    if not named_cells and len(header) > 2:  # A comparison, or columns of unknown meaning.
+        return []
     detail = named_cells[0] if named_cells else max(others, key=lambda cell: len(cell.text))
     if count_words(detail.text) < 3 or detail.is_mostly_code or detail.is_mostly_links:
         return [label.text] if ACTION_VERB.match(label.text) else []

@@ -10,11 +10,9 @@ from xml.etree import ElementTree
 
 import yaml
 
-MAX_MANIFEST_LENGTH = 200_000
+MAX_MANIFEST_LENGTH = 100_000
 REQUIREMENT_NAME = re.compile(r"\s*([A-Za-z0-9][\w.-]*)\s*(?:$|[\[(<>=!~;@#])")
-GO_REQUIREMENT = re.compile(
-    r"^[ \t]*(?:require[ \t]+)?([\w.~/-]+\.[\w.~/-]+) v\S+[ \t]*(//.*)?$", re.M
-)
+GO_REQUIREMENT = re.compile(r"^[ \t]*(?:require[ \t]+)?([\w.~/-]+) v\d\S*(.*)$", re.M)
 GO_MAJOR_VERSION = re.compile(r"[/.]v\d+$")
 # A wrong type anywhere in a manifest surfaces as one of the last three.
 MALFORMED_MANIFEST_ERRORS = (
@@ -70,8 +68,8 @@ def parse_go_mod(text: str) -> Manifest:
     return Manifest(
         [
             GO_MAJOR_VERSION.sub("", path)
-            for path, comment in GO_REQUIREMENT.findall(text.replace("\r", ""))
-            if "indirect" not in comment
+            for path, comment in GO_REQUIREMENT.findall(text)
+            if "indirect" not in comment and "." in path
         ]
     )
 

@@ -57,10 +57,10 @@ class ProjectName:
         if key in {self.key.removeprefix("the"), self.owner_key, self.owner_key + self.key}:
             return True
         head, _, last_word = text.rpartition(" ")
-        if (
-            PRODUCT_NOUN.fullmatch(last_word)
-            and get_comparison_key(head).removeprefix("the") == self.key
-        ):
+        if PRODUCT_NOUN.fullmatch(last_word) and get_comparison_key(head).removeprefix("the") in {
+            self.key,
+            self.owner_key + self.key,
+        }:
             return True
         if min(len(key), len(self.key)) < MIN_PARTIAL_MATCH_LENGTH:
             return False
@@ -76,7 +76,9 @@ class ProjectName:
             if not match:
                 continue
             subject = get_subject(match)
-            is_other_name = pattern is DEFINITION and PROPER_NAME.match(subject)
+            is_other_name = pattern is DEFINITION and (
+                PROPER_NAME.match(subject) or get_comparison_key(subject).startswith(self.key)
+            )
             if self.is_reference(subject) or is_other_name:
                 remainder = sentence[match.end() :]
                 if SELF_REFERENCE.match(subject):

@@ -15,6 +15,9 @@ NON_LATIN_LETTER = re.compile(r"[^\W\d_\x00-\u024f\u1e00-\u1eff]")
 URL = re.compile(r"(?:(?:https?|ftp)://|www\.)[^\s<>()，。；）\u3400-\u9fff]*(?<![.,;:!?])", re.I)
 
 SHORTCODE = re.compile(r":[a-z0-9_+-]{1,40}:")
+WITH_HEART = re.compile(
+    " with [❤♥💙💜💚💖]"
+)  # "Made with ❤ in Lua" needs more than the emoji removed.
 # Symbols, controls, format characters, surrogates, private use and enclosing marks.
 DECORATION_CATEGORIES = frozenset({"So", "Cc", "Cf", "Cs", "Co", "Cn", "Me"})
 MEANINGFUL_SYMBOLS = frozenset("°→↔\u200c")
@@ -77,7 +80,7 @@ def normalize_spaces(text: str) -> str:
 
 def remove_emoji(text: str) -> str:
     text = SHORTCODE.sub(lambda match: emoji.emojize(match.group(), language="alias"), text)
-    return NON_PRINTABLE_OR_NON_ASCII.sub(remove_decoration, text)
+    return NON_PRINTABLE_OR_NON_ASCII.sub(remove_decoration, WITH_HEART.sub("", text))
 
 
 def clean_text(text: str) -> str:

@@ -6,32 +6,32 @@ from starwake.analysis.patterns import compile_phrases, join_phrases
 from starwake.analysis.text import count_words, is_latin_script
 
 NOT_AGENT_NOUN = join_phrases(
-    r"""\w*other, \w*ever, \w*power, together, better, faster, smarter, after, under, super, former,
+    r"""[a-z]*(?:other|ever|power), together, better, faster, smarter, after, under, super, former,
     developer, creator, author, maintainer, contributor, customer, beginner, order, number"""
 )
 # Nouns that name a kind of project. The last expression covers "parser", "emulator" and the like.
 PRODUCT_NOUN = compile_phrases(
-    rf"""librar(?:y|ies), lib, frameworks?, \w*tools?, tooling, \w*kits?, toolchain, toolset,
+    rf"""librar(?:y|ies), lib, frameworks?, [a-z]*tools?, tooling, [a-z]*kits?, toolchain, toolset,
     toolbox, apps?, applications?, platform, engine, servers?, client, sdks?, apis?, cli, tui, gui,
     ui, plug-?ins?, extensions?, add-?ons?, mods?, packages?, modules?, gem, crate, database,
-    system, os, language, runtime, shell, terminal, proxy, gateway, agents?, assistant, \w*bot,
+    system, os, language, runtime, shell, terminal, proxy, gateway, agents?, assistant, [a-z]*bot,
     models?, skills?, scripts?, utilit(?:y|ies), implementations?, bindings?, port, firmware,
     kernel, protocol, specification, standard, templates?, theme, dashboard, interface, frontend,
     backend, service, software, program, game, collection, list, course, curriculum, tutorials?,
-    guides?, \w*book, roadmap, examples?, samples?, documentation, docs, dataset, benchmark, suite,
-    components?, widget, integration, alternative, replacement, store, cache, index, queue, harness,
-    pipeline, workspace, ide, cms, crm, erp, orm, vpn, wallet, daemon, distribution, environment,
-    algorithms?, config(?:uration)?s?, dotfiles, icons?, fonts?, boilerplate, sandbox, panel,
-    management, automation, actions?, workflows?, infrastructure, solution, \w+ilation,
-    (?!{NOT_AGENT_NOUN}\b)\w{{3,}}[eo]r""",
+    guides?, [a-z]*book, roadmap, examples?, samples?, documentation, docs, dataset, benchmark,
+    suite, components?, widget, integration, alternative, replacement, store, cache, index, queue,
+    harness, pipeline, workspace, ide, cms, crm, erp, orm, vpn, wallet, daemon, distribution,
+    environment, algorithms?, config(?:uration)?s?, dotfiles, icons?, fonts?, boilerplate, sandbox,
+    panel, management, automation, actions?, workflows?, infrastructure, solution, [a-z]+ilation,
+    (?!{NOT_AGENT_NOUN}\b)[a-z]{{3,}}[eo]r""",
     """工具, 框架, 平台, 系统, 系統, 库, 应用, 软件, 客户端, 插件, 引擎, 助手, 模型, 教程, 器, 服务,
     脚本, 合集, 指南, ツール, アプリ, ライブラリ, 도구, 앱, 라이브러리""",
 )
 # Verbs that open a sentence about what the project does.
 ACTION_VERB = re.compile(
     join_phrases(
-        """access, add, allow, analy[sz]e, automate, back up, block, browse, build, capture, check,
-        collect, compile, compress, connect, control, convert, create, debug, deploy, detect,
+        """access, add, allow, analy[sz]e, automate, back up, block, browse, build, capture, chat,
+        check, collect, compile, compress, connect, control, convert, create, debug, deploy, detect,
         display, download, edit, enable, explore, export, extract, fetch, find, fine-tune,
         format, generate, give, help, host, implement, import, inspect, integrate, keep, learn,
         let, list, manage, measure, mirror, monitor, orchestrate, organi[sz]e, parse, play,

@@ -72,12 +72,17 @@ def test_any_manifest_text_keeps_the_language(filename, text):
     assert analyze_facts(language="C", manifests={filename: text}).deep_dive.tech_stack[0] == "C"
 
 
-# A rule that backtracks exponentially would never finish on these. The benchmark times them.
+# A rule that backtracks exponentially would never finish on these.
 @pytest.mark.parametrize("unit", ["a", "A ", "a, ", "(", "*a", "<b>", "powerful ", "the ", "工具"])
 def test_repetitive_input_is_analyzed(unit):
     text = unit * 3000
     analysis = analyze_readme(f"# {text}\n{text}\n## Features\n- {text}", description=text)
     assert 0 < len(analysis.summary) <= 140
+
+
+def test_repetitive_manifest_is_analyzed():
+    analysis = analyze_facts(language="Go", manifests={"go.mod": "a." * 49_000})
+    assert analysis.deep_dive.tech_stack == ["Go"]
 
 
 def test_text_past_the_size_limit_is_ignored():

@@ -30,8 +30,11 @@ def test_leading_name_is_removed(prefix):
     assert summarize_description(description) == STATEMENT
 
 
-def test_name_is_removed_before_a_verb():
-    assert summarize_description("Quill converts recipes to HTML") == "Converts recipes to HTML."
+@pytest.mark.parametrize("subject", ["Quill", "The Sample Quill SDK"])
+def test_name_is_removed_before_a_verb(subject):
+    assert (
+        summarize_description(f"{subject} converts recipes to HTML") == "Converts recipes to HTML."
+    )
 
 
 @pytest.mark.parametrize(
@@ -54,6 +57,8 @@ def test_links_and_calls_to_action_are_removed(suffix):
     [
         ("A powerful image editor for Linux", "An image editor for Linux."),
         ("The ultimate, blazing-fast CSV parser", "CSV parser."),
+        ("A beautiful, typed, and small editor", "A typed and small editor."),
+        ("A text editor written with ❤️ in Lua", "A text editor written in Lua."),
         ("A small yet powerful HTTP client", "A small HTTP client."),
         (
             "A web framework with expressive, elegant syntax",
