@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GUTTER} from '../../theme/tokens';
+import {getCommitAuthor, splitCommitMessage} from '../../utils/commits';
+import {formatAge, formatTimeAgo} from '../../utils/dates';
+import {abbreviateSha} from '../../utils/refs';
+import CommitAvatar from '../commit_avatar';
+import Touchable from '../controls/touchable';
+import Text from '../text';
+
+/** A REST commit, which it opens. */
+function CommitRow({repoFullName, commit}) {
+  const navigation = useNavigation();
+  const {subject} = splitCommitMessage(commit.commit.message);
+  const {name, login, avatarUrl, date} = getCommitAuthor(commit);
+  return (
+    <Touchable
+      aria-label={[subject, name, date && formatTimeAgo(date)]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigation.push('Commit', {repoFullName, sha: commit.sha})}
+      style={styles.row}>
+      <View style={styles.line}>
+        <Text weight="semibold" numberOfLines={2} style={styles.fill}>
+          {subject}
+        </Text>
+        <Text variant="meta" color="muted" style={styles.age}>
+          {date && formatAge(date)}
+        </Text>
+      </View>
+      <View style={[styles.line, styles.byline]}>
+        <CommitAvatar login={login} avatarUrl={avatarUrl} />
+        <Text
+          variant="meta"
+          color="muted"
+          numberOfLines={1}
+          style={styles.fill}>
+          {name}
+        </Text>
+        <Text variant="code" color="muted">
+          {abbreviateSha(commit.sha)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {gap: 4, paddingHorizontal: GUTTER, paddingVertical: 12},
+  line: {flexDirection: 'row', gap: 8},
+  byline: {alignItems: 'center'},
+  fill: {flex: 1},
+  age: {paddingTop: 2},
+});
+
+export default memo(CommitRow);
