@@ -106,7 +106,11 @@ def prefer_english(sentences: list[str], name: ProjectName) -> list[str]:
     other = [sentence for sentence in sentences if not is_latin_script(sentence)]
     if not english or not other:
         return sentences
-    has_english_half = count_specific_words(" ".join(english), name.words) >= MIN_ENGLISH_WORDS
+    english_text = " ".join(english)
+    has_english_half = (
+        count_specific_words(english_text, frozenset()) > MIN_ENGLISH_WORDS
+        and count_specific_words(english_text, name.words) > 1
+    )
     has_english_statement = any(is_statement(sentence, name.words) for sentence in english)
     return english if has_english_statement or has_english_half else other
 

@@ -117,14 +117,14 @@ def score_pain(facts: RepositoryFacts, presentation: Presentation) -> list[Part]
         ("what it replaces", 1.5, names_alternative),
     ]
     if not facts.is_enriched:
-        passed, _ = score_checklist(checks, "The description states", "Does not state")
+        passed, _ = score_checklist(checks, "The description states", "Could not find")
         return [Part(2.5, "README not read yet"), passed, demand]
     checks = [
         ("why it exists", 2.0, pitch.has_rationale),
         *checks,
         ("use cases", 1.0, bool(presentation.deep_dive.use_cases)),
     ]
-    passed, failed = score_checklist(checks, "States", "Does not state")
+    passed, failed = score_checklist(checks, "States", "Could not find")
     has_statement = presentation.summary.source in {SummarySource.DESCRIPTION, SummarySource.README}
     return [Part(float(has_statement)), passed, demand, failed]
 

@@ -58,4 +58,4 @@ class Analysis:
     evidence: dict[str, list[str]]
     deep_dive: DeepDive
     is_provisional: bool
-    has_summary: bool = True  # False when `summary` only says that there is nothing to go on.
+    has_summary: bool  # False when `summary` only says that there is nothing to go on.
