@@ -86,6 +86,7 @@ export default function MarkdownDocument({
       folds={folds}
       onOpenAnchor={setPendingAnchor}>
       <FlashList
+        testID="markdown-document"
         ref={listRef}
         data={visibleRows}
         renderItem={renderRow}

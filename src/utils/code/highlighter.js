@@ -79,8 +79,10 @@ function highlightSlice(lines, language, isLastSlice) {
   for (const token of tokenizeText([text, ...suffix].join('\n'), language)) {
     const previousLineCount = tokenLines.length;
     appendContent(tokenLines, token);
-    if (typeof token === 'string' && tokenLines.length > previousLineCount) {
-      closedLineCount = Math.min(tokenLines.length - 1, lines.length);
+    // The slice's last line never counts: an indented block may go on after it.
+    const lineCount = Math.min(tokenLines.length, lines.length);
+    if (typeof token === 'string' && lineCount > previousLineCount) {
+      closedLineCount = lineCount - 1;
     }
     if (tokenLines.length > lines.length) {
       break;

@@ -4,7 +4,7 @@ const WINDOW_LENGTH = 8000;
 const TOKENS_PER_CHUNK = 100;
 const FRONT_MATTER = /^---\n([\w-]+:[^]*?)\n---(?=\n|$)/;
 const DEFINITION = /^ {0,3}\[[^\]\n]+\]:\s*\S.*$/gm;
-const ALERT_MARKER = /^\[!(note|tip|important|warning|caution)\][ \t]*(\n|$)/i;
+const ALERT_MARKER = /^\[!(note|tip|important|warning|caution)\](\\\n)?\s*/i;
 const TASK_MARKER = /^\[([ x])\]\s+/i;
 
 function parseBlocks(text, environment) {

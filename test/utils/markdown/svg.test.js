@@ -1,0 +1,52 @@
+import {Base64} from 'js-base64';
+import {prepareSvg} from '../../../src/utils/markdown/svg';
+
+const prepareContent = content =>
+  prepareSvg(`<svg width="90" height="20">${content}</svg>`).svg;
+
+test.each([
+  ['width="90" height="20"', 90, 20],
+  ['viewBox="0 0 40 10" width="100%"', 40, 10],
+  ['viewBox="0 0 40 10" height="20px"', 80, 20],
+  ['', 300, 150],
+])('an SVG with %j measures %i by %i', (attributes, width, height) => {
+  expect(prepareSvg(`<?xml version="1.0"?><svg ${attributes}/>`)).toMatchObject(
+    {width, height},
+  );
+});
+
+test('style sheet rules become attributes', () => {
+  expect(
+    prepareContent('<style>.a,.b{fill:#f80}</style><rect class="b"/>'),
+  ).toContain('<rect fill="#f80">');
+});
+
+test('entities in text are decoded', () => {
+  expect(prepareContent('<text>&gt;=3.8</text>')).toContain('[>=3.8]');
+});
+
+test("a badge's embedded SVG logo becomes shapes", () => {
+  const logo = Base64.encode('<svg viewBox="0 0 28 28"><path d="M0 0"/></svg>');
+  expect(
+    prepareContent(
+      `<image x="5" y="3" width="14" height="14" href="data:image/svg+xml;base64,${logo}"/>`,
+    ),
+  ).toContain('scale(0.5) translate(0 0)"><g><path d="M0 0">');
+});
+
+test.each([
+  ['<script>run()</script>', 'run'],
+  ['<rect onclick="run()"/>', 'run'],
+  ['<image xlink:href="https://example.com/a.png"/>', 'example'],
+  ['<rect style="fill:url(//example.com/a)"/>', 'example'],
+  ['<g id="a"><use href="#a"/></g>', 'use'],
+])('%s is removed', (content, removedText) => {
+  expect(prepareContent(content)).not.toContain(removedText);
+});
+
+test.each([
+  ['an HTML page', '<html><body>Not found</body></html>'],
+  ['an SVG of 5,000 elements', `<svg>${'<rect/>'.repeat(5000)}</svg>`],
+])('%s is refused', (name, text) => {
+  expect(prepareSvg(text)).toBeNull();
+});
