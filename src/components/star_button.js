@@ -39,18 +39,21 @@ const StarControls = observer(function StarControls({
   });
 
   const isPrimary = variant === 'primary' && !isStarred;
+  const unstarredColor = isPrimary ? colors.accent : colors.fill;
+  const backgroundColor = isStarred ? colors.accentTint : unstarredColor;
   const editLabel = note?.reason ? 'Edit reason' : 'Add reason';
   return (
     <View style={[styles.segments, style]}>
       <Button
-        icon={isStarred ? 'star-fill' : 'star'}
+        // Without the icon, the longer label keeps the button's width.
+        icon={isStarred ? undefined : 'star'}
         label={isStarred ? 'Starred' : 'Star'}
         accessibilityLabel={isStarred ? 'Unstar' : 'Star'}
         variant={isPrimary ? 'primary' : 'secondary'}
         isPending={toggleStar.isPending}
         isDisabled={toggleStar.isDisabled}
         onPress={toggleStar.run}
-        style={styles.starSegment}
+        style={[styles.starSegment, {backgroundColor}]}
       />
       <IconButton
         icon="pencil"
@@ -59,10 +62,7 @@ const StarControls = observer(function StarControls({
         color={isPrimary ? 'onAccent' : 'text'}
         isDisabled={toggleStar.isDisabled && !isStarred}
         onPress={() => setIsSheetOpen(true)}
-        style={[
-          styles.reasonSegment,
-          {backgroundColor: isPrimary ? colors.accent : colors.fill},
-        ]}
+        style={[styles.reasonSegment, {backgroundColor}]}
       />
       <StarSheet
         isOpen={isSheetOpen}

@@ -21,7 +21,7 @@ export function isSameGroupName(firstName, secondName) {
 
 /** Names with equal keys are duplicates. */
 export function getGroupNameKey(name) {
-  return cleanGroupName(name).toLowerCase();
+  return cleanGroupName(name).normalize('NFKC').toLowerCase();
 }
 
 /** Returns the message for an invalid `reason`, or null. */

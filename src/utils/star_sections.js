@@ -10,7 +10,7 @@ const ORPHANED_ID = 'orphaned';
  */
 
 function toSearchText(text) {
-  return text.normalize('NFC').toLowerCase();
+  return text.normalize('NFKC').toLowerCase();
 }
 
 /** @returns {StarRow} */

@@ -81,7 +81,7 @@ test('a reason that could not be stored is saved by the next attempt', async () 
 test('an unsaved reason survives a restart', async () => {
   const {services} = await renderButton();
   await typeReason();
-  screen.unmount();
+  await act(async () => screen.unmount());
 
   await renderButton({services});
   await pressButton('Star with reason');

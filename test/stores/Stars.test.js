@@ -272,6 +272,7 @@ describe('groups', () => {
   test.each([
     ['security', '“Security” already exists'],
     ['  SECURITY ', '“Security” already exists'],
+    ['Ｓｅｃｕｒｉｔｙ', '“Security” already exists'],
     ['ungrouped', '“Ungrouped” already exists'],
     ['   ', 'Enter a name'],
     ['x'.repeat(41), 'holds 40 characters; this one has 41'],

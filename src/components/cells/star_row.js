@@ -1,7 +1,8 @@
+import {isThisYear} from 'date-fns/isThisYear';
 import {View} from 'react-native';
 import {GUTTER, TARGET_SIZE} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
-import {formatShortDate} from '../../utils/dates';
+import {formatDate} from '../../utils/dates';
 import ActionMenu from '../controls/action_menu';
 import Touchable from '../controls/touchable';
 import Icon from '../icon';
@@ -15,7 +16,10 @@ import Text from '../text';
  */
 export default function StarRow({row, summary, actions, onPress}) {
   const styles = useStyles();
-  const date = formatShortDate(row.starredAt);
+  const datePattern = isThisYear(new Date(row.starredAt))
+    ? 'MMM d'
+    : 'MMM yyyy';
+  const date = formatDate(row.starredAt, datePattern);
   const menuLabel = `Actions for ${row.repoFullName}`;
   const description = [
     row.repoFullName,
@@ -63,7 +67,7 @@ const useStyles = createThemedStyles(colors => ({
   row: {gap: 6, paddingHorizontal: GUTTER, paddingVertical: 12},
   heading: {flexDirection: 'row', gap: 6, paddingRight: TARGET_SIZE - 14},
   lock: {marginTop: 5},
-  date: {marginLeft: 'auto', paddingTop: 2},
+  date: {flexShrink: 0, marginLeft: 'auto', paddingTop: 2},
   reason: {
     backgroundColor: colors.note,
     borderRadius: 8,

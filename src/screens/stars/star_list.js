@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import GroupHeader from '../../components/cells/group_header';
+import Divider from '../../components/divider';
 import StarSheet from '../../components/sheets/star_sheet';
 import ResourceFallback from '../../components/states/resource_fallback';
 import ResourceList from '../../components/states/resource_list';
@@ -30,6 +31,12 @@ function getEmptyState(query, navigation) {
       onPress: () => navigation.navigate('TrendingTab'),
     },
   };
+}
+
+function RowDivider({leadingItem, trailingItem}) {
+  const isBetweenStars =
+    leadingItem.type === 'star' && trailingItem.type === 'star';
+  return isBetweenStars ? <Divider /> : null;
 }
 
 function StarList({query}) {
@@ -89,6 +96,7 @@ function StarList({query}) {
         keyExtractor={item => item.key}
         getItemType={item => item.type}
         renderItem={renderItem}
+        ItemSeparatorComponent={RowDivider}
         keyboardDismissMode="on-drag"
       />
       {editor.row && (
