@@ -66,18 +66,21 @@ function StarList({query}) {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [query]);
 
-  function renderItem({item}) {
-    return item.type === 'header' ? (
-      <GroupHeader title={item.title} count={item.count} />
-    ) : (
-      <StarListRow
-        row={item}
-        summary={findSummary(item)}
-        listing={listing}
-        onOpenSheet={openSheet}
-      />
-    );
-  }
+  // A stable function lets FlashList skip the rows that a keystroke or a new page leaves in place.
+  const renderItem = useCallback(
+    ({item}) =>
+      item.type === 'header' ? (
+        <GroupHeader title={item.title} count={item.count} />
+      ) : (
+        <StarListRow
+          row={item}
+          summary={findSummary(item)}
+          listing={listing}
+          onOpenSheet={openSheet}
+        />
+      ),
+    [findSummary, listing, openSheet],
+  );
 
   // Notes have rows without a listing, so the list alone would hide that it failed or is loading.
   const listingState = !listing.hasData && items.length > 0 && (
