@@ -3,40 +3,37 @@ import {useEffect, useMemo, useReducer} from 'react';
 const STEP_DURATION_MS = 16;
 const PUBLISH_INTERVAL_MS = 150;
 
-function advanceTask(task, minimumCount = 0) {
-  const deadline = Date.now() + STEP_DURATION_MS;
-  do {
+function readItems(task, shouldContinue) {
+  while (!task.isComplete && shouldContinue()) {
     const {value, done} = task.iterator.next();
     task.isComplete = done;
     if (!done) {
       task.items.push(value);
     }
-  } while (
-    !task.isComplete &&
-    (task.items.length < minimumCount || Date.now() < deadline)
-  );
+  }
 }
 
 function publishItems(task) {
   task.snapshot = {items: [...task.items], isComplete: task.isComplete};
-  task.publishedAt = Date.now();
+  task.publishedAt = task.items.length > 0 ? Date.now() : 0;
 }
 
 /**
  * Collects the values of an iterator in short steps, so that input and drawing go on.
+ * An error in a step is thrown during render, where the screen's error boundary contains it.
  *
  * @param {() => Iterator} createIterator Memoized; a new function starts over.
- * @param {number} minimumCount The first render has this many items, if they exist.
+ * @param {number} initialCount The first render has this many items, if they exist.
  * @returns {{items: Array, isComplete: boolean}}
  */
-export function useIncrementalItems(createIterator, minimumCount) {
+export function useIncrementalItems(createIterator, initialCount) {
   const [, rerender] = useReducer(count => count + 1, 0);
   const task = useMemo(() => {
-    const newTask = {iterator: createIterator(), items: []};
-    advanceTask(newTask, minimumCount);
+    const newTask = {iterator: createIterator(), items: [], isComplete: false};
+    readItems(newTask, () => newTask.items.length < initialCount);
     publishItems(newTask);
     return newTask;
-  }, [createIterator, minimumCount]);
+  }, [createIterator, initialCount]);
 
   useEffect(() => {
     let timer;
@@ -44,7 +41,12 @@ export function useIncrementalItems(createIterator, minimumCount) {
       timer = task.isComplete ? undefined : setTimeout(runStep);
     }
     function runStep() {
-      advanceTask(task);
+      const deadline = Date.now() + STEP_DURATION_MS;
+      try {
+        readItems(task, () => Date.now() < deadline);
+      } catch (error) {
+        Object.assign(task, {error, isComplete: true});
+      }
       const isDue = Date.now() - task.publishedAt > PUBLISH_INTERVAL_MS;
       if (task.isComplete || isDue) {
         publishItems(task);
@@ -56,5 +58,8 @@ export function useIncrementalItems(createIterator, minimumCount) {
     return () => clearTimeout(timer);
   }, [task]);
 
+  if (task.error) {
+    throw task.error;
+  }
   return task.snapshot;
 }

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStagedItems} from '../../hooks/use_staged_items';
 import {getLanguageForPath} from '../../utils/code/languages';
 import {
   createCodeRows,
@@ -13,6 +14,7 @@ import {useColumnWidth} from './code_text';
 import {useLineTokens} from './use_line_tokens';
 
 const KEEP_SCROLL_OFFSET = {disabled: true};
+const STAGES = {stepSize: 16, stepCount: 4};
 
 function groupMatchesByLine(matches = []) {
   const matchesByLine = [];
@@ -58,6 +60,8 @@ export default function CodeView({
   const [isLoaded, setIsLoaded] = useState(false);
   const lines = useMemo(() => splitLines(text), [text]);
   const rows = useMemo(() => createCodeRows(lines), [lines]);
+  const stagedRows = useStagedItems(rows, STAGES);
+  const canScroll = isLoaded && stagedRows === rows;
   const lineTokens = useLineTokens(lines, getLanguageForPath(path));
   const matches = find?.matches;
   const matchesByLine = useMemo(() => groupMatchesByLine(matches), [matches]);
@@ -78,21 +82,21 @@ export default function CodeView({
 
   useEffect(() => {
     const index = line ? findRowIndex(rows, {lineIndex: line - 1}) : -1;
-    if (isLoaded && index >= 0) {
+    if (canScroll && index >= 0) {
       listRef.current.scrollToIndex({index, viewPosition: 0.3});
     }
-  }, [isLoaded, rows, line]);
+  }, [canScroll, rows, line]);
 
   useEffect(() => {
     const index = currentMatch ? findRowIndex(rows, currentMatch) : -1;
-    if (isLoaded && index >= 0) {
+    if (canScroll && index >= 0) {
       listRef.current.scrollToIndex({index, viewPosition: 0.3});
       const {lineIndex, start} = rows[index];
       const prefix = lines[lineIndex].slice(start, currentMatch.start);
       const matchX = getColumnCount(prefix) * columnWidth;
       scrollRef.current.scrollTo({x: Math.max(0, matchX - viewWidth / 2)});
     }
-  }, [isLoaded, rows, lines, currentMatch, columnWidth, viewWidth]);
+  }, [canScroll, rows, lines, currentMatch, columnWidth, viewWidth]);
 
   function renderAtViewWidth(content) {
     return content ? <View style={{width: viewWidth}}>{content}</View> : null;
@@ -127,7 +131,7 @@ export default function CodeView({
       <View style={{width: contentWidth}}>
         <FlashList
           ref={listRef}
-          data={rows}
+          data={stagedRows}
           renderItem={renderRow}
           ListHeaderComponent={renderAtViewWidth(header)}
           ListFooterComponent={renderAtViewWidth(footer)}

@@ -63,6 +63,7 @@ function DocumentProvider({parsedDocument, folds, onOpenAnchor, children}) {
         customHTMLElementModels={ELEMENT_MODELS}
         systemFonts={SYSTEM_FONTS}>
         <RenderHTMLConfigProvider
+          bypassAnonymousTPhrasingNodes={false}
           renderers={INLINE_RENDERERS}
           defaultTextProps={TEXT_PROPS}>
           {children}

@@ -1,4 +1,4 @@
-import {useLayoutEffect, useRef} from 'react';
+import {useCallback, useLayoutEffect, useRef} from 'react';
 import {ScrollView} from 'react-native';
 
 const statesByGroup = new WeakMap();
@@ -15,22 +15,28 @@ export default function LinkedScrollView({group, ...props}) {
   const ref = useRef(null);
   const state = getGroupState(group);
 
-  function restoreOffset() {
-    ref.current?.scrollTo({x: state.x, animated: false});
-  }
+  const offsetRef = useRef(0);
+
+  // A recycled view may still have the offset of another group.
+  const restoreOffset = useCallback(() => {
+    if (offsetRef.current !== state.x) {
+      ref.current?.scrollTo({x: state.x, animated: false});
+    }
+  }, [state]);
 
   useLayoutEffect(() => {
     const view = ref.current;
     state.views.add(view);
-    view.scrollTo({x: state.x, animated: false});
+    restoreOffset();
     return () => {
       state.views.delete(view);
       state.leader = state.leader === view ? null : state.leader;
     };
-  }, [state]);
+  }, [state, restoreOffset]);
 
   // Only the touched view leads. The late scroll events of the others would make it jitter.
   function shareOffset({nativeEvent: {contentOffset}}) {
+    offsetRef.current = contentOffset.x;
     const isLeader = (state.leader ?? ref.current) === ref.current;
     if (isLeader && contentOffset.x !== state.x) {
       state.x = contentOffset.x;

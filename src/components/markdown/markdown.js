@@ -1,33 +1,12 @@
-import {memo, useEffect, useState} from 'react';
+import {memo} from 'react';
 import {View} from 'react-native';
+import {useStagedItems} from '../../hooks/use_staged_items';
 import MeasuredView from '../charts/measured_view';
 import DocumentProvider from './document_provider';
 import {DocumentRows} from './document_row';
-import {
-  FIRST_SCREEN_ROW_COUNT,
-  useDocumentRows,
-  useFolds,
-} from './use_document_rows';
+import {useDocumentRows, useFolds} from './use_document_rows';
 
-/** Returns a growing part of `rows`, so that a long comment mounts in several frames. */
-function useMountedRows(rows, source) {
-  const [progress, setProgress] = useState({});
-  const rowCount =
-    progress.source === source && progress.rowCount
-      ? progress.rowCount
-      : FIRST_SCREEN_ROW_COUNT;
-  const hasMore = rowCount < rows.length;
-  useEffect(() => {
-    if (!hasMore) {
-      return undefined;
-    }
-    const timer = setTimeout(() =>
-      setProgress({source, rowCount: rowCount + FIRST_SCREEN_ROW_COUNT}),
-    );
-    return () => clearTimeout(timer);
-  }, [hasMore, source, rowCount]);
-  return rows.slice(0, rowCount);
-}
+const STAGES = {stepSize: 20};
 
 /**
  * A comment, description or release note, as tall as its content.
@@ -39,7 +18,7 @@ function useMountedRows(rows, source) {
  */
 function Markdown({source, context, style}) {
   const parsedDocument = useDocumentRows({source, context, isComment: true});
-  const rows = useMountedRows(parsedDocument.rows, source);
+  const rows = useStagedItems(parsedDocument.rows, STAGES);
   const folds = useFolds();
   return (
     <View style={style}>

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStagedItems} from '../../hooks/use_staged_items';
 import {useStore} from '../../hooks/use_store';
 import {GUTTER} from '../../theme/tokens';
 import {normalizeAnchor} from '../../utils/markdown/links';
@@ -12,6 +13,7 @@ import {DocumentRow} from './document_row';
 import {useDocumentRows, useFolds} from './use_document_rows';
 
 const KEEP_SCROLL_OFFSET = {disabled: true};
+const STAGES = {stepSize: 5, stepCount: 4};
 const TOP_ANCHORS = ['', 'top', 'readme'];
 
 function getRowType(row) {
@@ -47,12 +49,14 @@ export default function MarkdownDocument({
     () => getVisibleRows(rows, folds.isFoldOpen),
     [rows, folds],
   );
+  const stagedRows = useStagedItems(visibleRows, STAGES);
+  const canScroll = isLoaded && stagedRows === visibleRows;
   const {left, right} = useSafeAreaInsets();
   const width = useWindowDimensions().width - left - right - 2 * GUTTER;
 
   // The target may not be parsed yet, or may be inside a closed `details`.
   useEffect(() => {
-    if (pendingAnchor === null || !isLoaded) {
+    if (pendingAnchor === null || !canScroll) {
       return;
     }
     const name = normalizeAnchor(pendingAnchor);
@@ -68,7 +72,15 @@ export default function MarkdownDocument({
         messages.showToast({text: 'This document has no such section'});
       }
     }
-  }, [pendingAnchor, isLoaded, rows, visibleRows, isComplete, folds, messages]);
+  }, [
+    pendingAnchor,
+    canScroll,
+    rows,
+    visibleRows,
+    isComplete,
+    folds,
+    messages,
+  ]);
 
   function renderRow({item, index}) {
     return (
@@ -88,12 +100,16 @@ export default function MarkdownDocument({
       <FlashList
         testID="markdown-document"
         ref={listRef}
-        data={visibleRows}
+        data={stagedRows}
         renderItem={renderRow}
         getItemType={getRowType}
         ListHeaderComponent={header}
         ListFooterComponent={
-          isComplete ? footer : <LinesSkeleton lineCount={4} />
+          isComplete && stagedRows === visibleRows ? (
+            footer
+          ) : (
+            <LinesSkeleton lineCount={4} />
+          )
         }
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={styles.content}

@@ -20,6 +20,7 @@ export function createHtmlStyles(colors) {
       del: {textDecorationLine: 'line-through'},
       u: {textDecorationLine: 'underline'},
       small: {fontSize: 12},
+      sup: {fontSize: 12},
       mark: {backgroundColor: colors.note},
       code: {
         backgroundColor: colors.fill,

@@ -3,7 +3,9 @@ import {useIncrementalItems} from '../../hooks/use_incremental_items';
 import {useStore} from '../../hooks/use_store';
 import {generateDocumentRows} from '../../utils/markdown/document_rows';
 
-export const FIRST_SCREEN_ROW_COUNT = 20;
+const FIRST_SCREEN_ROW_COUNT = 20;
+// A longer text is parsed only after the first render, which then stays short.
+const MAX_EAGER_LENGTH = 20000;
 
 /** Parses a document incrementally. Returns its `rows` so far, `isComplete` and the full `context`. */
 export function useDocumentRows({source, html, context = {}, isComment}) {
@@ -19,7 +21,7 @@ export function useDocumentRows({source, html, context = {}, isComment}) {
   );
   const {items, isComplete} = useIncrementalItems(
     createIterator,
-    FIRST_SCREEN_ROW_COUNT,
+    (html ?? source)?.length > MAX_EAGER_LENGTH ? 0 : FIRST_SCREEN_ROW_COUNT,
   );
   return {rows: items, isComplete, context: fullContext};
 }

@@ -1,11 +1,12 @@
-import {DomUtils} from 'htmlparser2';
 import {createLineHighlighter, MAX_LINE_LENGTH} from '../code/highlighter';
 import {getLanguageForName} from '../code/languages';
 import {createCodeRows, getColumnCount, splitLines} from '../code/lines';
+import {getTextContent} from './dom_reader';
 import {createCellPlacer, measureCells} from './tables';
 
 const CODE_LINES_PER_ROW = 30;
 const CELLS_PER_ROW = 12;
+const MAX_CELL_DEPTH = 5;
 const MEASURED_TABLE_ROW_COUNT = 60;
 const DRAWING_LABELS = new Map([
   ['mermaid', 'Diagram'],
@@ -24,7 +25,7 @@ function getLanguageName(element) {
 
 /** Yields the rows of a complete `pre` element. They share one `block`. */
 export function* generateCodeRows(element) {
-  const text = DomUtils.textContent(element).replace(/^\n/, '');
+  const text = getTextContent(element).replace(/^\n/, '');
   const sourceLines = splitLines(text);
   const lines = createCodeRows(sourceLines).map(({lineIndex, start, end}) =>
     sourceLines[lineIndex].slice(start, end),
@@ -51,15 +52,15 @@ export function* generateCodeRows(element) {
   }
 }
 
-function* readCellElements(reader, parent) {
+function* readCellElements(reader, parent, depth = 0) {
   const looseCells = [];
   for (const child of reader.readChildren(parent)) {
     if (child.name === 'td' || child.name === 'th') {
       looseCells.push(child);
     } else if (child.name === 'caption') {
       yield [child];
-    } else if (child.attribs) {
-      yield* readCellElements(reader, child);
+    } else if (child.attribs && depth < MAX_CELL_DEPTH) {
+      yield* readCellElements(reader, child, depth + 1);
     }
   }
   if (looseCells.length > 0) {

@@ -1,7 +1,6 @@
 import GithubSlugger from 'github-slugger';
-import {DomUtils} from 'htmlparser2';
 import {generateCodeRows, generateTableRows} from './block_rows';
-import {DomReader} from './dom_reader';
+import {DomReader, getTextContent} from './dom_reader';
 import {generateMarkdownHtml, splitHtml} from './html_chunks';
 import {
   createImage,
@@ -190,6 +189,7 @@ class RowBuilder {
   }
 
   *#readTable(element, scope) {
+    const cellAnchors = [];
     const createCellRows = cell => {
       const rows = [
         ...this.readBlock(cell, {
@@ -202,7 +202,6 @@ class RowBuilder {
       cellAnchors.push(...rows.flatMap(row => row.anchors));
       return rows;
     };
-    const cellAnchors = [];
     for (const row of generateTableRows(
       this.#reader,
       element,
@@ -214,7 +213,7 @@ class RowBuilder {
   }
 
   #readText(element) {
-    return DomUtils.textContent(this.#reader.readNode(element));
+    return getTextContent(this.#reader.readNode(element));
   }
 
   #addAnchor(anchor) {
@@ -228,7 +227,9 @@ class RowBuilder {
   }
 
   #addMediaLink(element) {
-    const source = DomUtils.findOne(each => 'src' in each.attribs, [element]);
+    const source = [element, ...element.children].find(
+      each => each.attribs?.src,
+    );
     const href = source && resolveLink(source.attribs.src, this.#context);
     if (href) {
       this.#pieces.push({text: `Open ${element.name}`, marks: [], href});

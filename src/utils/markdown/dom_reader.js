@@ -1,4 +1,11 @@
-import {DomHandler, Parser} from 'htmlparser2';
+import {DomHandler, DomUtils, Parser} from 'htmlparser2';
+
+/** Returns the text inside `element`. Unlike `textContent`, it does not recurse, so any depth is safe. */
+export function getTextContent(element) {
+  return DomUtils.filter(node => node.type === 'text', element)
+    .map(node => node.data)
+    .join('');
+}
 
 /** Builds a DOM from chunks of HTML, parsing only as far as its callers read. */
 export class DomReader {

@@ -22,13 +22,18 @@ const MARKS_BY_TAG = new Map(
     code: 'code tt samp kbd',
     del: 'del s strike',
     u: 'ins u',
-    small: 'sub sup small',
+    small: 'sub small',
+    sup: 'sup',
     mark: 'mark',
   }).flatMap(([mark, tags]) => tags.split(' ').map(tag => [tag, mark])),
 );
 const MAX_INLINE_IMAGE_SIZE = 32;
 const MAX_PIECES_PER_GROUP = 120;
+const MAX_GROUP_LENGTH = 3000;
 const MAX_IMAGES_PER_GROUP = 24;
+// At most 3,000 characters, ending at a space where there is one.
+const TEXT_SEGMENT = /[^]{1,3000}(?: |$)|[^]{1,3000}/gu;
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const SEPARATOR_TEXT = /^[\s|·•/,-]*$/;
 
 /** Returns the marks and link that apply inside `element`. */
@@ -51,10 +56,19 @@ export function createTextPieces(rawText, style, context) {
   if (context.isComment && text === style.href) {
     return [{...style, text: shortenItemUrl(text, context)}];
   }
-  if (style.href || style.marks.includes('code')) {
-    return [{...style, text}];
+  // Text cannot be raised on a phone, and a lowered exponent reads as another number.
+  if (style.marks.includes('sup') && /^\d+$/.test(text)) {
+    const digits = text.replace(/\d/g, digit => SUPERSCRIPT_DIGITS[digit]);
+    return [{...style, text: digits}];
   }
-  return linkReferences(text, context).map(part => ({...style, ...part}));
+  const isLinkable = !style.href && !style.marks.includes('code');
+  const segments =
+    text.length > MAX_GROUP_LENGTH ? text.match(TEXT_SEGMENT) : [text];
+  return segments
+    .flatMap(segment =>
+      isLinkable ? linkReferences(segment, context) : {text: segment},
+    )
+    .map(part => ({...style, ...part}));
 }
 
 function parseLength(element, name) {
@@ -129,18 +143,23 @@ export function groupPieces(pieces) {
   const groups = [];
   let current = [];
   let imageCount = 0;
+  let textLength = 0;
   for (const piece of pieces) {
     const isBreak = !piece.image && piece.text === undefined;
     const isText = !piece.image && !isSeparator(piece);
     const endsImages = imageCount >= MAX_IMAGES_PER_GROUP || isBreak || isText;
     const endsText =
-      needsOwnRow(piece) || current.length >= MAX_PIECES_PER_GROUP;
+      needsOwnRow(piece) ||
+      current.length >= MAX_PIECES_PER_GROUP ||
+      textLength >= MAX_GROUP_LENGTH;
     if (imageCount > 0 ? endsImages : endsText) {
       groups.push(current);
       current = [];
       imageCount = 0;
+      textLength = 0;
     }
     current.push(piece);
+    textLength += piece.text?.length ?? 0;
     imageCount += needsOwnRow(piece) ? 1 : 0;
   }
   return [...groups, current]

@@ -3,7 +3,10 @@ import {getColumnCount} from '../code/lines';
 const CHARACTER_WIDTH = 8;
 const CELL_PADDING = 24;
 const MAX_COLUMN_WIDTH = 260;
-const MIN_WRAPPED_WIDTH = 130;
+const MAX_PREFERRED_WIDTH = 700;
+const MAX_MINIMUM_WIDTH = 140;
+const MIN_WRAPPED_WIDTH = 80;
+const MAX_WRAPPED_LINE_COUNT = 6;
 const DEFAULT_IMAGE_WIDTH = 110;
 const MAX_SPAN = 50;
 
@@ -65,7 +68,15 @@ function measureRow({type, pieces = [], frames}) {
   const preferred = measureLongest(text.split('\n'));
   const longestWord = measureLongest(text.split(/[\s\u2e80-\u9fff]/));
   return {
-    minimum: Math.max(longestWord, Math.min(preferred, MIN_WRAPPED_WIDTH)),
+    minimum: Math.min(
+      Math.max(
+        longestWord,
+        preferred / MAX_WRAPPED_LINE_COUNT,
+        MIN_WRAPPED_WIDTH,
+      ),
+      preferred,
+      MAX_MINIMUM_WIDTH,
+    ),
     preferred,
   };
 }
@@ -79,7 +90,7 @@ export function measureCells(columns, cells) {
       for (const key of ['minimum', 'preferred']) {
         const widths = sizes.map(size => size[key] / span + CELL_PADDING);
         const width = Math.max(columns[index][key], ...widths);
-        columns[index][key] = Math.min(width, MAX_COLUMN_WIDTH);
+        columns[index][key] = Math.min(width, MAX_PREFERRED_WIDTH);
       }
     }
   }
@@ -99,7 +110,7 @@ export function getColumnWidths(columns, availableWidth, fontScale = 1) {
       return (preferred / preferredWidth) * availableWidth;
     }
     if (minimumWidth > targetWidth) {
-      return preferred * fontScale;
+      return Math.min(preferred, MAX_COLUMN_WIDTH) * fontScale;
     }
     const ratio =
       (targetWidth - minimumWidth) / (preferredWidth - minimumWidth);

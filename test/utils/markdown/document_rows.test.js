@@ -28,6 +28,8 @@ describe('text', () => {
     ['a frame is removed', '<iframe src="a"></iframe>\n\na', 'a'],
     ['an unclosed script tag is text', 'a <script> b\n\nc', 'a <script> b|c'],
     ['prices are not a formula', '$5 or *$10*', '$5 or $10'],
+    ['an exponent is raised', '2<sup>10</sup>', '2¹⁰'],
+    ['an alert marker may end in a backslash', '> [!NOTE]\\\n> a', '|a'],
     ['a byte order mark is ignored', '\uFEFF# a', 'a'],
   ])('%s', (title, source, expectedText) => {
     expect(parseRows(source).map(getText).join('|')).toBe(expectedText);
@@ -134,6 +136,14 @@ describe('blocks', () => {
     expect(getColumnWidths(table.columns, 350)).toEqual([175, 175]);
   });
 
+  test('a table of two long columns wraps to fit', () => {
+    const [{table}] = parseRows(
+      `${'word '.repeat(50)}|${'字'.repeat(90)}\n-|-`,
+    );
+    const [first, second] = getColumnWidths(table.columns, 350);
+    expect(first + second).toBeCloseTo(350);
+  });
+
   test('a wide table keeps readable columns', () => {
     const [{table}] = parseRows(
       `${'|Description'.repeat(8)}\n${'|-'.repeat(8)}`,
@@ -174,6 +184,7 @@ describe('a long document', () => {
 
   test.each([
     ['a table', `a|b\n-|-\n${'c|d\n'.repeat(3000)}`],
+    ['one paragraph', 'word '.repeat(500000)],
     ['a wrapped list', `<div>\n\n> ${'- a\n> '.repeat(3000)}`],
   ])('splits %s into short rows', (name, source) => {
     expect(parseRows(source).length).toBeGreaterThan(400);
@@ -181,9 +192,9 @@ describe('a long document', () => {
 });
 
 test.each(['<div>', '<b>', '> ', '<table><tr><td>', '<details>'])(
-  '%j nested 500 times keeps a bounded indent',
+  '%j nested 20,000 times keeps a bounded indent',
   opener => {
-    const rows = parseRows(`a\n\n${opener.repeat(500)}b`);
+    const rows = parseRows(`a\n\n${opener.repeat(20000)}b`);
     expect(Math.max(...rows.map(row => row.frames.length))).toBeLessThan(9);
   },
 );
