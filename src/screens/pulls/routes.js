@@ -1,1 +1,14 @@
-export default [];
+export default [
+  {
+    name: 'MergePullRequest',
+    title: 'Merge',
+    hidesTabBar: true,
+    getComponent: () => require('./MergePullRequest').default,
+  },
+  {
+    name: 'NewPullRequest',
+    title: 'New pull request',
+    hidesTabBar: true,
+    getComponent: () => require('./NewPullRequest').default,
+  },
+];

@@ -1,0 +1,193 @@
+import {observer} from 'mobx-react-lite';
+import {ScrollView, View} from 'react-native';
+import {mergePullRequest} from '../../api/github/merges';
+import {createRepositoryRequest} from '../../api/github/repositories';
+import Button from '../../components/controls/button';
+import Form from '../../components/controls/form';
+import ScreenHeader from '../../components/header/screen_header';
+import Banner from '../../components/states/banner';
+import EmptyState from '../../components/states/empty_state';
+import ResourceView from '../../components/states/resource_view';
+import WriteError from '../../components/states/write_error';
+import Text from '../../components/text';
+import {useDraft} from '../../hooks/use_draft';
+import {useDraftSubmission} from '../../hooks/use_draft_submission';
+import {useResource} from '../../hooks/use_resource';
+import {useStore} from '../../hooks/use_store';
+import {formatCount} from '../../utils/numbers';
+import {
+  getDefaultCommitTitle,
+  listMergeMethods,
+} from '../../utils/pulls/merge_methods';
+import {abbreviateSha} from '../../utils/refs';
+import {normalizeRepoFullName} from '../../utils/repository_names';
+import MergeFields from './merge_fields';
+import MergeStatusCard from './merge_status_card';
+import {usePullRequest} from './use_pull_request';
+
+const RESULT_MESSAGES = {
+  merged: 'Pull request merged',
+  enqueued: 'Added to the merge queue',
+};
+
+const MergeForm = observer(function MergeForm({
+  navigation,
+  pull,
+  repository,
+  headSha,
+}) {
+  const {api, connection, messages} = useStore();
+  const {repoFullName, number, pullRequest, mergeStatus, rules} = pull;
+  const draft = useDraft(
+    `pull/${normalizeRepoFullName(repoFullName)}/${number}/merge`,
+    {},
+  );
+  const hasQueue = Boolean(rules?.isMergeQueueEnabled);
+  const methods = listMergeMethods(repository);
+  const method =
+    methods.find(({value}) => value === draft.value.method) ?? methods[0];
+  const defaultTitle = getDefaultCommitTitle(method, {repository, pullRequest});
+  const {title = defaultTitle, message = ''} = defaultTitle ? draft.value : {};
+  const titleError =
+    !hasQueue && title?.trim() === '' && 'Enter a commit title';
+  const commit = {
+    method: method.value,
+    title: title?.trim(),
+    message: message.trim() || undefined,
+  };
+
+  const write = useDraftSubmission(draft, {
+    // The merge ends after its request, so what is on screen is stale by then.
+    onSubmit: () =>
+      mergePullRequest(api, {
+        repoFullName,
+        number,
+        headSha,
+        commit: hasQueue ? undefined : commit,
+      }).finally(connection.recordWrite),
+    onDone: status => {
+      messages.showToast({text: RESULT_MESSAGES[status]});
+      navigation.goBack();
+    },
+  });
+
+  const isActive =
+    pullRequest.state === 'open' && mergeStatus.kind !== 'queued';
+  const stackedCount = (pullRequest.stack?.position ?? 1) - 1;
+  return (
+    <>
+      {stackedCount > 0 && (
+        <Banner
+          icon="stack"
+          text="This also merges the open pull requests below it in its stack"
+        />
+      )}
+      <Form
+        footer={
+          isActive || write.isPending ? (
+            <>
+              <WriteError write={write} />
+              <Button
+                variant="primary"
+                icon={hasQueue ? 'git-merge-queue' : 'git-merge'}
+                label={hasQueue ? 'Add to merge queue' : method.submitLabel}
+                isPending={write.isPending}
+                isDisabled={
+                  write.isDisabled ||
+                  !mergeStatus.canMerge ||
+                  Boolean(titleError)
+                }
+                onPress={write.run}
+              />
+            </>
+          ) : (
+            <Button label="Done" onPress={navigation.goBack} />
+          )
+        }>
+        <View>
+          <Text variant="section">{pullRequest.title}</Text>
+          <Text variant="summary" color="muted">
+            {formatCount(pullRequest.commits, 'commit')} into{' '}
+            {pullRequest.base.ref}, up to {abbreviateSha(headSha)}
+          </Text>
+        </View>
+        <MergeStatusCard pull={pull} />
+        {isActive && hasQueue && (
+          <Text variant="summary" color="muted">
+            This branch uses a merge queue, which tests the change once more and
+            chooses the merge method.
+          </Text>
+        )}
+        {isActive && !hasQueue && (
+          <MergeFields
+            methods={methods}
+            commit={{method: method.value, title, message}}
+            titleError={titleError || undefined}
+            onChange={changes => draft.setValue({...draft.value, ...changes})}
+          />
+        )}
+      </Form>
+    </>
+  );
+});
+
+/** Merges the pull request only at `headSha`, the commit that the user saw. */
+function MergePullRequest({navigation, route}) {
+  const {repoFullName, number, headSha} = route.params;
+  const pull = usePullRequest(repoFullName, number);
+  const repository = useResource(createRepositoryRequest(repoFullName));
+  const resources = [pull.pullResource, repository, pull.rulesResource];
+  const missingResource = resources.find(
+    resource => resource.request && !resource.hasData,
+  );
+
+  function renderContent() {
+    if (missingResource) {
+      return null;
+    }
+    const {state, head} = pull.pullRequest;
+    if (state === 'closed' || head.sha === headSha) {
+      return (
+        <MergeForm
+          navigation={navigation}
+          pull={pull}
+          repository={repository.data}
+          headSha={headSha}
+        />
+      );
+    }
+    const params = {
+      repoFullName,
+      number,
+      tab: 'commits',
+      seenHeadSha: head.sha,
+    };
+    return (
+      <ScrollView>
+        <EmptyState
+          icon="repo-push"
+          title="The branch has changed"
+          message="Commits were pushed after you opened this pull request. Nothing was merged."
+          action={{
+            label: 'View commits',
+            variant: 'primary',
+            onPress: () => navigation.popTo('PullRequest', params),
+          }}
+        />
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      <ScreenHeader title={`Merge #${number}`} />
+      <ResourceView
+        resource={missingResource ?? pull.pullResource}
+        layout="fill">
+        {renderContent}
+      </ResourceView>
+    </>
+  );
+}
+
+export default observer(MergePullRequest);

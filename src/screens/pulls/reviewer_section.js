@@ -1,0 +1,51 @@
+import {useState} from 'react';
+import ListRow from '../../components/cells/list_row';
+import {VERDICTS} from '../../utils/pulls/reviewers';
+import ReviewerAvatar from './reviewer_avatar';
+import ReviewerSheet from './reviewer_sheet';
+import StatusLabel from './status_label';
+import SummarySection from './summary_section';
+
+function renderReviewer(reviewer) {
+  return (
+    <ListRow
+      key={reviewer.key}
+      leading={<ReviewerAvatar reviewer={reviewer} />}
+      title={reviewer.name}
+      trailing={<StatusLabel {...VERDICTS[reviewer.verdict]} />}
+    />
+  );
+}
+
+export default function ReviewerSection({pull, canRequest}) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <SummarySection
+        title="Reviewers"
+        resource={pull.verdicts}
+        items={pull.reviewers}
+        renderItem={renderReviewer}
+        emptyText={!canRequest && 'No reviews'}
+        footer={
+          canRequest && (
+            <ListRow
+              icon="person-add"
+              iconColor="accentText"
+              title="Request reviewers"
+              titleColor="accentText"
+              onPress={() => setIsSheetOpen(true)}
+            />
+          )
+        }
+      />
+      {canRequest && (
+        <ReviewerSheet
+          pull={pull}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
