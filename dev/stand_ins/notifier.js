@@ -10,6 +10,7 @@ export function createFakeNotifier() {
       notifier.calls.push(['requestPermission']);
       return notifier.permission;
     },
+    getPermission: async () => notifier.permission,
     async scheduleDaily(time) {
       notifier.calls.push(['scheduleDaily', time]);
     },

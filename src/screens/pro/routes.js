@@ -1,1 +1,8 @@
-export default [];
+export default [
+  {
+    name: 'Paywall',
+    title: 'Starwake Pro',
+    hidesTabBar: true,
+    getComponent: () => require('./Paywall').default,
+  },
+];

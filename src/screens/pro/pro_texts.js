@@ -1,0 +1,36 @@
+import {formatShortDate} from '../../utils/dates';
+import {findPlan} from '../../utils/pro_rules';
+
+export const PRO_ACTIVE_TEXT = 'Starwake Pro is active';
+
+/** One line on the state of the `pro` store. */
+export function describeSubscription(pro, storeName) {
+  const {entitlement} = pro;
+  if (!pro.isPro && pro.isPurchasePending) {
+    return `Your purchase is pending with ${storeName}`;
+  }
+  if (!pro.isPro) {
+    return entitlement.pro
+      ? `Paused until ${storeName} can be reached`
+      : 'The 180-day timeline and unlimited deep dives';
+  }
+  const planText = `${findPlan(entitlement.productId).title} plan`;
+  if (!pro.isStoreReachable) {
+    return `${planText} · last confirmed ${formatShortDate(entitlement.lastVerifiedAt)}`;
+  }
+  return Date.parse(entitlement.expiresAt) > Date.now()
+    ? `${planText} · paid through ${formatShortDate(entitlement.expiresAt)}`
+    : planText;
+}
+
+/** What the user is told after a purchase or a restore ends with `outcome`. */
+export function describeOutcome(outcome, storeName) {
+  return {
+    cancelled: 'Cancelled. You were not charged.',
+    pending: `Your purchase is waiting for approval or payment. Pro starts as soon as ${storeName} confirms it.`,
+    purchaseFailed: `The purchase did not complete. Check your connection and your payment method in ${storeName}, then try again.`,
+    restored: PRO_ACTIVE_TEXT,
+    nothingToRestore: `Nothing to restore. This account has no active Pro subscription in ${storeName}.`,
+    restoreFailed: `Could not reach ${storeName}. Check your connection and try again.`,
+  }[outcome];
+}

@@ -1,0 +1,116 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildDeepDive} from '../../support/feed_fixtures';
+import {renderApp} from '../../support/render_app';
+import {setUpTestServers} from '../../support/test_servers';
+import {createTestServices} from '../../support/test_services';
+
+const servers = setUpTestServers();
+
+function renderPaywall({billingState, params, isPro} = {}) {
+  const services = createTestServices({isPro});
+  Object.assign(services.billing, billingState);
+  return renderApp(servers, {route: 'Paywall', params, services});
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+test('buys the plan that is selected, at the price of the store', async () => {
+  const {store} = await renderPaywall();
+
+  fireEvent.press(await screen.findByRole('radio', {name: /Monthly/}));
+  await pressButton('Subscribe for $2.99 a month');
+
+  await screen.findByText('Starwake Pro is active');
+  expect(store.pro.entitlement.productId).toBe('starwake.pro.monthly');
+});
+
+test('a purchase opens the screen that the user was opening', async () => {
+  servers.feed.setFixture('/deepdive/acme/pagefold', buildDeepDive());
+  const next = {name: 'DeepDive', params: {repoFullName: 'acme/pagefold'}};
+  await renderPaywall({params: {next}});
+
+  await pressButton(/^Subscribe for/);
+
+  expect(await screen.findByText('Core features')).toBeOnTheScreen();
+});
+
+test.each([
+  ['cancelled', /You were not charged/],
+  ['pending', /waiting for approval or payment/],
+  ['failed', /The purchase did not complete/],
+])('a %s purchase is explained and unlocks nothing', async (outcome, text) => {
+  const {store} = await renderPaywall({
+    billingState: {purchaseOutcome: outcome},
+  });
+
+  await pressButton(/^Subscribe for/);
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+  expect(store.pro.isPro).toBe(false);
+});
+
+test('the approval of a pending purchase closes the Paywall', async () => {
+  const {services, navigation} = await renderPaywall({
+    billingState: {purchaseOutcome: 'pending'},
+  });
+  await pressButton(/^Subscribe for/);
+  await screen.findByText(/waiting for approval/);
+
+  await act(async () => services.billing.completePurchase());
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute().name).toBe('Trending'),
+  );
+});
+
+test('says when there is nothing to restore', async () => {
+  await renderPaywall();
+
+  await pressButton('Restore purchases');
+
+  expect(await screen.findByText(/^Nothing to restore/)).toBeOnTheScreen();
+});
+
+test('a failed restore does not claim that there is nothing to restore', async () => {
+  await renderPaywall({billingState: {isReachable: false}});
+
+  await pressButton('Restore purchases');
+
+  expect(await screen.findByText(/^Could not reach/)).toBeOnTheScreen();
+});
+
+test('Retry loads the prices once the store is reachable', async () => {
+  const {services} = await renderPaywall({billingState: {isReachable: false}});
+  await screen.findByText('Prices are not available');
+
+  services.billing.isReachable = true;
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Save 44%')).toBeOnTheScreen();
+});
+
+test('a subscriber is offered management instead of a second purchase', async () => {
+  const {services} = await renderPaywall({isPro: true});
+
+  await pressButton('Manage subscription');
+
+  expect(services.billing.manageCount).toBe(1);
+  expect(screen.queryByText(/^Subscribe/)).toBeNull();
+});
+
+test.each([
+  ['Terms', 'termsUrl'],
+  ['Privacy', 'privacyUrl'],
+])('%s opens config.%s', async (name, key) => {
+  const url = `https://starwake.example/${key}`;
+  const {services} = await renderApp(
+    {config: {...servers.config, [key]: url}},
+    {route: 'Paywall'},
+  );
+
+  fireEvent.press(await screen.findByRole('link', {name}));
+
+  expect(services.browser.openUrl).toHaveBeenCalledWith(url);
+});
