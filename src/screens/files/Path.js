@@ -1,0 +1,69 @@
+import {observer} from 'mobx-react-lite';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createContentRequest} from '../../api/github/contents';
+import ScreenHeader from '../../components/header/screen_header';
+import ResourceView from '../../components/states/resource_view';
+import {LinesSkeleton} from '../../components/states/skeleton';
+import {useResource} from '../../hooks/use_resource';
+import {getBaseName} from '../../utils/file_paths';
+import DirectoryView from './directory_view';
+import FileView from './file_view';
+import LocationResolver from './location_resolver';
+import PathBar from './path_bar';
+import {useFullscreen} from './use_fullscreen';
+
+const PathContent = observer(function PathContent({location, params}) {
+  const resource = useResource(createContentRequest(location));
+  const fullscreen = useFullscreen(
+    ['text', 'large'].includes(resource.data?.kind),
+  );
+  const insets = useSafeAreaInsets();
+
+  function renderContent() {
+    if (!resource.hasData) {
+      return (
+        <>
+          <ScreenHeader
+            title={getBaseName(location.path || location.repoFullName)}
+          />
+          <ResourceView resource={resource} skeleton={<LinesSkeleton />} />
+        </>
+      );
+    }
+    // The root of an empty repository is cached as null.
+    if (resource.data === null || resource.data.kind === 'directory') {
+      return <DirectoryView location={location} resource={resource} />;
+    }
+    return (
+      <FileView
+        key={resource.data.sha}
+        location={location}
+        resource={resource}
+        line={params.line}
+        anchor={params.anchor}
+        fullscreen={fullscreen}
+      />
+    );
+  }
+
+  return (
+    <>
+      {fullscreen.isActive ? (
+        <View testID="status-bar-spacer" style={{height: insets.top}} />
+      ) : (
+        <PathBar location={location} />
+      )}
+      {renderContent()}
+    </>
+  );
+});
+
+/** Whatever a path holds: a directory, a file, a symlink or a submodule. */
+export default function Path({route: {params}}) {
+  return (
+    <LocationResolver params={params}>
+      {location => <PathContent location={location} params={params} />}
+    </LocationResolver>
+  );
+}

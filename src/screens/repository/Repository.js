@@ -1,0 +1,119 @@
+import {observer} from 'mobx-react-lite';
+import {useEffect} from 'react';
+import {createReadmeRequest} from '../../api/github/contents';
+import {createRepositoryRequest} from '../../api/github/repositories';
+import ActionMenu from '../../components/controls/action_menu';
+import ScreenHeader from '../../components/header/screen_header';
+import WatchButton from '../../components/header/watch_button';
+import ResourceView from '../../components/states/resource_view';
+import {useLinkActions} from '../../hooks/use_link_actions';
+import {useResource} from '../../hooks/use_resource';
+import {useStore} from '../../hooks/use_store';
+import {splitRepoFullName} from '../../utils/repository_names';
+import CommitList from '../files/commit_list';
+import IssueList from '../issues/issue_list';
+import CodeTab from './code_tab';
+import ReadmeTab from './readme_tab';
+import RefBar from './ref_bar';
+import ReleaseList from './release_list';
+import RepositoryTabs from './repository_tabs';
+
+const NO_COMMITS = {
+  icon: 'git-commit',
+  title: 'No commits yet',
+  message: 'The history appears here after the first push.',
+};
+
+/** Gives the note and the watchlist item of a repository its current name, once GitHub has confirmed it. */
+function useRenameTracking(resource) {
+  const {stars, watchlist, messages} = useStore();
+  const {id: repoId, full_name: repoFullName} =
+    (resource.isComplete && resource.data) || {};
+  useEffect(() => {
+    if (!repoId) {
+      return;
+    }
+    watchlist.followRename({repoId, repoFullName}).catch(messages.showError);
+    const note = stars.notes.getRecord(repoId);
+    if (note && note.repoFullName !== repoFullName) {
+      stars.notes
+        .saveNote({repoId, repoFullName}, {updatedAt: note.updatedAt})
+        .catch(messages.showError);
+    }
+  }, [repoId, repoFullName, stars, watchlist, messages]);
+}
+
+function Repository({navigation, route: {params}}) {
+  const {tab = 'readme', anchor} = params;
+  const resource = useResource(createRepositoryRequest(params.repoFullName));
+  const repository = resource.data;
+  // The default branch is always asked for without its name, so that it has one cache entry.
+  const ref =
+    params.ref === repository?.default_branch ? undefined : params.ref;
+  const readme = useResource(
+    createReadmeRequest({repoFullName: params.repoFullName, ref}),
+  );
+  const linkActions = useLinkActions(repository?.html_url);
+  useRenameTracking(resource);
+
+  if (!repository) {
+    return (
+      <>
+        <ScreenHeader title={splitRepoFullName(params.repoFullName).name} />
+        <ResourceView resource={resource} />
+      </>
+    );
+  }
+  const repoFullName = repository.full_name;
+  const location = {repoFullName, ref, path: ''};
+
+  function renderTab() {
+    switch (tab) {
+      case 'code':
+        return <CodeTab location={location} />;
+      case 'issues':
+        return <IssueList repository={repository} />;
+      case 'commits':
+        return (
+          <CommitList
+            location={location}
+            header={<RefBar location={location} />}
+            empty={NO_COMMITS}
+          />
+        );
+      case 'releases':
+        return <ReleaseList repoFullName={repoFullName} />;
+      default:
+        return (
+          <ReadmeTab
+            location={location}
+            repository={resource}
+            readme={readme}
+            anchor={anchor}
+          />
+        );
+    }
+  }
+
+  return (
+    <>
+      <ScreenHeader title={repository.name}>
+        <WatchButton repoFullName={repoFullName} repoId={repository.id} />
+        <ActionMenu
+          label="Repository actions"
+          color="text"
+          actions={linkActions}
+        />
+      </ScreenHeader>
+      <RepositoryTabs
+        value={tab}
+        onChange={value =>
+          navigation.setParams({tab: value, anchor: undefined})
+        }
+      />
+      {renderTab()}
+    </>
+  );
+}
+
+export default observer(Repository);

@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import Divider from '../../components/divider';
+import {GUTTER} from '../../theme/tokens';
+import RefChip from '../files/ref_chip';
+
+/** The ref that the repository's tabs show, with `children` at the end of the line. */
+export default function RefBar({location, children}) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <View style={styles.bar}>
+        <RefChip
+          location={location}
+          onSelect={ref => navigation.setParams({ref})}
+        />
+        {children}
+      </View>
+      <Divider isFullWidth />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 8,
+    justifyContent: 'space-between',
+    paddingLeft: GUTTER,
+    paddingRight: 4,
+    paddingVertical: 4,
+  },
+});

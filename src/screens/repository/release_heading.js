@@ -1,0 +1,48 @@
+import {StyleSheet, View} from 'react-native';
+import Icon from '../../components/icon';
+import Tag from '../../components/tag';
+import Text from '../../components/text';
+import {SOLID_COLORS} from '../../theme/tokens';
+import {formatShortDate} from '../../utils/dates';
+import {getLogin} from '../../utils/issue_text';
+
+function getMark(release, isLatest) {
+  if (release.draft) {
+    return {label: 'Draft'};
+  }
+  if (release.prerelease) {
+    return {label: 'Pre-release', isAccented: true};
+  }
+  return isLatest && {label: 'Latest', solidColor: SOLID_COLORS.green};
+}
+
+/** A release's name, state, tag, author and date. */
+export default function ReleaseHeading({release, isLatest, titleVariant}) {
+  const mark = getMark(release, isLatest);
+  const date = formatShortDate(release.published_at ?? release.created_at);
+  const byline = [release.tag_name, getLogin(release.author), date];
+  return (
+    <View style={styles.heading}>
+      <View style={styles.title}>
+        <Text variant={titleVariant} weight="bold" style={styles.text}>
+          {release.name || release.tag_name || 'Untitled'}
+        </Text>
+        {mark && <Tag {...mark} />}
+      </View>
+      <View style={styles.byline}>
+        <Icon name="tag" size={14} style={styles.icon} />
+        <Text variant="meta" color="muted" style={styles.text}>
+          {byline.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {flexGrow: 1, flexShrink: 1, gap: 4},
+  title: {alignItems: 'center', flexDirection: 'row', gap: 8},
+  byline: {flexDirection: 'row', gap: 6},
+  icon: {marginTop: 2},
+  text: {flexShrink: 1},
+});

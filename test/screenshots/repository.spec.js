@@ -1,0 +1,72 @@
+const {TEST_TOKENS} = require('../../dev/test_logins');
+const {getButton} = require('../e2e/support/sign_in');
+const {expect, test} = require('./support/fixtures');
+
+const repoFullName = 'acme/pagefold';
+
+function getTab(page, name) {
+  return page.getByRole('tab', {name, exact: true});
+}
+
+test.beforeEach(({app}) => app.open({token: TEST_TOKENS.main}));
+
+test('repository tabs', async ({app, page, capture}) => {
+  await app.navigate('Repository', {repoFullName});
+  await expect(page.getByTestId('markdown-row').first()).toBeVisible();
+  await expect(getButton(page, 'Insight')).toBeVisible();
+  await capture('repository');
+
+  await getTab(page, 'Code').click();
+  await expect(getButton(page, 'docs, Folder')).toBeVisible();
+  await capture('repository_code');
+
+  await getButton(page, 'Branch or tag: main').click();
+  await expect(page.getByText('Default branch')).toBeVisible();
+  await capture('repository_ref_picker');
+});
+
+test('commits', async ({app, page, capture}) => {
+  await app.navigate('Repository', {repoFullName, tab: 'commits'});
+  const row = page.getByRole('button', {name: /ago$/}).first();
+  await expect(row).toBeVisible();
+  await capture('repository_commits');
+
+  await row.click();
+  await expect(getButton(page, 'Copy commit SHA')).toBeVisible();
+  await capture('commit');
+});
+
+test('releases', async ({app, page, capture}) => {
+  await app.navigate('Repository', {repoFullName, tab: 'releases'});
+  await expect(page.getByText('Latest')).toBeVisible();
+  await capture('repository_releases');
+
+  await page.getByText('Latest').click();
+  await expect(page.getByText('Assets')).toBeVisible();
+  await capture('release');
+});
+
+const STATES = [
+  ['empty', 'sample-dev/empty', 'This repository is empty'],
+  ['no_readme', 'sample-dev/no-readme', 'No README'],
+  ['private', 'sample-dev/private-notes', 'README.md'],
+  ['archived', 'acme/legacy-converter', 'Use pagefold instead.'],
+  ['missing', 'acme/missing', 'Not found'],
+];
+
+for (const [state, name, text] of STATES) {
+  test(`repository, ${state}`, async ({app, page, capture}) => {
+    await app.navigate('Repository', {repoFullName: name});
+    await expect(page.getByText(text).first()).toBeVisible();
+    await capture(`repository_${state}`);
+  });
+}
+
+test('fork with a long name', async ({app, page, github, capture}) => {
+  const name = 'newcomer/pagefold-with-experimental-formula-recognition';
+  github.renameRepository('newcomer/pagefold', name);
+  await app.navigate('Repository', {repoFullName: name});
+  await expect(page.getByTestId('markdown-row').first()).toBeVisible();
+  await app.setOffline(true);
+  await capture('repository_fork_offline');
+});
