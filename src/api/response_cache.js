@@ -1,4 +1,5 @@
 import {hashText} from '../utils/hashes';
+import {createTaskQueue} from '../utils/task_queue';
 
 // Increment when the shape of a cached body changes; old entries then age out.
 const CACHE_VERSION = 1;
@@ -28,7 +29,8 @@ export class ResponseCache {
   #files;
   #getLimitBytes;
   #memory = new Map();
-  #queue = Promise.resolve();
+  // File changes run in order, so a pending write cannot recreate a cleared entry.
+  #enqueue = createTaskQueue();
   // File name to size, oldest first. Listed on first use so that start-up does not scan the directory.
   #fileSizes = null;
   #totalBytes = 0;
@@ -115,13 +117,6 @@ export class ResponseCache {
     if (this.#memory.size > MEMORY_ENTRY_LIMIT) {
       this.#memory.delete(this.#memory.keys().next().value);
     }
-  }
-
-  // File changes run in order, so a pending write cannot recreate a cleared entry.
-  #enqueue(task) {
-    const result = this.#queue.then(task);
-    this.#queue = result.catch(() => {});
-    return result;
   }
 
   async #loadFileSizes() {

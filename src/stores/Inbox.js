@@ -1,5 +1,136 @@
-import {types} from 'mobx-state-tree';
+import {observable} from 'mobx';
+import {flow, getRoot, types} from 'mobx-state-tree';
+import {
+  createNotificationsRequest,
+  markThreadDone,
+  markThreadRead,
+  markThreadsReadUntil,
+} from '../api/github/notifications';
+import {hasScope} from '../api/github/scopes';
+import {createResource} from './models/Resource';
 
-const Inbox = types.model('Inbox').actions(() => ({hydrate() {}}));
+const DEFAULT_POLL_INTERVAL_SECONDS = 60;
+const MAXIMUM_BADGE_COUNT = 99;
+
+/** The unread notifications, and the user's marks on them that GitHub's replies may not show yet. */
+const Inbox = types
+  .model('Inbox')
+  .volatile(() => ({
+    unread: null,
+    account: null,
+    /** Thread id to `{isDone, updatedAt}`. Activity after `updatedAt` voids the mark. */
+    marks: observable.map({}, {deep: false}),
+  }))
+  .views(self => ({
+    /** GitHub gives fine-grained tokens, whose scopes are null, no notifications. */
+    get isAvailable() {
+      const {scopes} = getRoot(self).session;
+      return scopes !== null && hasScope(scopes, 'notifications');
+    },
+
+    applyMarks(threads) {
+      return threads.flatMap(thread => {
+        const mark = self.marks.get(thread.id);
+        if (!mark || thread.updatedAt > mark.updatedAt) {
+          return [thread];
+        }
+        return mark.isDone ? [] : [{...thread, isUnread: false}];
+      });
+    },
+
+    get unreadThreads() {
+      const isCurrent = self.account === getRoot(self).session.account;
+      const threads = isCurrent ? (self.unread?.items ?? []) : [];
+      return self.applyMarks(threads).filter(thread => thread.isUnread);
+    },
+
+    get badgeText() {
+      const count = self.unreadThreads.length;
+      if (count === 0) {
+        return undefined;
+      }
+      return count > MAXIMUM_BADGE_COUNT
+        ? `${MAXIMUM_BADGE_COUNT}+`
+        : `${count}`;
+    },
+
+    /** GitHub's interval for each page, so a long inbox uses no more quota than a short one. */
+    get pollIntervalMs() {
+      const pages = self.unread?.pages ?? [];
+      const seconds =
+        pages[0]?.entry.pollIntervalSeconds ?? DEFAULT_POLL_INTERVAL_SECONDS;
+      return seconds * 1000 * Math.max(pages.length, 1);
+    },
+  }))
+  .actions(self => {
+    const root = getRoot(self);
+
+    /** Shows the mark at once, and takes it back if `sendWrite` fails. */
+    function* markThreads(threads, isDone, sendWrite) {
+      const {unread, marks} = self;
+      const previousMarks = threads.map(({id}) => [id, marks.get(id)]);
+      threads.forEach(({id, updatedAt}) => marks.set(id, {isDone, updatedAt}));
+      try {
+        yield sendWrite();
+      } catch (error) {
+        marks.merge(previousMarks);
+        root.messages.showError(error);
+        return;
+      }
+      if (self.account === root.session.account) {
+        unread.updateBodies(page =>
+          page.some(({id}) => marks.get(id))
+            ? self.applyMarks(page).filter(thread => thread.isUnread)
+            : page,
+        );
+      }
+    }
+
+    return {
+      /** Starts over for the current sign-in. */
+      reset() {
+        self.unread?.cancel();
+        self.account = root.session.account;
+        self.marks = observable.map({}, {deep: false});
+        self.unread = createResource(
+          root.api,
+          self.isAvailable
+            ? createNotificationsRequest({includesRead: false})
+            : null,
+        );
+      },
+
+      /** Loads unless the last successful load is within the poll interval. */
+      poll() {
+        const {isFetching, isComplete, updatedAt} = self.unread;
+        const isCurrent =
+          isComplete && Date.now() - updatedAt < self.pollIntervalMs;
+        return isFetching || isCurrent ? Promise.resolve() : self.unread.load();
+      },
+
+      markRead: flow(function* (thread) {
+        yield* markThreads([thread], false, () =>
+          markThreadRead(root.api, thread),
+        );
+      }),
+
+      markDone: flow(function* (thread) {
+        yield* markThreads([thread], true, () =>
+          markThreadDone(root.api, thread),
+        );
+      }),
+
+      /** Marks `threads` read, and nothing that arrived after the newest of them. */
+      markAllRead: flow(function* (threads) {
+        const lastReadAt = threads
+          .map(thread => thread.updatedAt)
+          .sort()
+          .pop();
+        yield* markThreads(threads, false, () =>
+          markThreadsReadUntil(root.api, lastReadAt),
+        );
+      }),
+    };
+  });
 
 export default Inbox;

@@ -68,7 +68,6 @@ const Root = types
         yield hydrateAll([
           self.deepDives,
           self.drafts,
-          self.inbox,
           self.pro,
           self.recentSearches,
           self.reminder,

@@ -4,4 +4,14 @@ export default [
     title: 'Profile',
     getComponent: () => require('./Profile').default,
   },
+  {
+    name: 'User',
+    title: 'Profile',
+    getComponent: () => require('./User').default,
+  },
+  {
+    name: 'RelatedUsers',
+    title: 'People',
+    getComponent: () => require('./RelatedUsers').default,
+  },
 ];

@@ -1,1 +1,7 @@
-export default [];
+export default [
+  {
+    name: 'Settings',
+    title: 'Settings',
+    getComponent: () => require('./Settings').default,
+  },
+];

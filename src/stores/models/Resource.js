@@ -178,9 +178,13 @@ const Resource = types
       /** Replaces each page's body until the next revalidation, to show a write's result at once. */
       updateBodies(getUpdatedBody) {
         self.pages = self.pages.map(({request, entry}, index) => {
+          const body = getUpdatedBody(entry.body, index);
+          if (body === entry.body) {
+            return {request, entry};
+          }
           const updatedEntry = {
             ...entry,
-            body: getUpdatedBody(entry.body, index),
+            body,
             etag: undefined,
             lastModified: undefined,
           };

@@ -5,7 +5,7 @@ const {test: baseTest, expect} = require('../../e2e/support/fixtures');
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'screenshots');
 const RELAYOUT_DELAY_MS = 350;
 const PHONE = {width: 390, height: 844};
-const SMALL_PHONE = {width: 320, height: 693};
+const SMALL_PHONE = {width: 320, height: 844};
 const VARIANTS = [
   {name: 'light', colorScheme: 'light', viewport: PHONE},
   {name: 'dark', colorScheme: 'dark', viewport: PHONE},

@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {
+  createUserRepositoriesRequest,
+  createUserRequest,
+} from '../../api/github/users';
+import RepositoryRow from '../../components/cells/repository_row';
+import ResourceFallback from '../../components/states/resource_fallback';
+import ResourceList from '../../components/states/resource_list';
+import {DetailSkeleton} from '../../components/states/skeleton';
+import {useResource} from '../../hooks/use_resource';
+import {useIsViewer} from './use_is_viewer';
+import UserHeader from './user_header';
+
+function renderRepository({item}) {
+  return <RepositoryRow repository={item} />;
+}
+
+/** A person or an organization, above their repositories. */
+function UserPage({login}) {
+  const navigation = useNavigation();
+  const isViewer = useIsViewer(login);
+  const user = useResource(createUserRequest(login, {isViewer}));
+  const repositories = useResource(
+    user.hasData ? createUserRepositoriesRequest(user.data, {isViewer}) : null,
+  );
+  if (!user.hasData) {
+    return <ResourceFallback resource={user} skeleton={<DetailSkeleton />} />;
+  }
+  return (
+    <ResourceList
+      resource={repositories}
+      relatedResources={[user]}
+      header={<UserHeader user={user.data} isViewer={isViewer} />}
+      empty={{
+        isCompact: true,
+        title: isViewer ? 'No repositories yet' : 'No public repositories',
+        action: isViewer && {
+          label: 'Create a repository',
+          onPress: () => navigation.push('NewRepository'),
+        },
+      }}
+      keyExtractor={repository => String(repository.id)}
+      renderItem={renderRepository}
+    />
+  );
+}
+
+export default observer(UserPage);

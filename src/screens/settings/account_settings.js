@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import Avatar from '../../components/avatar';
+import ListRow from '../../components/cells/list_row';
+import Divider from '../../components/divider';
+import {useStore} from '../../hooks/use_store';
+
+function AccountSettings() {
+  const navigation = useNavigation();
+  const {session, messages} = useStore();
+  const {account} = session;
+
+  async function signOut() {
+    const isConfirmed = await messages.confirm({
+      title: `Sign out of ${account.login}?`,
+      message:
+        'Your notes, groups and watchlist stay on this device. Cached GitHub data is deleted.',
+      confirmLabel: 'Sign out now',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await session.signOut();
+    }
+  }
+
+  if (!account) {
+    return (
+      <ListRow
+        icon="sign-in"
+        title="Sign in"
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    );
+  }
+  return (
+    <>
+      <ListRow
+        leading={
+          <Avatar login={account.login} url={account.avatarUrl} size={18} />
+        }
+        title={account.login}
+        value={account.authMethod === 'oauth' ? 'OAuth' : 'Access token'}
+      />
+      <Divider />
+      <ListRow
+        icon="sign-out"
+        iconColor="danger"
+        title="Sign out"
+        titleColor="danger"
+        trailing={null}
+        onPress={signOut}
+      />
+    </>
+  );
+}
+
+export default observer(AccountSettings);
