@@ -1,0 +1,131 @@
+import {observer} from 'mobx-react-lite';
+import {StyleSheet, View} from 'react-native';
+import {createReviewComment} from '../../api/github/review_comments';
+import Button from '../../components/controls/button';
+import Form from '../../components/controls/form';
+import {VERBATIM_INPUT_PROPS} from '../../components/controls/text_field';
+import MarkdownField from '../../components/conversation/markdown_field';
+import DiffExcerpt from '../../components/diff/diff_excerpt';
+import DiscardDraftButton from '../../components/header/discard_draft_button';
+import WriteError from '../../components/states/write_error';
+import {useDraftSubmission} from '../../hooks/use_draft_submission';
+import {useStore} from '../../hooks/use_store';
+import {getBodyError} from '../../utils/issue_text';
+import {describePosition, getAnchorOldLines} from '../../utils/review/anchors';
+import {appendSuggestion} from '../../utils/review/suggestions';
+import CommentBody from './comment_body';
+import {useReviewDrafts} from './use_review_drafts';
+
+/** Writes the unsent comment `id` on `anchor`, and sends it at once or keeps it for the review. */
+function LineComment({navigation, route}) {
+  const {api, session, drafts} = useStore();
+  const {repoFullName, number, id, anchor} = route.params;
+  const unsent = useReviewDrafts(repoFullName, number);
+  const savedComment = unsent.comments.find(each => each.id === id);
+  const comment = savedComment ?? {id, anchor, body: '', isPending: false};
+  const {body, isPending} = comment;
+  const draft = {
+    hasDraft: Boolean(savedComment),
+    clear: () => unsent.removeComments([comment]),
+  };
+  const write = useDraftSubmission(draft, {
+    onSubmit: () => {
+      const login = session.account?.login;
+      return createReviewComment(api, {repoFullName, number, login}, comment);
+    },
+    onDone: () => navigation.goBack(),
+  });
+  const error = getBodyError(body);
+  const isValid = body.trim() !== '' && error === null;
+  // GitHub's reviews endpoint takes no comment on a whole file.
+  const canJoinReview = Boolean(anchor.line);
+
+  function setBody(text) {
+    if (text === '') {
+      draft.clear();
+    } else {
+      const staysPending = isPending && text.trim() !== '';
+      unsent.saveComment({...comment, body: text, isPending: staysPending});
+    }
+  }
+
+  function addToReview() {
+    unsent.saveComment({...comment, isPending: true});
+    drafts.flush();
+    navigation.goBack();
+  }
+
+  return (
+    <Form
+      footer={
+        <>
+          <WriteError write={write} />
+          <View style={styles.actions}>
+            <Button
+              variant={canJoinReview ? 'secondary' : 'primary'}
+              label="Comment now"
+              isPending={write.isPending}
+              isDisabled={write.isDisabled || !isValid}
+              onPress={write.run}
+              style={styles.action}
+            />
+            {canJoinReview && (
+              <Button
+                variant="primary"
+                label={isPending ? 'Keep in review' : 'Add to review'}
+                isDisabled={write.isPending || !isValid}
+                onPress={addToReview}
+                style={styles.action}
+              />
+            )}
+          </View>
+        </>
+      }>
+      <DiscardDraftButton draft={draft} />
+      <DiffExcerpt
+        title={`${anchor.path} · ${describePosition(anchor)}`}
+        path={anchor.path}
+        lines={anchor.excerpt}
+      />
+      <MarkdownField
+        {...(body.includes('```suggestion') && VERBATIM_INPUT_PROPS)}
+        isTall
+        autoFocus
+        label="Your comment"
+        placeholder="Leave a comment. Markdown works."
+        value={body}
+        onChangeText={setBody}
+        editable={!write.isPending}
+        error={error}
+        context={{repoFullName}}
+        preview={
+          <CommentBody
+            body={body}
+            repoFullName={repoFullName}
+            path={anchor.path}
+            oldLines={getAnchorOldLines(anchor)}
+          />
+        }
+      />
+      {anchor.suggestibleText !== undefined && (
+        <Button
+          icon="file-diff"
+          label="Suggest a change"
+          isDisabled={write.isPending}
+          onPress={() =>
+            setBody(appendSuggestion(body, anchor.suggestibleText))
+          }
+          style={styles.suggest}
+        />
+      )}
+    </Form>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', gap: 8},
+  action: {flex: 1},
+  suggest: {alignSelf: 'flex-start'},
+});
+
+export default observer(LineComment);
