@@ -95,7 +95,7 @@ export default function DiffList({
     const {file, isCollapsed} = row;
     const isViewed = Boolean(viewedPaths?.has(file.filename));
     function toggleViewed() {
-      setCollapsed(file, isViewed ? undefined : true, isStuck);
+      setCollapsed(file, undefined, isStuck);
       onToggleViewed(file);
     }
     return (

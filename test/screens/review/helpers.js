@@ -1,0 +1,61 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {TEST_TOKENS} from '../../../dev/test_logins';
+import {renderApp} from '../../support/render_app';
+
+export const REPOSITORY = 'acme/pagefold';
+export const BRANCH = 'review-target';
+export const PATH = 'docs/steps.txt';
+
+/** Opens a pull request that turns the line `two` of PATH into `second` and `third`. */
+export function addPullRequest(github, fields) {
+  github.commitFiles(REPOSITORY, {
+    message: 'Add the steps',
+    files: {[PATH]: 'one\ntwo\nlast\n'},
+  });
+  return github.addPullRequest(REPOSITORY, {
+    title: 'Change the steps',
+    headRef: BRANCH,
+    files: {[PATH]: 'one\nsecond\nthird\nlast\n'},
+    ...fields,
+  });
+}
+
+export function pushFiles(github, files) {
+  return github.commitFiles(REPOSITORY, {
+    branch: BRANCH,
+    message: 'Push meanwhile',
+    files,
+  });
+}
+
+export async function openFiles(servers, {number}, options) {
+  const app = await renderApp(servers, {
+    token: TEST_TOKENS.main,
+    route: 'PullRequest',
+    params: {repoFullName: REPOSITORY, number, tab: 'files'},
+    ...options,
+  });
+  await screen.findAllByLabelText(/^docs\/steps.txt/);
+  return app;
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
+}
+
+export async function typeInto(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Selects the lines with `lineLabels` and types `body` into the composer. */
+export async function writeComment(lineLabels, body) {
+  for (const label of lineLabels) {
+    await pressButton(label);
+  }
+  await pressButton('Comment');
+  await typeInto('Your comment', body);
+}
+
+export function waitUntilClosed(fieldLabel) {
+  return waitFor(() => expect(screen.queryByLabelText(fieldLabel)).toBeNull());
+}
