@@ -162,7 +162,11 @@ test('commits once when the reply is lost', async () => {
 
 test('a failed resolve leaves the commit and says so', async () => {
   const {apply, readText} = await setUpSuggestion();
-  servers.github.injectFault({path: '/graphql', fault: 'server_error', skip: 1});
+  servers.github.injectFault({
+    path: '/graphql',
+    fault: 'server_error',
+    skip: 1,
+  });
 
   expect(await apply(['x'])).toEqual({hasFailedToResolve: true});
   expect(readText()).toBe('a\nx\nc\n');
@@ -181,7 +185,11 @@ test.each([
     {content: Buffer.from('caf\xe9\nb\n', 'latin1')},
     'is not UTF-8 text',
   ],
-  ['a resolved thread', {position: {line: 2, resolvedBy: 'reviewer'}}, 'resolved'],
+  [
+    'a resolved thread',
+    {position: {line: 2, resolvedBy: 'reviewer'}},
+    'resolved',
+  ],
 ])('refuses with %s', async (_, options, expectedMessage) => {
   const {apply, readText} = await setUpSuggestion(options);
   const textBefore = readText();
