@@ -29,6 +29,7 @@ const COMPILED_PACKAGES = [
   'react-native',
   'refractor',
   'space-separated-tokens',
+  'stringify-entities',
   'uc.micro',
   'yaml',
 ];

@@ -16,6 +16,7 @@ export const VERBATIM_INPUT_PROPS = {
 /** A labelled input with its `error`, or else its `hint`, below. Other props go to the TextInput. */
 export default function TextField({
   label,
+  hidesLabel,
   hint,
   error,
   style,
@@ -27,9 +28,11 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, style]}>
-      <Text variant="meta" weight="semibold">
-        {label}
-      </Text>
+      {!hidesLabel && (
+        <Text variant="meta" weight="semibold">
+          {label}
+        </Text>
+      )}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.muted}
