@@ -39,7 +39,6 @@ function createMergeFields(context, pull) {
     autoMergeRequest: null,
     viewerCanMergeAsAdmin: false,
     viewerCanEnableAutoMerge: false,
-    viewerCanUpdateBranch: false,
   };
 }
 
@@ -148,6 +147,8 @@ function createPullNode(context, pull, createRepositoryNode) {
       findCheckRollupNode(context, repository, pull.headSha),
     viewerCanApplySuggestion: canEditHead,
     viewerCanEditFiles: canEditHead,
+    viewerCanUpdateBranch: () =>
+      canEditHead && pulls.computeMergeState(pull) === 'BEHIND',
     viewerCanDeleteHeadRef:
       pull.state === 'closed' &&
       Boolean(headRepository) &&

@@ -117,4 +117,29 @@ function mergePullRequest(state, pull, actor, options) {
   return sha;
 }
 
-module.exports = {checkMerge, mergePullRequest};
+/** Merges the base branch into the head branch on behalf of `actor`. */
+function updateBranch(pull, actor, expectedHeadSha = pull.headSha) {
+  if (expectedHeadSha !== pull.headSha) {
+    throw new HttpError(
+      422,
+      "expected head sha didn't match current head ref.",
+    );
+  }
+  const {git} = pull.repository;
+  const baseSha = getBaseSha(pull);
+  const tree = mergeTrees(git, baseSha, pull.headSha);
+  if (!tree) {
+    throw new HttpError(422, 'merge conflict between base and head');
+  }
+  const signature = createSignature(actor);
+  const sha = writeCommit(git, {
+    tree,
+    parents: [pull.headSha, baseSha],
+    author: signature,
+    committer: signature,
+    message: `Merge branch '${pull.baseRef}' into ${pull.headRef}`,
+  });
+  updateRef(pull.headRepository, `heads/${pull.headRef}`, sha);
+}
+
+module.exports = {checkMerge, mergePullRequest, updateBranch};

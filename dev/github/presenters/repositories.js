@@ -81,6 +81,8 @@ function presentRepository(context, repository) {
     language: repository.language,
     has_issues: repository.hasIssues,
     has_pull_requests: repository.hasPullRequests,
+    pull_request_creation_policy:
+      repository.pullRequestCreationPolicy.toLowerCase(),
     has_projects: false,
     has_wiki: false,
     has_pages: false,

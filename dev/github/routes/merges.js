@@ -2,8 +2,8 @@ const {randomUUID} = require('node:crypto');
 const {Router} = require('express');
 const {HttpError, requireFound} = require('../errors');
 const {addEvent} = require('../model/issues');
-const {checkMerge, mergePullRequest} = require('../model/merges');
-const {requireWrite} = require('../model/permissions');
+const {checkMerge, mergePullRequest, updateBranch} = require('../model/merges');
+const {canPush, requireWrite} = require('../model/permissions');
 const {getBranchRules} = require('../model/pull_requests');
 const {requirePull} = require('../requests');
 
@@ -140,6 +140,26 @@ router.get(
       merge.result = runAsyncMerge(request.context.state, pull, merge);
     }
     response.set('Cache-Control', 'no-cache').json(merge.result);
+  },
+);
+
+router.put(
+  '/repos/:owner/:repo/pulls/:number/update-branch',
+  (request, response) => {
+    const {context, repository, body} = request;
+    const pull = requirePull(request);
+    requireWrite(context, repository, 'pull_requests');
+    if (
+      !pull.headRepository ||
+      !canPush(context, pull.headRepository, pull.headRef)
+    ) {
+      throw new HttpError(
+        403,
+        "user doesn't have permission to update head repository",
+      );
+    }
+    updateBranch(pull, context.viewer.login, body.expected_head_sha);
+    response.status(202).json({message: 'Updating pull request branch.'});
   },
 );
 

@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {useRef} from 'react';
 import {ScrollView} from 'react-native';
 import {createPullTemplateRequest} from '../../api/github/pull_templates';
 import {
@@ -103,6 +104,9 @@ const Proposal = observer(function Proposal({
     range && createPullRequestsRequest(repoFullName, {state: 'open', ...range}),
   );
   const template = useResource(createPullTemplateRequest(repoFullName));
+  // The form waits for the template, which typed text would replace, but not for a retry.
+  const isTemplateSettled = useRef(false);
+  isTemplateSettled.current ||= template.hasData || Boolean(template.error);
 
   if (restriction) {
     return <EmptyState {...restriction} />;
@@ -146,9 +150,7 @@ const Proposal = observer(function Proposal({
     openPullRequest: openPullRequests.items[0],
     onOpen: number => navigation.replace('PullRequest', {repoFullName, number}),
   });
-  // Text typed before the template arrives would replace it.
-  const isTemplateSettled = template.hasData || Boolean(template.error);
-  if (obstacle || !comparison.hasData || !isTemplateSettled) {
+  if (obstacle || !comparison.hasData || !isTemplateSettled.current) {
     return (
       <ScrollView>
         {header}

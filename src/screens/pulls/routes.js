@@ -1,5 +1,10 @@
 export default [
   {
+    name: 'PullRequest',
+    title: 'Pull request',
+    getComponent: () => require('./PullRequest').default,
+  },
+  {
     name: 'MergePullRequest',
     title: 'Merge',
     hidesTabBar: true,

@@ -74,6 +74,11 @@ export function usePullRequest(repoFullName, number) {
     pullRequest?.state === 'open' &&
     checks.data?.checks.some(check => check.state === 'pending');
   usePolling([pullResource], mergeStatus?.kind === 'unknown');
+  // Update branch finishes after its reply.
+  usePolling(
+    [pullResource],
+    Boolean(rules?.viewerCanUpdateBranch) && mergeStatus?.kind === 'behind',
+  );
   usePolling(
     [pullResource, rulesResource, checks],
     Boolean(hasRunningChecks) || mergeStatus?.kind === 'queued',

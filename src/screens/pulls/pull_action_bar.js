@@ -1,0 +1,104 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import Button from '../../components/controls/button';
+import {ActionBar} from '../../components/controls/form';
+import IconButton from '../../components/controls/icon_button';
+import CommentButton from '../../components/conversation/comment_button';
+import {useCommentComposer} from '../../components/conversation/use_comment_composer';
+import {RADIUS} from '../../theme/tokens';
+import {createThemedStyles} from '../../theme/use_theme';
+import {useReviewDrafts} from '../review/use_review_drafts';
+
+/** Review and Merge while the pull request is open; otherwise Reopen and the comment button. */
+function PullActionBar({
+  pull,
+  conversation,
+  permissions,
+  stateActions,
+  showsComment,
+  seenHeadSha,
+}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {repoFullName, number, pullRequest, mergeStatus} = pull;
+  const {stateWrite, draftWrite} = stateActions;
+  const composer = useCommentComposer(conversation);
+  const pendingCount = useReviewDrafts(repoFullName, number).pendingComments
+    .length;
+
+  if (!conversation.repository && conversation.repositoryResource.isFetching) {
+    return null;
+  }
+  if (!permissions.canReview) {
+    return (
+      <ActionBar style={styles.bar}>
+        {permissions.canReopen && (
+          <Button
+            icon="git-pull-request"
+            label="Reopen"
+            isPending={stateWrite.isPending}
+            isDisabled={stateWrite.isDisabled}
+            onPress={() => stateWrite.run('open')}
+          />
+        )}
+        <CommentButton
+          conversation={conversation}
+          variant="secondary"
+          style={styles.action}
+        />
+      </ActionBar>
+    );
+  }
+  const hasCommentDraft = composer.getDraft() !== '';
+  const isQueued = mergeStatus.kind === 'queued';
+  return (
+    <ActionBar style={styles.bar}>
+      {showsComment && (
+        <IconButton
+          icon={hasCommentDraft ? 'pencil' : 'comment'}
+          label={hasCommentDraft ? 'Continue draft' : 'Add a comment'}
+          size={16}
+          onPress={composer.openNewComment}
+          style={styles.comment}
+        />
+      )}
+      <Button
+        label={pendingCount > 0 ? `Review · ${pendingCount}` : 'Review'}
+        onPress={() => navigation.push('SubmitReview', {repoFullName, number})}
+        style={styles.action}
+      />
+      {pullRequest.draft && permissions.canChangeDraft && (
+        <Button
+          label="Mark ready"
+          isPending={draftWrite.isPending}
+          isDisabled={draftWrite.isDisabled}
+          onPress={() => draftWrite.run(false)}
+          style={styles.action}
+        />
+      )}
+      {!pullRequest.draft && permissions.canMerge && (
+        <Button
+          icon={isQueued ? 'git-merge-queue' : 'git-merge'}
+          label={isQueued ? 'Queued' : 'Merge'}
+          isDisabled={isQueued}
+          onPress={() =>
+            navigation.push('MergePullRequest', {
+              repoFullName,
+              number,
+              headSha: seenHeadSha,
+            })
+          }
+          style={styles.action}
+        />
+      )}
+    </ActionBar>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {alignItems: 'center', flexDirection: 'row'},
+  action: {flex: 1},
+  comment: {backgroundColor: colors.fill, borderRadius: RADIUS.control},
+}));
+
+export default observer(PullActionBar);
