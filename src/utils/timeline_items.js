@@ -32,6 +32,12 @@ function describeAssignment(event, verb, reflexiveText) {
 }
 
 function describeClosing(event, issue) {
+  // A merge also closes the pull request, and has its own row.
+  if (
+    Date.parse(event.created_at) >= Date.parse(issue.pull_request?.merged_at)
+  ) {
+    return null;
+  }
   const {icon, color} = getIssueState({
     state: 'closed',
     state_reason: event.state_reason,

@@ -53,6 +53,13 @@ test.each([
   expect(buildTimelineItems([buildEvent(event, fields)], CONTEXT)).toEqual([]);
 });
 
+test('the closing that belongs to a merge is left out', () => {
+  const event = buildEvent('closed');
+  const issue = {pull_request: {merged_at: event.created_at}};
+
+  expect(buildTimelineItems([event], {...CONTEXT, issue})).toEqual([]);
+});
+
 test('labels that one user added together share a row', () => {
   const [bug, tables] = [{name: 'bug'}, {name: 'tables'}];
   const events = [

@@ -47,7 +47,7 @@ function IssueRow({repoFullName, issue, showsRepository}) {
           {issue.title}
         </Text>
         <Text variant="meta" color="muted" numberOfLines={2}>
-          {byline}
+          {byline} · {formatAge(issue.created_at)}
         </Text>
         {labels.length > 0 && (
           <View style={styles.labels}>
@@ -62,19 +62,14 @@ function IssueRow({repoFullName, issue, showsRepository}) {
           </View>
         )}
       </View>
-      <View style={styles.trailing}>
-        <Text variant="meta" color="muted">
-          {formatAge(issue.created_at)}
-        </Text>
-        {commentCount > 0 && (
-          <View style={styles.comments}>
-            <Icon name="comment" size={13} />
-            <Text variant="meta" color="muted">
-              {formatCompactNumber(commentCount)}
-            </Text>
-          </View>
-        )}
-      </View>
+      {commentCount > 0 && (
+        <View style={styles.comments}>
+          <Icon name="comment" size={13} />
+          <Text variant="meta" color="muted">
+            {formatCompactNumber(commentCount)}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -95,8 +90,13 @@ const styles = StyleSheet.create({
     gap: 4,
     marginTop: 4,
   },
-  trailing: {alignItems: 'flex-end', gap: 4, paddingTop: 2},
-  comments: {alignItems: 'center', flexDirection: 'row', gap: 4},
+  comments: {
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    gap: 4,
+    marginTop: 2,
+  },
 });
 
 export default memo(IssueRow);

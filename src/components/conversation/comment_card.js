@@ -41,12 +41,14 @@ export default function CommentCard({
           onPress={() => navigation.push('User', {login})}
           style={styles.author}>
           <Avatar login={login} url={comment.user?.avatar_url} size={24} />
-          <Text weight="semibold" numberOfLines={1} style={styles.login}>
-            {login}
-          </Text>
-          <Text variant="meta" color="muted" numberOfLines={1}>
-            {details.join(' · ')}
-          </Text>
+          <View style={styles.byline}>
+            <Text weight="semibold" numberOfLines={1}>
+              {login}
+            </Text>
+            <Text variant="meta" color="muted" numberOfLines={1}>
+              {details.join(' · ')}
+            </Text>
+          </View>
         </Touchable>
         {actions && (
           <View style={styles.menu}>
@@ -74,6 +76,12 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: TARGET_SIZE,
   },
-  login: {flexShrink: 1},
+  byline: {
+    alignItems: 'baseline',
+    columnGap: 8,
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+  },
   menu: {marginRight: -12},
 });

@@ -1,6 +1,5 @@
-import {useRoute} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useEffect, useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {buildTimelineItems} from '../../utils/timeline_items';
 import GroupHeader from '../cells/group_header';
@@ -8,31 +7,9 @@ import ResourceList from '../states/resource_list';
 import {RowsSkeleton} from '../states/skeleton';
 import ConversationComment from './conversation_comment';
 import TimelineEvent from './timeline_event';
+import {useTimelineScroll} from './use_timeline_scroll';
 
 const EMPTY_STATE = {isCompact: true, title: 'No comments yet'};
-
-/** Loads pages until the comment `commentId` is among `items`, then scrolls to it once. */
-function useScrollToComment(commentId, items, timeline) {
-  const listRef = useRef(null);
-  const shownCommentId = useRef(null);
-  const index = items.findIndex(item => item.comment?.id === commentId);
-  const canLoadMore =
-    timeline.hasMore && !timeline.isFetching && !timeline.error;
-
-  useEffect(() => {
-    if (!commentId || shownCommentId.current === commentId) {
-      return;
-    }
-    if (index >= 0) {
-      shownCommentId.current = commentId;
-      listRef.current.scrollToIndex({index, viewOffset: -12});
-    } else if (canLoadMore) {
-      timeline.loadMore();
-    }
-  }, [commentId, index, canLoadMore, timeline]);
-
-  return listRef;
-}
 
 /**
  * The description and the paged timeline of an issue or pull request, as one list.
@@ -52,20 +29,19 @@ function Conversation({
   relatedResources = [],
 }) {
   const {repoFullName, issue, timeline, markdownContext} = conversation;
-  const commentId = useRoute().params?.commentId;
   const events = timeline.items;
   const items = useMemo(
     () => buildTimelineItems(events, {repoFullName, issue}),
     [events, repoFullName, issue],
   );
-  const listRef = useScrollToComment(commentId, items, timeline);
+  const {listRef, highlightedId, onLoad} = useTimelineScroll(items, timeline);
 
   function renderItem({item}) {
     return item.type === 'comment' ? (
       <ConversationComment
         conversation={conversation}
         comment={item.comment}
-        isHighlighted={item.comment.id === commentId}
+        isHighlighted={item.comment.id === highlightedId}
       />
     ) : (
       <TimelineEvent item={item} context={markdownContext} />
@@ -77,6 +53,7 @@ function Conversation({
       resource={timeline}
       items={items}
       listRef={listRef}
+      onLoad={onLoad}
       relatedResources={[
         conversation.issueResource,
         conversation.repositoryResource,

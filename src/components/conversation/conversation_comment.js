@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import {deleteComment} from '../../api/github/issue_comments';
 import {useCopyText} from '../../hooks/use_copy_text';
@@ -52,6 +53,8 @@ function ConversationComment({conversation, comment, isHighlighted}) {
   const deletion = useCommentDeletion(conversation);
   const {repoFullName, number, issue, login, permissions, reactions} =
     conversation;
+  const url = comment.html_url;
+  const context = useMemo(() => ({repoFullName, url}), [repoFullName, url]);
   const isDescription = comment === issue;
   const hasBody = Boolean(comment.body);
   const canChangeComment =
@@ -62,8 +65,17 @@ function ConversationComment({conversation, comment, isHighlighted}) {
         title: 'Quote reply',
         onPress: () => composer.openQuoteReply(comment.body),
       },
-    hasBody && {title: 'Copy text', onPress: () => copyText(comment.body)},
-    {title: 'Copy link', onPress: () => copyText(comment.html_url)},
+    hasBody && {
+      title: 'Select text',
+      onPress: () =>
+        navigation.push('SelectText', {
+          source: comment.body,
+          context,
+          isComment: true,
+        }),
+    },
+    hasBody && {title: 'Copy Markdown', onPress: () => copyText(comment.body)},
+    {title: 'Copy link', onPress: () => copyText(url)},
     isDescription &&
       permissions.canEdit && {
         title: 'Edit',
@@ -99,7 +111,7 @@ function ConversationComment({conversation, comment, isHighlighted}) {
       ]}>
       <CommentCard
         comment={comment}
-        context={conversation.markdownContext}
+        context={context}
         badge={getBadge(comment, issue)}
         actions={actions}
         menuLabel={isDescription ? 'Actions for the description' : undefined}>

@@ -17,6 +17,7 @@ export default function TimelineEvent({item, context}) {
   const navigation = useNavigation();
   const {icon, color, actorName, text, subject, labels, body, time, route} =
     item;
+  const age = time ? `· ${formatAge(time)}` : '';
   const summary = (
     <>
       <View style={styles.badge}>
@@ -36,16 +37,17 @@ export default function TimelineEvent({item, context}) {
               {` ${subject}`}
             </Text>
           )}
+          {!labels && ` ${age}`}
         </Text>
         {labels?.map((label, index) => (
           <LabelTag key={index} label={label} />
         ))}
+        {labels && (
+          <Text variant="meta" color="muted">
+            {age}
+          </Text>
+        )}
       </View>
-      {Boolean(time) && (
-        <Text variant="meta" color="muted">
-          {formatAge(time)}
-        </Text>
-      )}
     </>
   );
   return (

@@ -6,6 +6,7 @@ import CommentButton from '../../components/conversation/comment_button';
 import Conversation from '../../components/conversation/conversation';
 import ConversationMenu from '../../components/conversation/conversation_menu';
 import IssueMetadata from '../../components/conversation/issue_metadata';
+import {LATEST_ITEM} from '../../components/conversation/use_timeline_scroll';
 import ScreenHeader from '../../components/header/screen_header';
 import ResourceView from '../../components/states/resource_view';
 import {DetailSkeleton} from '../../components/states/skeleton';
@@ -52,7 +53,15 @@ function Issue({navigation, route}) {
   return (
     <>
       <ScreenHeader title={`#${number}`}>
-        <ConversationMenu conversation={conversation} />
+        <ConversationMenu
+          conversation={conversation}
+          actions={[
+            issue.comments > 0 && {
+              title: 'Jump to latest',
+              onPress: () => navigation.setParams({commentId: LATEST_ITEM}),
+            },
+          ]}
+        />
       </ScreenHeader>
       <Conversation
         conversation={conversation}

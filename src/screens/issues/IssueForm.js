@@ -7,8 +7,6 @@ import {createRepositoryRequest} from '../../api/github/repositories';
 import Button from '../../components/controls/button';
 import FieldError from '../../components/controls/field_error';
 import Form from '../../components/controls/form';
-import TextField from '../../components/controls/text_field';
-import MarkdownField from '../../components/conversation/markdown_field';
 import DiscardDraftButton from '../../components/header/discard_draft_button';
 import WriteError from '../../components/states/write_error';
 import Text from '../../components/text';
@@ -28,6 +26,22 @@ import {getIssueDraftKey} from './issue_creation';
 
 const CREATION_ROUTE_NAMES = ['NewIssue', 'IssueForm'];
 
+const TITLE_FIELD = {
+  type: 'input',
+  key: 'title',
+  label: 'Title',
+  placeholder: 'Sum it up in one line',
+  isRequired: true,
+};
+
+const BODY_FIELD = {
+  type: 'textarea',
+  key: 'body',
+  label: 'Description',
+  placeholder: 'Describe it. Markdown works.',
+  isTall: true,
+};
+
 /** Opens the issue in place of the form and its chooser, so that Back skips both. */
 function showCreatedIssue(navigation, params) {
   navigation.dispatch(state => {
@@ -43,7 +57,7 @@ function showCreatedIssue(navigation, params) {
   });
 }
 
-/** The draft is `{title?, body?, ...answers}`: only what differs from `template`. */
+/** The draft maps the key of each changed field to its answer. */
 function IssueForm({navigation, route}) {
   const {api, config, session} = useStore();
   const openInBrowser = useOpenInBrowser();
@@ -56,10 +70,13 @@ function IssueForm({navigation, route}) {
   const fieldOffsets = useRef({});
 
   const answers = draft.value;
-  const {title = template.title} = answers;
+  const titleField = {...TITLE_FIELD, initialAnswer: template.title};
+  const bodyField = {...BODY_FIELD, initialAnswer: template.body};
+  const shownFields = [titleField, ...(template.fields ?? [bodyField])];
+  const title = getAnswer(titleField, answers);
   const body = template.fields
     ? buildFormBody(fields, answers)
-    : (answers.body ?? template.body);
+    : getAnswer(bodyField, answers);
   const errors = {
     title: getTitleError(title),
     ...getFieldErrors(fields, answers),
@@ -139,33 +156,14 @@ function IssueForm({navigation, route}) {
       }>
       <DiscardDraftButton draft={draft} />
       <View>
-        <Text variant="section" role="heading">
+        <Text variant="title" role="heading">
           {template.name}
         </Text>
         <Text variant="meta" color="muted">
           {repoFullName}
         </Text>
       </View>
-      <TextField
-        label="Title"
-        placeholder="Sum it up in one line"
-        value={title}
-        onChangeText={text => setAnswer('title', text)}
-        error={shownErrors.title}
-      />
-      {template.fields ? (
-        fields.map(renderField)
-      ) : (
-        <MarkdownField
-          isTall
-          label="Description"
-          placeholder="Describe it. Markdown works."
-          value={body}
-          onChangeText={text => setAnswer('body', text)}
-          error={errors.body}
-          context={context}
-        />
-      )}
+      {shownFields.map(renderField)}
     </Form>
   );
 }

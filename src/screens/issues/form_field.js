@@ -30,7 +30,7 @@ function FieldHeading({field, context}) {
           </Text>
         )}
       </Text>
-      {field.description !== '' && (
+      {Boolean(field.description) && (
         <Markdown source={field.description} context={context} />
       )}
     </View>
@@ -47,7 +47,7 @@ function TextInputField({field, answer, error, context, onChange}) {
     error,
   };
   if (field.type === 'input') {
-    return <TextField {...inputProps} autoCapitalize="none" />;
+    return <TextField {...inputProps} />;
   }
   if (field.language) {
     return (
@@ -59,7 +59,9 @@ function TextInputField({field, answer, error, context, onChange}) {
       />
     );
   }
-  return <MarkdownField {...inputProps} context={context} />;
+  return (
+    <MarkdownField {...inputProps} isTall={field.isTall} context={context} />
+  );
 }
 
 /** GitHub's API takes no attachments, so this takes links or hands the form to the website. */

@@ -31,9 +31,11 @@ export default function IssueHeading({repoFullName, issue}) {
         <StateTag issue={issue} />
         {issue.type && <Tag label={issue.type.name} />}
         {issue.locked && <Tag icon="lock" label="Locked" />}
-        <Text variant="meta" color="muted">
-          {formatCount(issue.comments, 'comment')}
-        </Text>
+        {issue.comments > 0 && (
+          <Text variant="meta" color="muted">
+            {formatCount(issue.comments, 'comment')}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ export default [
   {
     name: 'Issue',
     title: 'Issue',
+    hidesTabBar: true,
     getComponent: () => require('./Issue').default,
   },
   {
