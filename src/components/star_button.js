@@ -47,7 +47,7 @@ const StarControls = observer(function StarControls({
       <Button
         // Without the icon, the longer label keeps the button's width.
         icon={isStarred ? undefined : 'star'}
-        label={isStarred ? 'Starred' : 'Star'}
+        label={isStarred && !toggleStar.isPending ? 'Starred' : 'Star'}
         accessibilityLabel={isStarred ? 'Unstar' : 'Star'}
         variant={isPrimary ? 'primary' : 'secondary'}
         isPending={toggleStar.isPending}

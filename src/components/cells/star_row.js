@@ -36,11 +36,15 @@ export default function StarRow({row, summary, actions, onPress}) {
           onPress={() => onPress()}
           style={styles.row}>
           <View style={styles.heading}>
-            <RepositoryName repoFullName={row.repoFullName} />
+            <RepositoryName repoFullName={row.repoFullName} numberOfLines={4} />
             {row.isPrivate && (
               <Icon name="lock" size={13} style={styles.lock} />
             )}
-            <Text variant="meta" color="muted" style={styles.date}>
+            <Text
+              variant="meta"
+              color="muted"
+              maxFontSizeMultiplier={1.3}
+              style={styles.date}>
               {date}
             </Text>
           </View>
