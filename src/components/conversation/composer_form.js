@@ -2,10 +2,9 @@ import {observer} from 'mobx-react-lite';
 import {useDraft} from '../../hooks/use_draft';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
 import {getBodyError} from '../../utils/issue_text';
-import Button from '../controls/button';
+import SubmitButton from '../controls/submit_button';
 import Form from '../controls/form';
 import DiscardDraftButton from '../header/discard_draft_button';
-import WriteError from '../states/write_error';
 import MarkdownField from './markdown_field';
 
 /**
@@ -36,18 +35,11 @@ function ComposerForm({
   return (
     <Form
       footer={
-        <>
-          <WriteError write={write} />
-          <Button
-            variant="primary"
-            label={submitLabel}
-            isPending={write.isPending}
-            isDisabled={
-              write.isDisabled || draft.value.trim() === '' || error !== null
-            }
-            onPress={write.run}
-          />
-        </>
+        <SubmitButton
+          write={write}
+          label={submitLabel}
+          isDisabled={draft.value.trim() === '' || error !== null}
+        />
       }>
       <DiscardDraftButton draft={draft} />
       {children}

@@ -1,17 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCopyText} from '../../hooks/use_copy_text';
-import {useOpenInBrowser} from '../../hooks/use_open_url';
-import {useStore} from '../../hooks/use_store';
+import {useLinkActions} from '../../hooks/use_link_actions';
 import ActionMenu from '../controls/action_menu';
 
 /** The navigation bar's menu of an issue or pull request. `actions` follow Edit. */
 export default function ConversationMenu({conversation, actions = []}) {
   const navigation = useNavigation();
-  const {services, messages} = useStore();
-  const copyText = useCopyText();
-  const openInBrowser = useOpenInBrowser();
   const {repoFullName, number, issue, permissions} = conversation;
-  const url = issue.html_url;
+  const linkActions = useLinkActions(issue.html_url);
   return (
     <ActionMenu
       label="More actions"
@@ -22,12 +17,7 @@ export default function ConversationMenu({conversation, actions = []}) {
           onPress: () => navigation.push('EditIssue', {repoFullName, number}),
         },
         ...actions,
-        {
-          title: 'Share',
-          onPress: () => services.share.shareUrl(url).catch(messages.showError),
-        },
-        {title: 'Copy link', onPress: () => copyText(url)},
-        {title: 'Open in browser', onPress: () => openInBrowser(url)},
+        ...linkActions,
       ]}
     />
   );

@@ -19,6 +19,7 @@ const MODES = [
  * @param {object} props
  * @param {boolean} [props.hidesLabel] The caller draws its own heading.
  * @param {boolean} [props.isTall] For the main field of a screen.
+ * @param {*} [props.preview] Replaces the Markdown in the Preview tab.
  */
 export default function MarkdownField({
   label,
@@ -26,6 +27,7 @@ export default function MarkdownField({
   value,
   context,
   isTall,
+  preview,
   error,
   ...inputProps
 }) {
@@ -62,7 +64,7 @@ export default function MarkdownField({
             {value.trim() === '' ? (
               <Text color="muted">Nothing to preview</Text>
             ) : (
-              <Markdown source={value} context={context} />
+              (preview ?? <Markdown source={value} context={context} />)
             )}
           </View>
           <FieldError error={error} />

@@ -9,9 +9,8 @@ import {
   rebaseSelection,
   toggleValue,
 } from '../../utils/selections';
-import Button from '../controls/button';
+import SubmitButton from '../controls/submit_button';
 import PickerSheet from '../sheets/picker_sheet';
-import WriteError from '../states/write_error';
 import {getFieldValues} from './metadata_fields';
 
 /** The issue's own choices come first. They may be closed or no longer listed. */
@@ -82,18 +81,12 @@ function MetadataSheet({conversation, field, isOpen, onClose}) {
       selectedValues={after}
       onSelect={toggleOption}
       footer={
-        <>
-          <WriteError write={write} onLeave={onClose} />
-          <Button
-            variant="primary"
-            label={isOverLimit ? `Choose at most ${field.maxCount}` : 'Save'}
-            isPending={write.isPending}
-            isDisabled={
-              write.isDisabled || isOverLimit || haveSameValues(before, after)
-            }
-            onPress={write.run}
-          />
-        </>
+        <SubmitButton
+          write={write}
+          label={isOverLimit ? `Choose at most ${field.maxCount}` : 'Save'}
+          isDisabled={isOverLimit || haveSameValues(before, after)}
+          onLeave={onClose}
+        />
       }
     />
   );

@@ -1,12 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {createIssueRequest, updateIssue} from '../../api/github/issues';
-import Button from '../../components/controls/button';
+import SubmitButton from '../../components/controls/submit_button';
 import Form from '../../components/controls/form';
 import TextField from '../../components/controls/text_field';
 import MarkdownField from '../../components/conversation/markdown_field';
 import DiscardDraftButton from '../../components/header/discard_draft_button';
 import ResourceView from '../../components/states/resource_view';
-import WriteError from '../../components/states/write_error';
 import {useDraft} from '../../hooks/use_draft';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
 import {useResource} from '../../hooks/use_resource';
@@ -43,20 +42,11 @@ function EditIssue({navigation, route}) {
     return (
       <Form
         footer={
-          <>
-            <WriteError write={write} />
-            <Button
-              variant="primary"
-              label="Save changes"
-              isPending={write.isPending}
-              isDisabled={
-                write.isDisabled ||
-                !draft.hasDraft ||
-                Boolean(titleError || bodyError)
-              }
-              onPress={write.run}
-            />
-          </>
+          <SubmitButton
+            write={write}
+            label="Save changes"
+            isDisabled={!draft.hasDraft || Boolean(titleError || bodyError)}
+          />
         }>
         <TextField
           label="Title"

@@ -4,11 +4,10 @@ import {useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {submitTemplate} from '../../api/github/issue_templates';
 import {createRepositoryRequest} from '../../api/github/repositories';
-import Button from '../../components/controls/button';
+import SubmitButton from '../../components/controls/submit_button';
 import FieldError from '../../components/controls/field_error';
 import Form from '../../components/controls/form';
 import DiscardDraftButton from '../../components/header/discard_draft_button';
-import WriteError from '../../components/states/write_error';
 import Text from '../../components/text';
 import {useDraft} from '../../hooks/use_draft';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
@@ -144,12 +143,9 @@ function IssueForm({navigation, route}) {
           {template.fields && errors.body && (
             <FieldError error={`The answers are ${errors.body}`} />
           )}
-          <WriteError write={write} />
-          <Button
-            variant="primary"
+          <SubmitButton
+            write={write}
             label="Create issue"
-            isPending={write.isPending}
-            isDisabled={write.isDisabled}
             onPress={validateAndSubmit}
           />
         </>
