@@ -13,8 +13,11 @@ import CodeLine, {LINE_PADDING} from './code_line';
 import {useColumnWidth} from './code_text';
 import {useLineTokens} from './use_line_tokens';
 
-const KEEP_SCROLL_OFFSET = {disabled: true};
 const STAGES = {stepSize: 16, stepCount: 4};
+
+function getRowKey({lineIndex, start}) {
+  return `${lineIndex}:${start}`;
+}
 
 function groupMatchesByLine(matches = []) {
   const matchesByLine = [];
@@ -135,7 +138,7 @@ export default function CodeView({
           renderItem={renderRow}
           ListHeaderComponent={renderAtViewWidth(header)}
           ListFooterComponent={renderAtViewWidth(footer)}
-          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+          keyExtractor={getRowKey}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -12,9 +12,12 @@ import DocumentProvider from './document_provider';
 import {DocumentRow} from './document_row';
 import {useDocumentRows, useFolds} from './use_document_rows';
 
-const KEEP_SCROLL_OFFSET = {disabled: true};
 const STAGES = {stepSize: 5, stepCount: 4};
 const TOP_ANCHORS = ['', 'top', 'readme'];
+
+function getRowKey(row) {
+  return String(row.id);
+}
 
 function getRowType(row) {
   return row.type;
@@ -111,7 +114,7 @@ export default function MarkdownDocument({
             <LinesSkeleton lineCount={4} />
           )
         }
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        keyExtractor={getRowKey}
         contentContainerStyle={styles.content}
         onLoad={() => setIsLoaded(true)}
         {...listProps}

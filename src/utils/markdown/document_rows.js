@@ -15,6 +15,7 @@ import {normalizeAnchor, resolveLink} from './links';
  * however deeply its content is nested.
  *
  * @typedef {object} DocumentRow
+ * @property {number} id
  * @property {'text' | 'images' | 'code' | 'table' | 'summary' | 'alertTitle' | 'rule'} type
  * @property {{kind: 'quote' | 'item', alert?: string, marker?: string, task?: string}[]} frames
  *   The quotes and list items around the row, outermost first.
@@ -62,6 +63,7 @@ class RowBuilder {
   #startedFrames = new WeakSet();
   #pieces = [];
   #anchors = [];
+  #rowCount = 0;
 
   constructor(reader, context) {
     this.#reader = reader;
@@ -255,8 +257,10 @@ class RowBuilder {
     ).length;
     frames.forEach(frame => this.#startedFrames.add(frame));
     const anchors = this.#anchors.splice(0);
+    this.#rowCount += 1;
     return {
       ...content,
+      id: this.#rowCount,
       frames,
       continuedFrameCount,
       folds,
