@@ -5,6 +5,11 @@ import {ApiError} from '../api_error';
 import {createBranchRequest} from './branches';
 import {REGULAR_FILE_MODE, fetchTreeEntry} from './editable_files';
 import {getRepositoryPath} from './paths';
+import {
+  InputError,
+  createBranchExistsError,
+  explainWriteError,
+} from './repository_writes';
 
 const WORKFLOW_DIRECTORY = '.github/workflows/';
 
@@ -30,8 +35,8 @@ export class StaleFileError extends ApiError {
  * @property {string} [newPath] Renames the file, keeping its content and mode.
  */
 
-export function isWorkflowChange({path, newPath = path}) {
-  return [path, newPath].some(each => each.startsWith(WORKFLOW_DIRECTORY));
+export function isWorkflowChange({path, newPath}) {
+  return [path, newPath].some(each => each?.startsWith(WORKFLOW_DIRECTORY));
 }
 
 function getBlobSha(text) {
@@ -67,11 +72,12 @@ async function isApplied(api, change, head) {
 async function assertPathIsFree(api, change, head, path) {
   const entry = await fetchEntry(api, change, head, path);
   if (entry) {
-    throw new ApiError('invalid', {
-      message: entry.blockingPath
+    throw new InputError(
+      'path',
+      entry.blockingPath
         ? `${entry.blockingPath} is a file, so it cannot hold other files`
         : `${path} already exists on ${change.branch}`,
-    });
+    );
   }
 }
 
@@ -176,12 +182,7 @@ async function resolveFailure(api, change, error) {
   if (error.kind === 'conflict' || error.kind === 'invalid') {
     await checkChange(api, change, await fetchHead(api, change, change.branch));
   }
-  if (error.kind === 'notFound') {
-    throw new ApiError('forbidden', {
-      message: `You do not have write access to ${change.branch} in ${change.repoFullName}`,
-    });
-  }
-  throw error;
+  throw explainWriteError(error, change.repoFullName);
 }
 
 /**
@@ -204,8 +205,7 @@ export async function commitFile(api, change) {
     return targetHead.sha;
   }
   if (newBranchHead) {
-    const message = `A branch named ${newBranch} already exists`;
-    throw new ApiError('invalid', {message});
+    throw createBranchExistsError(newBranch);
   }
   const mode = await checkChange(api, change, head);
   // The contents API takes one request, and is the only way into an empty repository.

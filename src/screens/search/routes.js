@@ -1,1 +1,7 @@
-export default [];
+export default [
+  {
+    name: 'Search',
+    title: 'Search',
+    getComponent: () => require('./Search').default,
+  },
+];

@@ -1,0 +1,96 @@
+import {observer} from 'mobx-react-lite';
+import {useMemo} from 'react';
+import DiscardDraftButton from '../../components/header/discard_draft_button';
+import Banner from '../../components/states/banner';
+import EmptyState from '../../components/states/empty_state';
+import ResourceBanner from '../../components/states/resource_banner';
+import ResourceFallback from '../../components/states/resource_fallback';
+import {DetailSkeleton} from '../../components/states/skeleton';
+import {getEditorText, restoreFileText} from '../../utils/text_files';
+import CodeEditor from './code_editor';
+import CommitBar from './commit_bar';
+import ConflictResolver from './conflict_resolver';
+import {REFUSALS} from './file_refusals';
+import LocationBar from './location_bar';
+import {useFileEdit} from './use_file_edit';
+import WriteGate from './write_gate';
+
+function EditFile({navigation, route}) {
+  const {repoFullName, path} = route.params;
+  const edit = useFileEdit(route);
+  const {resource, draft, reload, regions} = edit;
+  const base = draft.value?.base ?? resource.data;
+  const baseText = useMemo(() => getEditorText(base?.text ?? ''), [base]);
+  const text = draft.value?.text ?? baseText;
+
+  function renderContent() {
+    if (!base) {
+      return (
+        <ResourceFallback resource={resource} skeleton={<DetailSkeleton />} />
+      );
+    }
+    if (base.refusal) {
+      return <EmptyState {...REFUSALS[base.refusal]} />;
+    }
+    if (regions) {
+      return (
+        <ConflictResolver
+          regions={regions}
+          onResolve={edit.resolveConflicts}
+          onCancel={edit.cancelMerge}
+        />
+      );
+    }
+    return (
+      <>
+        {edit.isStale && (
+          <Banner
+            icon="sync"
+            text="This file has changed on GitHub"
+            action={{
+              label: 'Re-apply',
+              accessibilityLabel: 'Re-apply your edit',
+              isPending: reload.isPending,
+              onPress: reload.run,
+            }}
+          />
+        )}
+        {base.sha === null && (
+          <Banner text="This file was deleted on GitHub. Committing creates it again." />
+        )}
+        <CodeEditor
+          value={text}
+          onChangeText={newText => edit.saveEdit(base, newText)}
+        />
+      </>
+    );
+  }
+
+  const isEditing = base && !base.refusal && !regions;
+  return (
+    <WriteGate repoFullName={repoFullName}>
+      <DiscardDraftButton
+        draft={{...draft, hasDraft: draft.hasDraft && !regions}}
+      />
+      <ResourceBanner resource={resource} />
+      <LocationBar {...route.params} />
+      {renderContent()}
+      <CommitBar
+        isHidden={!isEditing}
+        isDisabled={!draft.hasDraft || reload.isPending}
+        draft={draft}
+        createChange={() => ({
+          path,
+          sha: base.sha,
+          oldText: base.text,
+          text: restoreFileText(base.text, text),
+        })}
+        reloadLabel="Reload and re-apply"
+        onReload={reload.run}
+        onCommitted={() => navigation.goBack()}
+      />
+    </WriteGate>
+  );
+}
+
+export default observer(EditFile);

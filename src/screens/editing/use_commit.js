@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {createBranchRequest} from '../../api/github/branches';
+import {commitFile} from '../../api/github/file_writes';
+import {useDraftSubmission} from '../../hooks/use_draft_submission';
+import {useResource} from '../../hooks/use_resource';
+import {useStore} from '../../hooks/use_store';
+import {splitFilePath} from '../../utils/diff/changed_files';
+import {cleanName, getBranchNameError} from '../../utils/git_names';
+
+function getDefaultMessage({path, newPath, sha, text}) {
+  if (newPath) {
+    return `Rename ${path} to ${newPath}`;
+  }
+  const {name} = splitFilePath(path);
+  if (text === null) {
+    return `Delete ${name}`;
+  }
+  return `${sha === null ? 'Create' : 'Update'} ${name}`;
+}
+
+/**
+ * The fields, validation and write of the commit sheet. `onDone` receives `{newBranch}`.
+ * The calling component must be an `observer`.
+ */
+export function useCommit({repoFullName, branch, change, draft, onDone}) {
+  const {api} = useStore();
+  const branchResource = useResource(createBranchRequest(repoFullName, branch));
+  const [inputErrors, setInputErrors] = useState({});
+  const isProtected = Boolean(branchResource.data?.protected);
+  // An empty repository has no commit to branch from.
+  const canBranch = branchResource.data !== null;
+  const {
+    message = change && getDefaultMessage(change),
+    usesNewBranch = isProtected,
+    branchName = '',
+  } = draft.commitDraft.value;
+  const newBranch = usesNewBranch ? cleanName(branchName) : undefined;
+
+  const write = useDraftSubmission(draft, {
+    onSubmit: () =>
+      commitFile(api, {
+        ...change,
+        repoFullName,
+        branch,
+        newBranch,
+        message: message.trim(),
+      }),
+    onDone: () => onDone({newBranch}),
+  });
+
+  function submit() {
+    const errors = {
+      message: message.trim() === '' ? 'Enter a commit message' : undefined,
+      branchName: usesNewBranch ? getBranchNameError(newBranch) : undefined,
+    };
+    setInputErrors(errors);
+    if (!errors.message && !errors.branchName) {
+      write.run();
+    }
+  }
+
+  function changeValues(values) {
+    draft.commitDraft.setValue({...draft.commitDraft.value, ...values});
+    setInputErrors({});
+    write.clearError();
+  }
+
+  const {error} = write;
+  return {
+    write,
+    submit,
+    values: {message, usesNewBranch, branchName},
+    fieldProps: {
+      branch,
+      canBranch,
+      isProtected,
+      errors: error?.field ? {[error.field]: error.message} : inputErrors,
+      onChange: changeValues,
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import {useDraft} from '../../hooks/use_draft';
+import {useStore} from '../../hooks/use_store';
+import {normalizeRepoFullName} from '../../utils/repository_names';
+
+/**
+ * Returns the draft of a file screen's `route`. `commitDraft` holds what was typed
+ * in the commit sheet, and `clear` discards both.
+ */
+export function useFileDraft({name, params}, initialValue) {
+  const {drafts} = useStore();
+  const {repoFullName, branch, path = params.directory} = params;
+  const key = `file/${JSON.stringify([name, normalizeRepoFullName(repoFullName), branch, path])}`;
+  const draft = useDraft(key, initialValue);
+  const commitDraft = useDraft(`${key}/commit`, {});
+  return {
+    ...draft,
+    commitDraft,
+    getValue: () => drafts.getDraft(key),
+    clear() {
+      draft.clear();
+      commitDraft.clear();
+    },
+  };
+}
