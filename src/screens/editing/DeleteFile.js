@@ -3,7 +3,7 @@ import {createEditableFileRequest} from '../../api/github/editable_files';
 import EmptyState from '../../components/states/empty_state';
 import ResourceView from '../../components/states/resource_view';
 import {useResource} from '../../hooks/use_resource';
-import {splitFilePath} from '../../utils/diff/changed_files';
+import {getBaseName} from '../../utils/file_paths';
 import CommitBar from './commit_bar';
 import {REFUSALS, isFileAbsent} from './file_refusals';
 import {leaveFile} from './leave_file';
@@ -25,7 +25,7 @@ function DeleteFile({navigation, route}) {
     ) : (
       <EmptyState
         icon="trash"
-        title={`Delete ${splitFilePath(path).name}?`}
+        title={`Delete ${getBaseName(path)}?`}
         message="A commit removes the file. Its earlier versions stay in the repository’s history."
       />
     );

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {createGitHubRequest} from '../../api/requests';
+import {createRelatedUsersRequest} from '../../api/github/users';
 import PickerSheet from '../../components/sheets/picker_sheet';
 import ResourceFallback from '../../components/states/resource_fallback';
 import {useResource} from '../../hooks/use_resource';
@@ -9,12 +9,10 @@ import PickerField from './picker_field';
 /** Chooses between the account `login` (a null `organization`) and its organizations. */
 function OwnerField({login, organization, onChange}) {
   const [isOpen, setIsOpen] = useState(false);
-  const organizations = useResource(
-    createGitHubRequest('/user/orgs', {
-      query: {per_page: 100},
-      loadsAllPages: true,
-    }),
-  );
+  const organizations = useResource({
+    ...createRelatedUsersRequest(login, 'organizations', {isViewer: true}),
+    loadsAllPages: true,
+  });
   const options = [
     {value: null, label: login, icon: 'person'},
     ...organizations.items.map(item => ({

@@ -4,14 +4,14 @@ import {commitFile} from '../../api/github/file_writes';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
 import {useResource} from '../../hooks/use_resource';
 import {useStore} from '../../hooks/use_store';
-import {splitFilePath} from '../../utils/diff/changed_files';
+import {getBaseName} from '../../utils/file_paths';
 import {cleanName, getBranchNameError} from '../../utils/git_names';
 
 function getDefaultMessage({path, newPath, sha, text}) {
   if (newPath) {
     return `Rename ${path} to ${newPath}`;
   }
-  const {name} = splitFilePath(path);
+  const name = getBaseName(path);
   if (text === null) {
     return `Delete ${name}`;
   }

@@ -88,7 +88,7 @@ function SearchSuggestions({query, scope, onOpen, onSearch}) {
         ) : (
           <EmptyState
             icon={icon}
-            title={`Search ${scope === 'code' ? 'code' : plural} on GitHub`}
+            title={`Search ${plural} on GitHub`}
             message={advice}
           />
         ))}

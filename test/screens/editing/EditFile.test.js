@@ -1,0 +1,105 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {TEST_TOKENS} from '../../../dev/test_logins';
+import {renderApp} from '../../support/render_app';
+import {setUpTestServers} from '../../support/test_servers';
+
+const NAME = 'acme/pagefold';
+const PARAMS = {repoFullName: NAME, branch: 'main', path: 'README.md'};
+const servers = setUpTestServers();
+
+const findEditor = () => screen.findByLabelText('File contents');
+const pressButton = async name =>
+  fireEvent.press(await screen.findByRole('button', {name}));
+
+function openEditor(params, token = TEST_TOKENS.main) {
+  return renderApp(servers, {
+    token,
+    route: 'EditFile',
+    params: {...PARAMS, ...params},
+  });
+}
+
+async function openCommitSheet(params, token) {
+  const app = await openEditor(params, token);
+  fireEvent.changeText(await findEditor(), 'Edited\n');
+  await pressButton('Review and commit');
+  await screen.findByLabelText('Commit message');
+  return app;
+}
+
+test('the keyboard rewrites nothing in the editor', async () => {
+  await openEditor();
+  expect((await findEditor()).props).toMatchObject({
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    keyboardType: 'ascii-capable',
+    smartInsertDelete: false,
+  });
+});
+
+test('a file that is not UTF-8 has no editor', async () => {
+  await openEditor({path: 'tests/fixtures/latin1.txt'});
+  await screen.findByText('This file is not UTF-8 text');
+  expect(screen.queryByLabelText('File contents')).toBeNull();
+});
+
+test('a paste past the size limit is refused whole', async () => {
+  await openEditor();
+  fireEvent.changeText(await findEditor(), 'Edited\n');
+  fireEvent.changeText(await findEditor(), '中'.repeat(90000));
+  await screen.findByText(/up to 256 KB/);
+  expect(await findEditor()).toHaveDisplayValue('Edited');
+});
+
+test('a draft survives Back', async () => {
+  const {navigation, navigate} = await openEditor();
+  fireEvent.changeText(await findEditor(), 'Edited\n');
+  await act(async () => navigation.goBack());
+  await navigate('EditFile', PARAMS);
+  expect(await findEditor()).toHaveDisplayValue('Edited');
+});
+
+test('a draft outlives the deletion of its file', async () => {
+  const {store} = await openEditor();
+  fireEvent.changeText(await findEditor(), 'Edited\n');
+  servers.github.commitFiles(NAME, {
+    files: {'README.md': null},
+    message: 'Delete',
+  });
+  await act(async () => store.connection.recordWrite());
+  await pressButton('Re-apply your edit');
+  await screen.findByText(/Committing creates it again/);
+  expect(await findEditor()).toHaveDisplayValue('Edited');
+});
+
+test('a commit needs a message', async () => {
+  await openCommitSheet();
+  fireEvent.changeText(screen.getByLabelText('Commit message'), '  ');
+  await pressButton('Commit');
+  expect(screen.getByText('Enter a commit message')).toBeOnTheScreen();
+});
+
+test('a protected branch suggests a new branch', async () => {
+  await openCommitSheet({branch: 'release/3.1'});
+  await screen.findByText(/release\/3.1 is protected/);
+  expect(screen.getByRole('tab', {name: 'New branch'})).toBeSelected();
+});
+
+test('a commit refused by a branch rule offers a new branch', async () => {
+  await openCommitSheet({branch: 'release/3.1'});
+  fireEvent.press(screen.getByRole('tab', {name: 'This branch'}));
+  await pressButton('Commit');
+  await pressButton('Use a new branch');
+  expect(screen.getByLabelText('Branch name')).toBeOnTheScreen();
+});
+
+test('a workflow file names the missing scope', async () => {
+  const path = '.github/workflows/check.yml';
+  servers.github.commitFiles(NAME, {
+    files: {[path]: 'on: push\n'},
+    message: 'Add',
+  });
+  await openCommitSheet({path}, TEST_TOKENS.publicRepo);
+  await pressButton('Commit');
+  expect(await screen.findByText(/the workflow scope/)).toBeOnTheScreen();
+});
