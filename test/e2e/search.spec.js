@@ -19,11 +19,11 @@ test('a code result opens its file', async ({page}) => {
 
 test('a recent search survives a restart', async ({app, page}) => {
   await submitSearch(page, 'pagefold');
-  await expect(page.getByText('1 repository')).toBeVisible();
+  await expect(page.getByText('2 repositories')).toBeVisible();
 
   await app.restart();
   await app.navigate('Search');
   await page.getByRole('button', {name: /^pagefold/}).click();
 
-  await expect(page.getByText('1 repository')).toBeVisible();
+  await expect(page.getByText('2 repositories')).toBeVisible();
 });

@@ -87,6 +87,7 @@ function EditFile({navigation, route}) {
         })}
         reloadLabel="Reload and re-apply"
         onReload={reload.run}
+        onPathError={reload.run}
         onCommitted={() => navigation.goBack()}
       />
     </WriteGate>

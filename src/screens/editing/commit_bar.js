@@ -1,6 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard} from 'react-native';
 import Button from '../../components/controls/button';
 import {ActionBar} from '../../components/controls/form';
@@ -8,6 +7,7 @@ import WriteError from '../../components/states/write_error';
 import {useStore} from '../../hooks/use_store';
 import CommitSheet from './commit_sheet';
 import {useCommit} from './use_commit';
+import {useSheetContent} from './use_sheet_content';
 
 /**
  * The button that opens the commit sheet, for the `repoFullName` and `branch` of the route.
@@ -19,7 +19,7 @@ import {useCommit} from './use_commit';
  *   input is invalid. It is called once, so that exactly the previewed change is committed.
  * @param {(change: object) => void} props.onCommitted Navigates after a commit to the same branch.
  * @param {() => void} [props.onReload] Called when the user answers a stale file.
- * @param {(message: string) => void} [props.onPathError]
+ * @param {(message: string) => void} [props.onPathError] Called when the new path is in use.
  */
 function CommitBar({
   label = 'Review and commit',
@@ -36,38 +36,11 @@ function CommitBar({
   const navigation = useNavigation();
   const {repoFullName, branch} = useRoute().params;
   const {messages} = useStore();
-  const [change, setChange] = useState(null);
-  const [isOpen, setIsOpen] = useState(false);
-  const [result, setResult] = useState(null);
-  const closeSheet = () => setIsOpen(false);
-  const commit = useCommit({
-    repoFullName,
-    branch,
-    change,
-    draft,
-    onDone: ({newBranch}) => {
-      setResult({change, newBranch});
-      closeSheet();
-    },
-  });
-  const {error} = commit.write;
+  const sheet = useSheetContent();
+  const change = sheet.content;
 
-  const showPathError = useEffectEvent(message => {
-    if (onPathError) {
-      onPathError(message);
-    } else {
-      messages.showToast({text: message});
-    }
-    closeSheet();
-  });
-  useEffect(() => {
-    if (error?.field === 'path') {
-      showPathError(error.message);
-    }
-  }, [error]);
-
-  const leaveScreen = useEffectEvent(() => {
-    const {newBranch} = result;
+  async function leaveScreen({newBranch}) {
+    await sheet.close();
     messages.showToast({text: `Committed to ${newBranch ?? branch}`});
     if (newBranch) {
       navigation.replace('NewPullRequest', {
@@ -76,23 +49,30 @@ function CommitBar({
         head: newBranch,
       });
     } else {
-      onCommitted(result.change);
+      onCommitted(change);
     }
+  }
+
+  function showPathError(message) {
+    onPathError(message);
+    sheet.close();
+  }
+
+  const commit = useCommit({
+    repoFullName,
+    branch,
+    change,
+    draft,
+    onDone: leaveScreen,
+    onPathError: showPathError,
   });
-  // The sheet is a native modal, so its screen is removed only once it has gone.
-  useEffect(() => {
-    if (result && !change) {
-      leaveScreen();
-    }
-  }, [result, change]);
 
   function openSheet() {
     const createdChange = createChange();
     if (createdChange) {
       Keyboard.dismiss();
       commit.write.clearError();
-      setChange(createdChange);
-      setIsOpen(true);
+      sheet.open(createdChange);
     }
   }
 
@@ -101,32 +81,28 @@ function CommitBar({
       {!isHidden && (
         <ActionBar>
           {/* A commit can fail after its sheet was closed. */}
-          {!change && error && <WriteError write={commit.write} />}
+          {!change && commit.write.error && <WriteError write={commit.write} />}
           <Button
             variant={variant}
             icon="git-commit"
             label={label}
-            isPending={commit.write.isPending && !isOpen}
+            isPending={commit.write.isPending && !change}
             isDisabled={isDisabled}
             onPress={openSheet}
           />
         </ActionBar>
       )}
       <CommitSheet
-        isOpen={isOpen}
+        isOpen={sheet.isOpen}
         onClose={() => {
-          closeSheet();
-          setChange(null);
+          sheet.handleClosed();
           commit.write.clearError();
         }}
         change={change}
         commit={commit}
         reloadLabel={reloadLabel}
-        onReload={() => {
-          closeSheet();
-          onReload();
-        }}
-        onLeave={closeSheet}
+        onReload={() => sheet.close().then(onReload)}
+        onLeave={sheet.close}
       />
     </>
   );

@@ -22,7 +22,14 @@ function getDefaultMessage({path, newPath, sha, text}) {
  * The fields, validation and write of the commit sheet. `onDone` receives `{newBranch}`.
  * The calling component must be an `observer`.
  */
-export function useCommit({repoFullName, branch, change, draft, onDone}) {
+export function useCommit({
+  repoFullName,
+  branch,
+  change,
+  draft,
+  onDone,
+  onPathError,
+}) {
   const {api} = useStore();
   const branchResource = useResource(createBranchRequest(repoFullName, branch));
   const [inputErrors, setInputErrors] = useState({});
@@ -44,6 +51,11 @@ export function useCommit({repoFullName, branch, change, draft, onDone}) {
         branch,
         newBranch,
         message: message.trim(),
+      }).catch(error => {
+        if (error.field === 'path') {
+          onPathError(error.message);
+        }
+        throw error;
       }),
     onDone: () => onDone({newBranch}),
   });

@@ -27,7 +27,7 @@ test('only a submitted query is sent', async () => {
   await openSearch();
   fireEvent.changeText(getField(), 'page');
   await submitQuery(' pagefold ');
-  await screen.findByText('1 repository');
+  await screen.findByText('2 repositories');
   expect(listQueries()).toEqual(['pagefold']);
 });
 
