@@ -3,10 +3,10 @@ import Icon from './icon';
 import Text from './text';
 
 /** A small muted fact: an icon and its text. */
-export default function IconLabel({icon, children}) {
+export default function IconLabel({icon, iconColor, children}) {
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={14} />
+      <Icon name={icon} size={14} color={iconColor} />
       <Text variant="meta" color="muted" style={styles.text}>
         {children}
       </Text>
