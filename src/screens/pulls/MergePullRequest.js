@@ -4,11 +4,11 @@ import {mergePullRequest} from '../../api/github/merges';
 import {createRepositoryRequest} from '../../api/github/repositories';
 import Button from '../../components/controls/button';
 import Form from '../../components/controls/form';
+import SubmitButton from '../../components/controls/submit_button';
 import ScreenHeader from '../../components/header/screen_header';
 import Banner from '../../components/states/banner';
 import EmptyState from '../../components/states/empty_state';
 import ResourceView from '../../components/states/resource_view';
-import WriteError from '../../components/states/write_error';
 import Text from '../../components/text';
 import {useDraft} from '../../hooks/use_draft';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
@@ -73,10 +73,9 @@ const MergeForm = observer(function MergeForm({
 
   const isActive =
     pullRequest.state === 'open' && mergeStatus.kind !== 'queued';
-  const stackedCount = (pullRequest.stack?.position ?? 1) - 1;
   return (
     <>
-      {stackedCount > 0 && (
+      {isActive && pullRequest.stack?.position > 1 && (
         <Banner
           icon="stack"
           text="This also merges the open pull requests below it in its stack"
@@ -85,21 +84,11 @@ const MergeForm = observer(function MergeForm({
       <Form
         footer={
           isActive || write.isPending ? (
-            <>
-              <WriteError write={write} />
-              <Button
-                variant="primary"
-                icon={hasQueue ? 'git-merge-queue' : 'git-merge'}
-                label={hasQueue ? 'Add to merge queue' : method.submitLabel}
-                isPending={write.isPending}
-                isDisabled={
-                  write.isDisabled ||
-                  !mergeStatus.canMerge ||
-                  Boolean(titleError)
-                }
-                onPress={write.run}
-              />
-            </>
+            <SubmitButton
+              write={write}
+              label={hasQueue ? 'Add to merge queue' : method.submitLabel}
+              isDisabled={!mergeStatus.canMerge || Boolean(titleError)}
+            />
           ) : (
             <Button label="Done" onPress={navigation.goBack} />
           )

@@ -19,7 +19,7 @@ function BranchLink({branch, name, description}) {
   );
   if (!branch.repo) {
     return (
-      <View style={styles.target}>
+      <View style={[styles.target, styles.deleted]}>
         {pill}
         <Text variant="meta" color="muted">
           Fork deleted
@@ -65,7 +65,12 @@ export default function BranchRoute({pull}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  route: {alignItems: 'center', columnGap: 6, flexDirection: 'row'},
+  route: {
+    alignItems: 'center',
+    columnGap: 6,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
   target: {
     flexShrink: 1,
     justifyContent: 'center',
@@ -74,10 +79,12 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 4,
   },
   pill: {
+    flexShrink: 1,
     backgroundColor: colors.fill,
     borderRadius: RADIUS.small,
     paddingHorizontal: 8,
     paddingVertical: 3,
   },
+  deleted: {alignItems: 'center', flexDirection: 'row', gap: 6},
   linkPill: {backgroundColor: colors.accentTint},
 }));

@@ -4,15 +4,14 @@ import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {createPullRequest} from '../../api/github/pulls';
 import SwitchRow from '../../components/cells/switch_row';
-import Button from '../../components/controls/button';
 import {ActionBar} from '../../components/controls/form';
 import SegmentedControl from '../../components/controls/segmented_control';
+import SubmitButton from '../../components/controls/submit_button';
 import TextField from '../../components/controls/text_field';
 import MarkdownField from '../../components/conversation/markdown_field';
 import DiffList from '../../components/diff/diff_list';
 import Banner from '../../components/states/banner';
 import EmptyState from '../../components/states/empty_state';
-import WriteError from '../../components/states/write_error';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
 import {useStore} from '../../hooks/use_store';
 import {GUTTER} from '../../theme/tokens';
@@ -139,13 +138,10 @@ function ProposalForm({
         />
       )}
       <ActionBar>
-        <WriteError write={write} />
-        <Button
-          variant="primary"
+        <SubmitButton
+          write={write}
           label={isDraft ? 'Create draft pull request' : 'Create pull request'}
-          isPending={write.isPending}
-          isDisabled={write.isDisabled || Boolean(titleError || bodyError)}
-          onPress={write.run}
+          isDisabled={Boolean(titleError || bodyError)}
         />
       </ActionBar>
     </>

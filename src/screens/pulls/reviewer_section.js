@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import ListRow from '../../components/cells/list_row';
+import Icon from '../../components/icon';
 import {VERDICTS} from '../../utils/pulls/reviewers';
 import ReviewerAvatar from './reviewer_avatar';
 import ReviewerSheet from './reviewer_sheet';
@@ -30,8 +31,7 @@ export default function ReviewerSection({pull, canRequest}) {
         footer={
           canRequest && (
             <ListRow
-              icon="person-add"
-              iconColor="accentText"
+              leading={<Icon name="person-add" size={24} color="accentText" />}
               title="Request reviewers"
               titleColor="accentText"
               onPress={() => setIsSheetOpen(true)}

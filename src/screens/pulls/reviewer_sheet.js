@@ -2,9 +2,8 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {createAssigneesRequest} from '../../api/github/issue_metadata';
 import {removeReviewers, requestReviewers} from '../../api/github/reviewers';
-import Button from '../../components/controls/button';
+import SubmitButton from '../../components/controls/submit_button';
 import PickerSheet from '../../components/sheets/picker_sheet';
-import WriteError from '../../components/states/write_error';
 import {useResource} from '../../hooks/use_resource';
 import {useStore} from '../../hooks/use_store';
 import {useWrite} from '../../hooks/use_write';
@@ -83,16 +82,12 @@ function ReviewerSheet({pull, isOpen, onClose}) {
         onClose();
       }}
       footer={
-        <>
-          <WriteError write={write} onLeave={onClose} />
-          <Button
-            variant="primary"
-            label="Save"
-            isPending={write.isPending}
-            isDisabled={write.isDisabled || haveSameValues(before, after)}
-            onPress={write.run}
-          />
-        </>
+        <SubmitButton
+          write={write}
+          label="Save"
+          isDisabled={haveSameValues(before, after)}
+          onLeave={onClose}
+        />
       }
     />
   );
