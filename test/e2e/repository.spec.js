@@ -1,0 +1,89 @@
+const {expect, test} = require('./support/fixtures');
+const {getButton} = require('./support/sign_in');
+
+const repoFullName = 'acme/pagefold';
+
+test('signed out, a repository leads to a file, its history and a diff', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.navigate('Insight', {repoFullName});
+
+  await getButton(page, 'Open repository').click();
+  await page.getByRole('tab', {name: 'Code'}).click();
+  await getButton(page, 'pagefold, Folder').click();
+  await page.getByRole('button', {name: /^convert\.py/}).click();
+  await getButton(page, 'File actions').click();
+  await page.getByRole('menuitem', {name: 'History'}).click();
+  await page.getByRole('button', {name: /ago$/}).first().click();
+
+  await expect(getButton(page, 'Copy commit SHA')).toBeVisible();
+});
+
+test('an image file is drawn', async ({app, page}) => {
+  await app.open();
+
+  await app.navigate('Path', {
+    repoFullName,
+    path: 'docs/images/conversion.png',
+  });
+
+  await expect(page.getByRole('img', {name: 'conversion.png'})).toBeVisible();
+});
+
+test('fullscreen hides the navigation bar and the tab bar', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.navigate('Path', {repoFullName, path: 'pagefold/convert.py'});
+  await expect(getButton(page, 'File actions')).toBeVisible();
+
+  await getButton(page, 'Fullscreen').click();
+
+  await expect(getButton(page, 'File actions')).toBeHidden();
+  await expect(page.getByText('Discover')).toBeHidden();
+});
+
+test('all six tabs fit at 320 pt', async ({app, page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await app.open();
+
+  await app.navigate('Repository', {repoFullName});
+
+  await expect(page.getByRole('tab', {name: 'Releases'})).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('offline after a restart, a repository opened before still reads', async ({
+  app,
+  page,
+}) => {
+  const readmeRow = page.getByTestId('markdown-row').first();
+  await app.open();
+  await app.navigate('Repository', {repoFullName});
+  await expect(readmeRow).toBeVisible();
+  await page.waitForLoadState('networkidle');
+
+  await app.setOffline(true);
+  await app.restart();
+  await app.navigate('Repository', {repoFullName});
+
+  await expect(readmeRow).toBeVisible();
+  await expect(page.getByText(/^Offline · updated/).last()).toBeVisible();
+});
+
+test('offline, a repository never opened asks for a connection', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.setOffline(true);
+
+  await app.navigate('Repository', {repoFullName});
+
+  await expect(page.getByText('Connect to load this page.')).toBeVisible();
+  await expect(page.getByText('No README')).toBeHidden();
+});
