@@ -16,7 +16,7 @@ export function listLanguageShares(bytesByLanguage) {
     .sort((first, second) => second.percent - first.percent)
     .slice(0, MAX_LANGUAGE_COUNT);
   const otherPercent = shares.reduce((rest, {percent}) => rest - percent, 100);
-  return totalBytes > 0 && otherPercent >= 0.05
+  return totalBytes > 0 && otherPercent >= MINIMUM_PERCENT
     ? [...shares, {name: 'Other', percent: otherPercent}]
     : shares;
 }

@@ -50,7 +50,7 @@ const PathContent = observer(function PathContent({location, params}) {
   return (
     <>
       {fullscreen.isActive ? (
-        <View testID="status-bar-spacer" style={{height: insets.top}} />
+        <View style={{height: insets.top}} />
       ) : (
         <PathBar location={location} />
       )}

@@ -59,7 +59,7 @@ function FileView({location, resource, line, anchor, fullscreen}) {
         />
       )}
       {file.isUtf8 === false && (
-        <Banner text="Not UTF-8: shown as Latin-1, and cannot be edited here" />
+        <Banner text="Not UTF-8 · read-only, shown as Latin-1" />
       )}
       {text ? (
         <TextView

@@ -8,7 +8,7 @@ import ResourceView from '../../components/states/resource_view';
 import {SkeletonBlock, SkeletonFrame} from '../../components/states/skeleton';
 import Text from '../../components/text';
 import {useResource} from '../../hooks/use_resource';
-import {GUTTER, RADIUS} from '../../theme/tokens';
+import {DARK_COLORS, GUTTER, RADIUS} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import {getBaseName} from '../../utils/file_paths';
 import {prepareSvg} from '../../utils/markdown/svg';
@@ -81,6 +81,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.control,
     padding: 12,
   },
-  image: {maxWidth: '100%'},
+  // A middle grey shows both dark and light artwork on a transparent background.
+  image: {backgroundColor: DARK_COLORS.muted, maxWidth: '100%'},
   caption: {textAlign: 'center'},
 }));

@@ -12,7 +12,6 @@ export function useEmptyRepositoryState(location) {
     message: 'Its files appear here after the first commit.',
     action: branch && {
       label: 'Create a file',
-      variant: 'primary',
       onPress: () =>
         navigation.push('NewFile', {repoFullName, branch, directory: ''}),
     },

@@ -12,6 +12,7 @@ import {useStore} from '../../hooks/use_store';
 import {splitRepoFullName} from '../../utils/repository_names';
 import CommitList from '../files/commit_list';
 import IssueList from '../issues/issue_list';
+import PullRequestList from '../pulls/pull_request_list';
 import CodeTab from './code_tab';
 import ReadmeTab from './readme_tab';
 import RefBar from './ref_bar';
@@ -44,7 +45,7 @@ function useRenameTracking(resource) {
 }
 
 function Repository({navigation, route: {params}}) {
-  const {tab = 'readme', anchor} = params;
+  const {tab = 'readme'} = params;
   const resource = useResource(createRepositoryRequest(params.repoFullName));
   const repository = resource.data;
   // The default branch is always asked for without its name, so that it has one cache entry.
@@ -73,6 +74,8 @@ function Repository({navigation, route: {params}}) {
         return <CodeTab location={location} />;
       case 'issues':
         return <IssueList repository={repository} />;
+      case 'pulls':
+        return <PullRequestList repository={repository} />;
       case 'commits':
         return (
           <CommitList
@@ -89,7 +92,6 @@ function Repository({navigation, route: {params}}) {
             location={location}
             repository={resource}
             readme={readme}
-            anchor={anchor}
           />
         );
     }
@@ -107,9 +109,7 @@ function Repository({navigation, route: {params}}) {
       </ScreenHeader>
       <RepositoryTabs
         value={tab}
-        onChange={value =>
-          navigation.setParams({tab: value, anchor: undefined})
-        }
+        onChange={value => navigation.setParams({tab: value})}
       />
       {renderTab()}
     </>

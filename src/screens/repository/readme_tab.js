@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   createReadmeHtmlRequest,
   createRootRequest,
@@ -15,7 +15,7 @@ import ResourceFallback from '../../components/states/resource_fallback';
 import {LinesSkeleton} from '../../components/states/skeleton';
 import {useRefreshControl} from '../../hooks/use_refresh_control';
 import {useResource} from '../../hooks/use_resource';
-import {getBaseName, isMarkdownPath} from '../../utils/file_paths';
+import {isMarkdownPath} from '../../utils/file_paths';
 import {useEmptyRepositoryState} from '../files/use_empty_repository_state';
 import RefBar from './ref_bar';
 import RepositoryHeader from './repository_header';
@@ -45,7 +45,7 @@ const MissingReadme = observer(function MissingReadme({location}) {
 });
 
 /** The repository's header above its README. Formats other than Markdown use GitHub's HTML. */
-function ReadmeTab({location, repository, readme, anchor}) {
+function ReadmeTab({location, repository, readme}) {
   const navigation = useNavigation();
   const file = readme.data;
   const isMarkdown = file?.kind === 'text' && isMarkdownPath(file.path);
@@ -59,6 +59,17 @@ function ReadmeTab({location, repository, readme, anchor}) {
   const refreshControl = useRefreshControl(repository, readme, html);
   const staleResource = [readme, html].find(each => each.hasData && each.error);
 
+  function renderFallback() {
+    return file === null ? (
+      <MissingReadme location={location} />
+    ) : (
+      <ResourceFallback
+        resource={file ? html : readme}
+        skeleton={<LinesSkeleton />}
+      />
+    );
+  }
+
   const header = (
     <>
       <RepositoryHeader repository={repository.data} />
@@ -68,47 +79,33 @@ function ReadmeTab({location, repository, readme, anchor}) {
           <View style={styles.actions}>
             <Button
               variant="link"
-              label={getBaseName(file.path)}
-              accessibilityLabel={`Open ${file.path}`}
-              onPress={() => navigation.push('Path', context)}
-            />
-            <IconButton
-              icon="typography"
               label="Select text"
-              size={18}
               onPress={() =>
                 navigation.push('SelectText', {...content, context})
               }
+            />
+            <IconButton
+              icon="file"
+              label={`Open ${file.path}`}
+              size={18}
+              onPress={() => navigation.push('Path', context)}
             />
           </View>
         )}
       </RefBar>
     </>
   );
+  // One list draws every state, so that the header and its open sheet outlive a load.
   return (
     <>
       <ResourceBanner resource={staleResource ?? repository} />
-      {content ? (
-        <MarkdownDocument
-          {...content}
-          context={context}
-          header={header}
-          anchor={anchor}
-          refreshControl={refreshControl}
-        />
-      ) : (
-        <ScrollView refreshControl={refreshControl}>
-          {header}
-          {file === null ? (
-            <MissingReadme location={location} />
-          ) : (
-            <ResourceFallback
-              resource={file ? html : readme}
-              skeleton={<LinesSkeleton />}
-            />
-          )}
-        </ScrollView>
-      )}
+      <MarkdownDocument
+        {...(content || {source: ''})}
+        context={context}
+        header={header}
+        footer={content ? null : renderFallback()}
+        refreshControl={refreshControl}
+      />
     </>
   );
 }

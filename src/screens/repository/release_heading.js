@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import Icon from '../../components/icon';
+import IconLabel from '../../components/icon_label';
 import Tag from '../../components/tag';
 import Text from '../../components/text';
 import {SOLID_COLORS} from '../../theme/tokens';
@@ -29,12 +29,7 @@ export default function ReleaseHeading({release, isLatest, titleVariant}) {
         </Text>
         {mark && <Tag {...mark} />}
       </View>
-      <View style={styles.byline}>
-        <Icon name="tag" size={14} style={styles.icon} />
-        <Text variant="meta" color="muted" style={styles.text}>
-          {byline.filter(Boolean).join(' · ')}
-        </Text>
-      </View>
+      <IconLabel icon="tag">{byline.filter(Boolean).join(' · ')}</IconLabel>
     </View>
   );
 }
@@ -42,7 +37,5 @@ export default function ReleaseHeading({release, isLatest, titleVariant}) {
 const styles = StyleSheet.create({
   heading: {flexGrow: 1, flexShrink: 1, gap: 4},
   title: {alignItems: 'center', flexDirection: 'row', gap: 8},
-  byline: {flexDirection: 'row', gap: 6},
-  icon: {marginTop: 2},
   text: {flexShrink: 1},
 });

@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import Icon from '../../components/icon';
-import Text from '../../components/text';
+import IconLabel from '../../components/icon_label';
 import {formatAge, formatTimeAgo} from '../../utils/dates';
 import {formatCompactNumber, formatCount} from '../../utils/numbers';
 
@@ -42,11 +41,8 @@ export default function RepositoryFacts({repository}) {
   return (
     <View style={styles.facts}>
       {listFacts(repository).map(({icon, text, label}) => (
-        <View key={icon} accessible aria-label={label} style={styles.fact}>
-          <Icon name={icon} size={14} />
-          <Text variant="meta" weight="medium">
-            {text}
-          </Text>
+        <View key={icon} accessible aria-label={label}>
+          <IconLabel icon={icon}>{text}</IconLabel>
         </View>
       ))}
     </View>
@@ -55,5 +51,4 @@ export default function RepositoryFacts({repository}) {
 
 const styles = StyleSheet.create({
   facts: {columnGap: 14, flexDirection: 'row', flexWrap: 'wrap', rowGap: 4},
-  fact: {alignItems: 'center', flexDirection: 'row', gap: 4},
 });
