@@ -43,6 +43,8 @@ module.exports = {
     '/coverage',
     '/ios',
     '/server/.venv',
+    // ESLint 8 cannot parse the Flow interface of a codegen spec.
+    '/src/native/specs',
     '/test-results',
     '/vendor',
   ],

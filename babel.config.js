@@ -1,8 +1,19 @@
+const path = require('node:path');
+const {inlineBuildVariables} = require('./build.config');
+
+const ENTRY_PATH = path.join(__dirname, 'index.js');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     // htmlparser2 uses `export * as name from`.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
+  ],
+  overrides: [
+    {
+      test: filePath => filePath === ENTRY_PATH,
+      plugins: [inlineBuildVariables],
+    },
   ],
 };

@@ -38,7 +38,7 @@ function Navigation({theme, onReady}) {
 /**
  * @param {object} props
  * @param {object} props.services The device's capabilities; see docs/architecture.md.
- * @param {{feedUrl: string, githubApiUrl: string, githubWebUrl: string, oauthRedirectUri: string}} props.config
+ * @param {{feedUrl: string, githubApiUrl: string, githubWebUrl: string, oauthRedirectUri: string, privacyUrl: string, termsUrl: string}} props.config
  * @param {(app: {store: object, navigation: object}) => void} [props.onReady]
  */
 function App({services, config, onReady}) {

@@ -34,6 +34,8 @@ function renderPage({origin, github, bundleUrl}) {
     githubApiUrl: github.apiUrl,
     githubWebUrl: github.webUrl,
     oauthRedirectUri: `${origin}${OAUTH_CALLBACK_PATH}`,
+    privacyUrl: 'https://starwake.example/privacy',
+    termsUrl: 'https://starwake.example/terms',
   };
   return fs
     .readFileSync(path.join(__dirname, 'index.html'), 'utf8')

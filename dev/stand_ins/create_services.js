@@ -30,7 +30,7 @@ export function createPreviewServices({isPro, isOnline}) {
   window.addEventListener('offline', () => network.setOnline(false));
   return {
     appearance: {setTheme() {}},
-    billing: createFakeBilling({isPro}),
+    billing: createFakeBilling({isPro, backingStore: window.localStorage}),
     browser: createBrowserStandIn(),
     cacheFiles: createFakeCacheFiles(createAsyncStorage('starwake-cache')),
     clipboard: createClipboardStandIn(),

@@ -4,7 +4,11 @@ const {BUILD_DIRECTORY, PROJECT_ROOT, getNodeExecutable} = require('./paths');
 const {runCommand} = require('./processes');
 
 const PLATFORMS = ['ios', 'android'];
-const PLACEHOLDER_FEED_URL = 'https://feed.starwake.example';
+const PLACEHOLDER_VARIABLES = {
+  STARWAKE_FEED_URL: 'https://feed.starwake.example',
+  STARWAKE_PRIVACY_URL: 'https://starwake.example/privacy',
+  STARWAKE_TERMS_URL: 'https://starwake.example/terms',
+};
 const BYTECODE_TARGET_MB = 7;
 const HERMESC_PATH = path.join(
   PROJECT_ROOT,
@@ -34,10 +38,7 @@ async function buildReleaseBundle(platform) {
       `--assets-dest=${directory}`,
     ],
     {
-      env: {
-        STARWAKE_FEED_URL:
-          process.env.STARWAKE_FEED_URL || PLACEHOLDER_FEED_URL,
-      },
+      env: {...PLACEHOLDER_VARIABLES, ...process.env},
       isQuiet: true,
     },
   );
