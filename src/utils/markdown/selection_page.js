@@ -59,6 +59,7 @@ pre, code {font: 0.85em/1.5 Menlo, monospace; background: ${colors.fill}; border
 pre {padding: 12px; white-space: pre-wrap}
 table {display: block; overflow-x: auto; border-collapse: collapse}
 td {border: 1px solid ${colors.border}; padding: 6px 10px}
+a[href^="#"] {color: inherit; pointer-events: none}
 hr {border: 0; border-top: 1px solid ${colors.border}}
 </style></head><body>${bodyHtml}</body></html>`;
 }
