@@ -6,6 +6,7 @@ import {formatAge, formatTimeAgo} from '../../utils/dates';
 import {getIssueRoute, getIssueState} from '../../utils/issue_states';
 import {getLogin} from '../../utils/issue_text';
 import {formatCompactNumber, formatCount} from '../../utils/numbers';
+import CodeSpans from '../code_spans';
 import Touchable from '../controls/touchable';
 import LabelTag from '../conversation/label_tag';
 import Icon from '../icon';
@@ -44,7 +45,7 @@ function IssueRow({repoFullName, issue, showsRepository}) {
       />
       <View style={styles.content}>
         <Text variant="rowTitle" weight="semibold" numberOfLines={3}>
-          {issue.title}
+          <CodeSpans text={issue.title} />
         </Text>
         <Text variant="meta" color="muted" numberOfLines={2}>
           {byline} · {formatAge(issue.created_at)}

@@ -1,8 +1,10 @@
 import {observer} from 'mobx-react-lite';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from '../../hooks/use_store';
 import {buildTimelineItems} from '../../utils/timeline_items';
 import GroupHeader from '../cells/group_header';
+import ResourceBanner from '../states/resource_banner';
 import ResourceList from '../states/resource_list';
 import {RowsSkeleton} from '../states/skeleton';
 import ConversationComment from './conversation_comment';
@@ -28,7 +30,9 @@ function Conversation({
   footer,
   relatedResources = [],
 }) {
-  const {repoFullName, issue, timeline, markdownContext} = conversation;
+  const {connection} = useStore();
+  const {repoFullName, issue, issueResource, timeline, markdownContext} =
+    conversation;
   const events = timeline.items;
   const items = useMemo(
     () => buildTimelineItems(events, {repoFullName, issue}),
@@ -48,34 +52,40 @@ function Conversation({
     );
   }
 
+  // The list has a banner of its own for the timeline's error and for being offline.
+  const isOnlyIssueStale =
+    issueResource.error && !timeline.error && connection.isOnline;
   return (
-    <ResourceList
-      resource={timeline}
-      items={items}
-      listRef={listRef}
-      onLoad={onLoad}
-      relatedResources={[
-        conversation.issueResource,
-        conversation.repositoryResource,
-        conversation.reactions,
-        ...relatedResources,
-      ]}
-      header={
-        <View style={styles.header}>
-          {header}
-          <ConversationComment conversation={conversation} comment={issue} />
-          {summary}
-          <GroupHeader title="Activity" />
-        </View>
-      }
-      footer={<View style={styles.footer}>{footer}</View>}
-      empty={EMPTY_STATE}
-      skeleton={<RowsSkeleton rowCount={2} />}
-      ItemSeparatorComponent={null}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
-      renderItem={renderItem}
-    />
+    <>
+      {isOnlyIssueStale && <ResourceBanner resource={issueResource} />}
+      <ResourceList
+        resource={timeline}
+        items={items}
+        listRef={listRef}
+        onLoad={onLoad}
+        relatedResources={[
+          issueResource,
+          conversation.repositoryResource,
+          conversation.reactions,
+          ...relatedResources,
+        ]}
+        header={
+          <View style={styles.header}>
+            {header}
+            <ConversationComment conversation={conversation} comment={issue} />
+            {summary}
+            <GroupHeader title="Activity" />
+          </View>
+        }
+        footer={<View style={styles.footer}>{footer}</View>}
+        empty={EMPTY_STATE}
+        skeleton={<RowsSkeleton rowCount={2} />}
+        ItemSeparatorComponent={null}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        renderItem={renderItem}
+      />
+    </>
   );
 }
 

@@ -87,5 +87,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 12,
     paddingVertical: 10,
   },
-  tall: {minHeight: 180},
+  tall: {minHeight: 220},
 }));

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import CodeSpans from '../../components/code_spans';
 import Button from '../../components/controls/button';
 import TextField, {
   VERBATIM_INPUT_PROPS,
@@ -10,20 +11,10 @@ import {MONOSPACE_FONT} from '../../theme/tokens';
 import {CheckboxGroup, Dropdown} from './option_fields';
 
 function FieldHeading({field, context}) {
-  // Splitting at backticks puts each code span at an odd index.
-  const labelParts = field.label.split('`');
   return (
     <View style={styles.heading}>
       <Text weight="semibold">
-        {labelParts.map((part, index) =>
-          index % 2 === 1 ? (
-            <Text key={index} variant="inherit" style={styles.code}>
-              {part}
-            </Text>
-          ) : (
-            part
-          ),
-        )}
+        <CodeSpans text={field.label} />
         {field.isRequired && (
           <Text variant="meta" weight="regular" color="accentText">
             {'  Required'}

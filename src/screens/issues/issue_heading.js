@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import CodeSpans from '../../components/code_spans';
 import Touchable from '../../components/controls/touchable';
 import StateTag from '../../components/conversation/state_tag';
 import Tag from '../../components/tag';
@@ -25,7 +26,7 @@ export default function IssueHeading({repoFullName, issue}) {
         </Text>
       </Touchable>
       <Text selectable variant="title" role="heading">
-        {issue.title}
+        <CodeSpans text={issue.title} />
       </Text>
       <View style={styles.facts}>
         <StateTag issue={issue} />

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {ScrollView} from 'react-native';
 import {createIssuesRequest} from '../../api/github/issues';
 import IssueRow from '../../components/cells/issue_row';
 import Chip from '../../components/controls/chip';
@@ -34,10 +33,7 @@ function getEmptyState({filters, setFilters, newIssueAction}) {
   };
 }
 
-const EnabledIssueList = observer(function EnabledIssueList({
-  repository,
-  header,
-}) {
+const EnabledIssueList = observer(function EnabledIssueList({repository}) {
   const navigation = useNavigation();
   const repoFullName = repository.full_name;
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
@@ -52,23 +48,20 @@ const EnabledIssueList = observer(function EnabledIssueList({
     <ResourceList
       resource={resource}
       header={
-        <>
-          {header}
-          <IssueFilters
-            repoFullName={repoFullName}
-            filters={filters}
-            onChange={setFilters}
-            action={
-              newIssueAction && (
-                <Chip
-                  {...newIssueAction}
-                  label="New"
-                  accessibilityLabel={newIssueAction.label}
-                />
-              )
-            }
-          />
-        </>
+        <IssueFilters
+          repoFullName={repoFullName}
+          filters={filters}
+          onChange={setFilters}
+          action={
+            newIssueAction && (
+              <Chip
+                {...newIssueAction}
+                label="New"
+                accessibilityLabel={newIssueAction.label}
+              />
+            )
+          }
+        />
       }
       empty={getEmptyState({filters, setFilters, newIssueAction})}
       keyExtractor={issue => String(issue.id)}
@@ -79,15 +72,10 @@ const EnabledIssueList = observer(function EnabledIssueList({
   );
 });
 
-/** The filtered issues of the REST `repository`, below `header`. */
-export default function IssueList({repository, header}) {
+/** The filtered issues of the REST `repository`. */
+export default function IssueList({repository}) {
   if (!repository.has_issues) {
-    return (
-      <ScrollView>
-        {header}
-        <EmptyState {...ISSUES_DISABLED} />
-      </ScrollView>
-    );
+    return <EmptyState {...ISSUES_DISABLED} />;
   }
-  return <EnabledIssueList repository={repository} header={header} />;
+  return <EnabledIssueList repository={repository} />;
 }
