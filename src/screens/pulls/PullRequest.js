@@ -1,11 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
+import {ScrollView} from 'react-native';
 import ConversationMenu from '../../components/conversation/conversation_menu';
 import ScreenHeader from '../../components/header/screen_header';
 import Banner from '../../components/states/banner';
-import ResourceView from '../../components/states/resource_view';
+import ErrorState from '../../components/states/error_state';
+import ResourceBanner from '../../components/states/resource_banner';
 import {DetailSkeleton} from '../../components/states/skeleton';
 import {useConversation} from '../../hooks/use_conversation';
+import {useStore} from '../../hooks/use_store';
 import {getPullPermissions} from '../../utils/pulls/permissions';
 import PullRequestFiles from '../review/pull_request_files';
 import PullActionBar from './pull_action_bar';
@@ -22,6 +25,7 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
   conversation,
 }) {
   const {repoFullName, pullRequest, pullResource, resources} = pull;
+  const {connection} = useStore();
   const headSha = pullRequest.head.sha;
   const {tab = 'summary', seenHeadSha} = route.params;
   const permissions = getPullPermissions({...conversation, pullRequest});
@@ -36,6 +40,10 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
   }, [navigation, isCurrent, seenHeadSha, headSha]);
   const hasNewCommits =
     permissions.canMerge && Boolean(seenHeadSha) && seenHeadSha !== headSha;
+  // A failure that is not limited to this request is reported by the tab's own banner.
+  const {issueResource} = conversation;
+  const showsOwnBanner =
+    connection.isOnline && !issueResource.isFetching && !issueResource.error;
 
   function renderTab() {
     const header = (
@@ -89,6 +97,7 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
           }}
         />
       )}
+      {showsOwnBanner && <ResourceBanner resource={pullResource} />}
       {renderTab()}
       <PullActionBar
         pull={pull}
@@ -107,7 +116,7 @@ function PullRequest({navigation, route}) {
   const number = Number(route.params.number);
   const pull = usePullRequest(repoFullName, number);
   const conversation = useConversation(repoFullName, number);
-  const {issue, issueResource} = conversation;
+  const {issue, issueResource, repositoryResource, timeline} = conversation;
   const isIssue = Boolean(issue) && !issue.pull_request;
 
   useEffect(() => {
@@ -126,13 +135,24 @@ function PullRequest({navigation, route}) {
       />
     );
   }
+  // An issue's number has no pull request, so that error waits for the issue side.
+  const error = issue
+    ? !isIssue && pull.pullResource.error
+    : issueResource.error;
+  const reloadResources = () =>
+    [issueResource, repositoryResource, timeline, ...pull.resources].forEach(
+      resource => resource.refresh(),
+    );
   return (
     <>
       <ScreenHeader title={`#${number}`} />
-      <ResourceView
-        resource={issue && !isIssue ? pull.pullResource : issueResource}>
-        {() => <DetailSkeleton />}
-      </ResourceView>
+      <ScrollView>
+        {error ? (
+          <ErrorState error={error} source="github" onRetry={reloadResources} />
+        ) : (
+          <DetailSkeleton />
+        )}
+      </ScrollView>
     </>
   );
 }

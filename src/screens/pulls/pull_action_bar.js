@@ -34,7 +34,6 @@ function PullActionBar({
       <ActionBar style={styles.bar}>
         {permissions.canReopen && (
           <Button
-            icon="git-pull-request"
             label="Reopen"
             isPending={stateWrite.isPending}
             isDisabled={stateWrite.isDisabled}

@@ -31,7 +31,6 @@ function PullSummary({pull, conversation, permissions, header}) {
       }
       summary={
         <>
-          <IssueMetadata conversation={conversation} />
           <ReviewerSection
             pull={pull}
             canRequest={permissions.canRequestReviewers}
@@ -41,6 +40,7 @@ function PullSummary({pull, conversation, permissions, header}) {
             pullRequestUrl={pullRequest.html_url}
           />
           <DirectorySection resource={files} />
+          <IssueMetadata conversation={conversation} />
         </>
       }
     />

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {TEST_TOKENS} from '../../../dev/test_logins';
 import {
   PAGEFOLD,
@@ -156,4 +156,27 @@ test('a branch that is behind is updated from its base', async () => {
   expect(servers.github.listFiles(PAGEFOLD, 'progress-bar')).toContain(
     'NOTICE.md',
   );
+});
+
+test('one Retry recovers from an outage', async () => {
+  const {navigate} = await renderApp(servers, {token: TEST_TOKENS.main});
+  servers.github.injectFault({fault: 'server_error', times: Infinity});
+  await navigate('PullRequest', {repoFullName: PAGEFOLD, number: 474});
+  await screen.findByText('GitHub is unavailable');
+  servers.github.clearFaults();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Approved')).toBeOnTheScreen();
+});
+
+test('a merge status that could not be reloaded is marked as stale', async () => {
+  const {store} = await openPullRequest(servers, 474);
+  servers.github.injectFault({path: /pulls\/474$/, fault: 'server_error'});
+
+  act(() => store.connection.recordResume());
+
+  expect(
+    await screen.findByText(/GitHub is unavailable · updated/),
+  ).toBeOnTheScreen();
 });
