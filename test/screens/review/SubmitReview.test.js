@@ -121,7 +121,10 @@ describe('after a push that the screen has loaded', () => {
   }
 
   test('a pending comment on an untouched file joins the review', async () => {
-    const pull = await approveAfterPush({'a.txt': 'new\n'}, 'Added line 1: new');
+    const pull = await approveAfterPush(
+      {'a.txt': 'new\n'},
+      'Added line 1: new',
+    );
 
     expect(pull.reviews).toHaveLength(1);
     expect(pull.threads).toMatchObject([{line: 3, commitSha: pull.headSha}]);

@@ -33,7 +33,10 @@ function addThread(fields) {
 function getLineAboveThread() {
   const labels = screen
     .getAllByLabelText(/^(\w+ l|L)ine \d+:|^reviewer,/)
-    .map(element => element.props['aria-label'] ?? element.props.accessibilityLabel);
+    .map(
+      element =>
+        element.props['aria-label'] ?? element.props.accessibilityLabel,
+    );
   return labels[labels.findIndex(label => label.startsWith('reviewer,')) - 1];
 }
 
@@ -71,7 +74,9 @@ describe('threads', () => {
     pushFiles(servers.github, {[PATH]: 'zero\none\nsecond\nthird\nlast\n'});
     releaseComments();
 
-    await waitFor(() => expect(getLineAboveThread()).toBe('Added line 4: third'));
+    await waitFor(() =>
+      expect(getLineAboveThread()).toBe('Added line 4: third'),
+    );
   });
 
   test('show their original lines, and no Apply, when outdated', async () => {
@@ -199,7 +204,10 @@ describe('a viewed mark', () => {
 
 test('loads every page of files', async () => {
   const paths = Array.from({length: 230}, (_, index) => `pages/${index}.txt`);
-  pushFiles(servers.github, Object.fromEntries(paths.map(path => [path, path])));
+  pushFiles(
+    servers.github,
+    Object.fromEntries(paths.map(path => [path, path])),
+  );
 
   await openFiles(servers, pull);
 
