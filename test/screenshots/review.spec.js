@@ -26,7 +26,7 @@ test('Files and threads', async ({app, page, capture}) => {
   await capture('review_jump_list');
 
   await getButton(page, 'src/utils/retry.js, added').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('dialog', {name: 'Jump to file'})).toBeHidden();
   await expect(page.getByText('Outdated')).toBeInViewport();
   await capture('review_outdated_thread');
 
