@@ -37,8 +37,8 @@ test('Files and threads', async ({app, page, capture}) => {
 
 test('Writing a review', async ({app, page, capture}) => {
   await openFiles(app, 482);
-  await getButton(page, /^Line 17:/).click();
-  await getButton(page, /^Added line 18:/).click();
+  await getButton(page, /^Line 17: export/).click();
+  await getButton(page, /^Added line 18: const/).click();
   await capture('review_selection');
 
   await getButton(page, 'Comment').click();

@@ -76,7 +76,7 @@ export default function FileHeader({
           onPress={onToggleViewed}
           style={styles.viewed}>
           <Icon
-            name={isViewed ? 'check-circle-fill' : 'check-circle'}
+            name={isViewed ? 'check-circle-fill' : 'eye'}
             size={18}
             color={isViewed ? 'success' : 'muted'}
           />

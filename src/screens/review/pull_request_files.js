@@ -69,12 +69,14 @@ const FilesFooter = observer(function FilesFooter({resource, fileCount}) {
  *
  * @param {object} props
  * @param {object} props.pullRequest The REST object.
+ * @param {*} [props.actionBar] Drawn below the diff while no line is selected.
  * @param {object[]} [props.relatedResources] Reloaded with the diff; include the pull request's.
  */
 function PullRequestFiles({
   repoFullName,
   pullRequest,
   header,
+  actionBar,
   relatedResources = [],
 }) {
   const navigation = useNavigation();
@@ -173,13 +175,15 @@ function PullRequestFiles({
         onPressLine={canComment ? pressLine : undefined}
         selection={selection}
       />
-      {selection && (
+      {selection ? (
         <SelectionBar
           selection={selection}
           onSelectLine={pressLine}
           onClear={() => setSelection(null)}
           onComment={commentOnSelection}
         />
+      ) : (
+        actionBar
       )}
     </>
   );

@@ -3,12 +3,11 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {submitReview} from '../../api/github/review_submission';
-import Button from '../../components/controls/button';
 import Form from '../../components/controls/form';
+import SubmitButton from '../../components/controls/submit_button';
 import MarkdownField from '../../components/conversation/markdown_field';
 import DiscardDraftButton from '../../components/header/discard_draft_button';
 import Banner from '../../components/states/banner';
-import WriteError from '../../components/states/write_error';
 import Text from '../../components/text';
 import {useDraft} from '../../hooks/use_draft';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
@@ -99,16 +98,7 @@ function ReviewForm({repoFullName, pullRequest}) {
       )}
       <Form
         footer={
-          <>
-            <WriteError write={write} />
-            <Button
-              variant="primary"
-              label="Submit review"
-              isPending={write.isPending}
-              isDisabled={write.isDisabled}
-              onPress={submit}
-            />
-          </>
+          <SubmitButton write={write} label="Submit review" onPress={submit} />
         }>
         <DiscardDraftButton draft={draft} />
         <Text variant="rowTitle" weight="semibold" numberOfLines={2}>

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo, useRef} from 'react';
 import {createPullFilesRequest} from '../../api/github/pull_files';
 import {createRepositoryRequest} from '../../api/github/repositories';
@@ -25,6 +26,15 @@ function useHeadAgreement(shas, resources) {
   });
 }
 
+/** The composer saves each keystroke, which must not rebuild the diff that it covers. */
+function useCommentsWhileFocused(unsent) {
+  const comments = useRef([]);
+  if (useIsFocused()) {
+    comments.current = unsent.comments;
+  }
+  return comments.current;
+}
+
 /**
  * Loads the files and threads of a REST pull request, in parallel. The calling
  * component must be an `observer`.
@@ -49,7 +59,7 @@ export function useReview(repoFullName, pullRequest, relatedResources) {
 
   const files = filesResource.items;
   const comments = commentsResource.items;
-  const drafts = unsent.comments;
+  const drafts = useCommentsWhileFocused(unsent);
   const hasAllFiles = filesResource.hasData && !filesResource.hasMore;
   const threads = useMemo(() => groupThreads(comments), [comments]);
   const annotations = useMemo(

@@ -53,8 +53,12 @@ export function useReviewDrafts(repoFullName, number) {
   }
 
   return {
-    comments: getComments(),
-    pendingComments: getComments().filter(comment => comment.isPending),
+    get comments() {
+      return getComments();
+    },
+    get pendingComments() {
+      return getComments().filter(comment => comment.isPending);
+    },
     saveComment,
     removeComments,
     openComposer,

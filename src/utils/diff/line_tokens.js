@@ -25,10 +25,18 @@ function markChangedWords(tokens, line, partner) {
     line.type === 'removed' ? [line, partner] : [partner, line];
   const ranges = findChangedWords(oldLine.text, newLine.text)[line.type];
   const mark = WORD_MARKS[line.type];
-  return markTokens(
+  const markedTokens = markTokens(
     tokens,
     ranges.map(range => ({...range, mark})),
   );
+  // A changed line ending is otherwise invisible.
+  const differsByCarriageReturn =
+    line.hasCarriageReturn &&
+    !partner.hasCarriageReturn &&
+    !partner.lacksNewline;
+  return differsByCarriageReturn
+    ? [...markedTokens, {text: ' CRLF', kind: 'comment', mark}]
+    : markedTokens;
 }
 
 /**

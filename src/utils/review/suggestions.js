@@ -69,8 +69,12 @@ function hasLinesAt(lines, startIndex, expectedLines) {
 }
 
 /** A suggestion that only adds lines around its own leaves its thread current once applied. */
-function isApplied(lines, startIndex, lineCount, suggestedLines) {
-  const addedCount = suggestedLines.length - lineCount;
+function isApplied(lines, startIndex, expectedLines, suggestedLines) {
+  const addedCount = suggestedLines.length - expectedLines.length;
+  // A blank neighbour is too common to show that an added blank line is there.
+  if (addedCount > 0 && suggestedLines.join('') === expectedLines.join('')) {
+    return false;
+  }
   for (let offset = 0; offset <= addedCount; offset += 1) {
     if (hasLinesAt(lines, startIndex - offset, suggestedLines)) {
       return true;
@@ -99,7 +103,7 @@ export function replaceLines(text, {startLine, expectedLines, suggestedLines}) {
       'These lines have changed, so the suggestion was not applied',
     );
   }
-  if (isApplied(bareLines, startIndex, expectedLines.length, newLines)) {
+  if (isApplied(bareLines, startIndex, expectedLines, newLines)) {
     throw new SuggestionError('The file already has this change');
   }
   const ending =

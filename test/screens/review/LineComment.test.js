@@ -1,11 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {pressButton} from '../../support/pull_helpers';
 import {setUpTestServers} from '../../support/test_servers';
 import {
   PATH,
   REPOSITORY,
   addPullRequest,
   openFiles,
-  pressButton,
   pushFiles,
   waitUntilClosed,
   writeComment,

@@ -1,12 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {MAIN_LOGIN} from '../../../dev/test_logins';
+import {pressButton} from '../../support/pull_helpers';
 import {setUpTestServers} from '../../support/test_servers';
 import {
   PATH,
   REPOSITORY,
   addPullRequest,
   openFiles,
-  pressButton,
   pushFiles,
   typeInto,
   waitUntilClosed,

@@ -114,6 +114,7 @@ test('every row has its own key', () => {
 test.each([
   ['a changed number', 'const max = 10;', 'const max = 3;', ['10', '3']],
   ['a change of indentation', '  run();', '    run();', ['  ', '    ']],
+  ['a changed line ending', 'run();\r', 'run();', [' CRLF']],
   ['a rewritten line', 'return post(file);', 'const limit = 10;', []],
 ])('marks the changed words of %s', (_, oldText, newText, expectedWords) => {
   const markedWords = createRows(`@@ -1 +1 @@\n-${oldText}\n+${newText}`)

@@ -112,6 +112,16 @@ describe('replaceLines', () => {
     expect(replaceLines('\uFEFFa\n', change)).toBe('\uFEFFx\n');
   });
 
+  test('adds a blank line beside an existing one', () => {
+    const change = {
+      startLine: 1,
+      expectedLines: ['a'],
+      suggestedLines: ['a', ''],
+    };
+
+    expect(replaceLines('a\n\nb\n', change)).toBe('a\n\n\nb\n');
+  });
+
   test.each([
     ['a line differs', 'a\nB\n', 2, ['x'], /have changed/],
     ['the file is shorter', 'a\n', 2, ['x'], /have changed/],
