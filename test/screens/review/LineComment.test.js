@@ -123,7 +123,8 @@ test('no suggestion is offered on a removed line', async () => {
 
 test('a comment on the whole file has no line', async () => {
   await openFiles(servers, pull);
-  await pressButton(`Actions for ${PATH}`);
+  await screen.findByRole('button', {name: /^Added line 3/});
+  fireEvent.press(screen.getAllByLabelText(`Actions for ${PATH}`)[0]);
   fireEvent.press(screen.getByText('Comment on this file'));
   fireEvent.changeText(screen.getByLabelText('Your comment'), 'Move this');
 

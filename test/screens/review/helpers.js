@@ -54,5 +54,8 @@ export async function writeComment(lineLabels, body) {
 }
 
 export function waitUntilClosed(fieldLabel) {
-  return waitFor(() => expect(screen.queryByLabelText(fieldLabel)).toBeNull());
+  // Comparing the element itself would format its whole tree on each failed poll.
+  return waitFor(() =>
+    expect(screen.queryAllByLabelText(fieldLabel).length).toBe(0),
+  );
 }
