@@ -2,11 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import SegmentedControl from '../../components/controls/segmented_control';
 import StateTag from '../../components/conversation/state_tag';
 import ChangeCounts from '../../components/diff/change_counts';
+import IconLabel from '../../components/icon_label';
 import Text from '../../components/text';
 import {GUTTER} from '../../theme/tokens';
 import {formatCount} from '../../utils/numbers';
 import {CHECK_STATES} from '../../utils/pulls/checks';
-import StatusLabel from './status_label';
 
 const TABS = [
   {value: 'summary', label: 'Summary'},
@@ -16,6 +16,7 @@ const TABS = [
 
 export default function PullHeading({pull, tab, onChangeTab}) {
   const {pullRequest, checkSummary} = pull;
+  const checkState = CHECK_STATES[checkSummary?.state];
   return (
     <View style={styles.heading}>
       <Text selectable variant="title" role="heading">
@@ -31,10 +32,9 @@ export default function PullHeading({pull, tab, onChangeTab}) {
           deletions={pullRequest.deletions}
         />
         {checkSummary && (
-          <StatusLabel
-            {...CHECK_STATES[checkSummary.state]}
-            label={checkSummary.text}
-          />
+          <IconLabel icon={checkState.icon} iconColor={checkState.color}>
+            {checkSummary.text}
+          </IconLabel>
         )}
       </View>
       <SegmentedControl options={TABS} value={tab} onChange={onChangeTab} />

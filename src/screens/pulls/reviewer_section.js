@@ -1,19 +1,24 @@
 import {useState} from 'react';
 import ListRow from '../../components/cells/list_row';
 import Icon from '../../components/icon';
+import IconLabel from '../../components/icon_label';
 import {VERDICTS} from '../../utils/pulls/reviewers';
 import ReviewerAvatar from './reviewer_avatar';
 import ReviewerSheet from './reviewer_sheet';
-import StatusLabel from './status_label';
 import SummarySection from './summary_section';
 
 function renderReviewer(reviewer) {
+  const {icon, color, label} = VERDICTS[reviewer.verdict];
   return (
     <ListRow
       key={reviewer.key}
       leading={<ReviewerAvatar reviewer={reviewer} />}
       title={reviewer.name}
-      trailing={<StatusLabel {...VERDICTS[reviewer.verdict]} />}
+      trailing={
+        <IconLabel icon={icon} iconColor={color}>
+          {label}
+        </IconLabel>
+      }
     />
   );
 }
