@@ -9,8 +9,8 @@ import Button from '../controls/button';
 import Text from '../text';
 
 const TOAST_DURATION_MS = {plain: 4000, important: 8000};
-// Clears the tab bar or an action bar.
-const TOAST_BOTTOM_OFFSET = 60;
+// Clears the tab bar with an action bar above it.
+const TOAST_BOTTOM_OFFSET = 116;
 
 const Toast = observer(function Toast({toast}) {
   const {messages} = useStore();
