@@ -12,7 +12,7 @@ test('each scope and state', async ({app, page, capture}) => {
   await expect(page.getByText('No repositories found')).toBeVisible();
   await capture('search_empty');
 
-  await submitSearch(page, 'file');
+  await submitSearch(page, 'page');
   for (const scope of ['Repositories', 'Code', 'Issues', 'PRs']) {
     await page.getByRole('tab', {name: scope}).click();
     await expect(page.getByRole('heading', {name: /^\d+ /})).toBeVisible();

@@ -1,6 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {createBranch} from '../../api/github/repository_writes';
+import Form from '../../components/controls/form';
+import SubmitButton from '../../components/controls/submit_button';
 import RefPickerSheet from '../../components/sheets/ref_picker_sheet';
 import ResourceView from '../../components/states/resource_view';
 import {useDraft} from '../../hooks/use_draft';
@@ -11,7 +13,7 @@ import {cleanName, getBranchNameError} from '../../utils/git_names';
 import {formatRef} from '../../utils/refs';
 import {normalizeRepoFullName} from '../../utils/repository_names';
 import BranchNameField from './branch_name_field';
-import CreationForm, {getFieldError, requireValidInput} from './creation_form';
+import {getFieldError, omitFieldError, requireValidInput} from './field_errors';
 import PickerField from './picker_field';
 import WriteGate from './write_gate';
 
@@ -38,7 +40,10 @@ function NewBranch({navigation, route}) {
 
   function renderForm() {
     return (
-      <CreationForm label="Create branch" write={write}>
+      <Form
+        footer={
+          <SubmitButton label="Create branch" write={omitFieldError(write)} />
+        }>
         <BranchNameField
           autoFocus
           value={draft.value}
@@ -54,7 +59,7 @@ function NewBranch({navigation, route}) {
           value={formatRef(sourceRef)}
           onPress={() => setIsPickerOpen(true)}
         />
-      </CreationForm>
+      </Form>
     );
   }
 

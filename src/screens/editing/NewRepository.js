@@ -2,6 +2,8 @@ import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import {createRepository} from '../../api/github/repository_writes';
 import SwitchRow from '../../components/cells/switch_row';
+import Form from '../../components/controls/form';
+import SubmitButton from '../../components/controls/submit_button';
 import TextField, {
   VERBATIM_INPUT_PROPS,
 } from '../../components/controls/text_field';
@@ -16,7 +18,7 @@ import {
   getCleanNameHint,
   getRepositoryNameError,
 } from '../../utils/git_names';
-import CreationForm, {getFieldError, requireValidInput} from './creation_form';
+import {getFieldError, omitFieldError, requireValidInput} from './field_errors';
 import OwnerField from './owner_field';
 import WriteGate from './write_gate';
 
@@ -60,7 +62,13 @@ function NewRepository({navigation}) {
   return (
     <WriteGate>
       <DiscardDraftButton draft={draft} />
-      <CreationForm label="Create repository" write={write}>
+      <Form
+        footer={
+          <SubmitButton
+            label="Create repository"
+            write={omitFieldError(write)}
+          />
+        }>
         <OwnerField
           login={login}
           organization={fields.organization}
@@ -104,7 +112,7 @@ function NewRepository({navigation}) {
             onChange={createSetter('hasReadme')}
           />
         </View>
-      </CreationForm>
+      </Form>
     </WriteGate>
   );
 }

@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import SegmentedControl from '../../components/controls/segmented_control';
 import TextField from '../../components/controls/text_field';
@@ -9,6 +10,17 @@ const TARGET_OPTIONS = [
   {value: false, label: 'This branch'},
   {value: true, label: 'New branch'},
 ];
+
+/** Focusing an invalid field scrolls it back into view from anywhere in the diff. */
+function useFocusOnError(error) {
+  const inputRef = useRef(null);
+  useEffect(() => {
+    if (error) {
+      inputRef.current?.focus();
+    }
+  }, [error]);
+  return inputRef;
+}
 
 function describeTarget(branch, {isProtected, usesNewBranch}) {
   if (usesNewBranch) {
@@ -31,9 +43,12 @@ export default function CommitFields({
   onChange,
 }) {
   const {message, usesNewBranch, branchName} = values;
+  const messageRef = useFocusOnError(errors.message);
+  const branchNameRef = useFocusOnError(errors.branchName);
   return (
     <View style={styles.fields}>
       <TextField
+        ref={messageRef}
         multiline
         label="Commit message"
         value={message}
@@ -55,6 +70,7 @@ export default function CommitFields({
       </View>
       {usesNewBranch && (
         <BranchNameField
+          ref={branchNameRef}
           value={branchName}
           onChangeText={text => onChange({branchName: text})}
           error={errors.branchName}

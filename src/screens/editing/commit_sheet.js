@@ -4,12 +4,14 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ScrollView} from 'react-native-actions-sheet';
 import {isWorkflowChange} from '../../api/github/file_writes';
 import Button from '../../components/controls/button';
+import SubmitButton from '../../components/controls/submit_button';
 import DiffList from '../../components/diff/diff_list';
 import Sheet from '../../components/sheets/sheet';
 import WriteError from '../../components/states/write_error';
 import Text from '../../components/text';
 import {createChangePreview} from '../../utils/change_preview';
 import CommitFields from './commit_fields';
+import {omitFieldError} from './field_errors';
 
 const LIST_HEIGHT_RATIO = 0.6;
 const BRANCH_RULE_MESSAGE = /protected|rule violation|pull request/i;
@@ -29,7 +31,7 @@ function ChangePreview({change, header}) {
 }
 
 function CommitActions({change, commit, reloadLabel, onReload, onLeave}) {
-  const {write, values, fieldProps} = commit;
+  const {write, fieldProps} = commit;
   const {error} = write;
   if (error?.isStaleFile) {
     return (
@@ -46,12 +48,10 @@ function CommitActions({change, commit, reloadLabel, onReload, onLeave}) {
     );
   }
   const isRefusedByRule =
-    !values.usesNewBranch && BRANCH_RULE_MESSAGE.test(error?.message);
+    !fieldProps.values.usesNewBranch &&
+    BRANCH_RULE_MESSAGE.test(error?.message);
   return (
     <>
-      {(!error?.field || write.isDisabled) && (
-        <WriteError write={write} onLeave={onLeave} />
-      )}
       {error?.kind === 'permission' && isWorkflowChange(change) && (
         <Text variant="meta" color="muted">
           Files in .github/workflows also need the workflow scope.
@@ -64,12 +64,10 @@ function CommitActions({change, commit, reloadLabel, onReload, onLeave}) {
           onPress={() => fieldProps.onChange({usesNewBranch: true})}
         />
       )}
-      <Button
-        variant="primary"
+      <SubmitButton
         label="Commit"
-        isPending={write.isPending}
-        isDisabled={write.isDisabled}
-        onPress={commit.submit}
+        write={omitFieldError(write)}
+        onLeave={onLeave}
       />
     </>
   );
@@ -91,9 +89,7 @@ function CommitSheet({isOpen, onClose, change, commit, ...actionProps}) {
       {change && (
         <ChangePreview
           change={change}
-          header={
-            <CommitFields {...commit.fieldProps} values={commit.values} />
-          }
+          header={<CommitFields {...commit.fieldProps} />}
         />
       )}
     </Sheet>

@@ -37,7 +37,7 @@ function ConflictSide({title, lines, isKept}) {
 
 export default function ConflictCard({title, conflict, choice, onChoose}) {
   const styles = useStyles();
-  const precedingText = conflict.precedingLines?.join('\n').trimEnd();
+  const precedingText = conflict.precedingLines?.filter(Boolean).join('\n');
   return (
     <View style={styles.card}>
       <View style={styles.heading}>

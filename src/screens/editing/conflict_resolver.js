@@ -15,10 +15,7 @@ export default function ConflictResolver({regions, onResolve, onCancel}) {
   const openCount = conflicts.length - Object.keys(choices).length;
   return (
     <>
-      <Banner
-        icon="git-merge"
-        text="Someone changed the same lines. Choose what to keep."
-      />
+      <Banner icon="git-merge" text="These lines also changed on GitHub" />
       <FlashList
         data={conflicts}
         extraData={choices}

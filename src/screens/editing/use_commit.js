@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {createBranchRequest} from '../../api/github/branches';
 import {commitFile} from '../../api/github/file_writes';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
@@ -6,6 +5,7 @@ import {useResource} from '../../hooks/use_resource';
 import {useStore} from '../../hooks/use_store';
 import {getBaseName} from '../../utils/file_paths';
 import {cleanName, getBranchNameError} from '../../utils/git_names';
+import {getFieldError, requireValidInput} from './field_errors';
 
 function getDefaultMessage({path, newPath, sha, text}) {
   if (newPath) {
@@ -32,7 +32,6 @@ export function useCommit({
 }) {
   const {api} = useStore();
   const branchResource = useResource(createBranchRequest(repoFullName, branch));
-  const [inputErrors, setInputErrors] = useState({});
   const isProtected = Boolean(branchResource.data?.protected);
   // An empty repository has no commit to branch from.
   const canBranch = branchResource.data !== null;
@@ -43,51 +42,48 @@ export function useCommit({
   } = draft.commitDraft.value;
   const newBranch = usesNewBranch ? cleanName(branchName) : undefined;
 
-  const write = useDraftSubmission(draft, {
-    onSubmit: () =>
-      commitFile(api, {
+  async function submitCommit() {
+    requireValidInput('message', !message.trim() && 'Enter a commit message');
+    requireValidInput(
+      'branchName',
+      usesNewBranch && getBranchNameError(newBranch),
+    );
+    try {
+      await commitFile(api, {
         ...change,
         repoFullName,
         branch,
         newBranch,
         message: message.trim(),
-      }).catch(error => {
-        if (error.field === 'path') {
-          onPathError(error.message);
-        }
-        throw error;
-      }),
-    onDone: () => onDone({newBranch}),
-  });
-
-  function submit() {
-    const errors = {
-      message: message.trim() === '' ? 'Enter a commit message' : undefined,
-      branchName: usesNewBranch ? getBranchNameError(newBranch) : undefined,
-    };
-    setInputErrors(errors);
-    if (!errors.message && !errors.branchName) {
-      write.run();
+      });
+    } catch (error) {
+      if (error.field === 'path') {
+        onPathError(error.message);
+      }
+      throw error;
     }
   }
 
-  function changeValues(values) {
-    draft.commitDraft.setValue({...draft.commitDraft.value, ...values});
-    setInputErrors({});
-    write.clearError();
-  }
+  const write = useDraftSubmission(
+    {clear: draft.clearIfUnchanged},
+    {onSubmit: submitCommit, onDone: () => onDone({newBranch})},
+  );
 
-  const {error} = write;
   return {
     write,
-    submit,
-    values: {message, usesNewBranch, branchName},
     fieldProps: {
       branch,
       canBranch,
       isProtected,
-      errors: error?.field ? {[error.field]: error.message} : inputErrors,
-      onChange: changeValues,
+      values: {message, usesNewBranch, branchName},
+      errors: {
+        message: getFieldError(write, 'message'),
+        branchName: getFieldError(write, 'branchName'),
+      },
+      onChange(values) {
+        draft.commitDraft.setValue({...draft.commitDraft.value, ...values});
+        write.clearError();
+      },
     },
   };
 }

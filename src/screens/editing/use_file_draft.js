@@ -12,13 +12,20 @@ export function useFileDraft({name, params}, initialValue) {
   const key = `file/${JSON.stringify([name, normalizeRepoFullName(repoFullName), branch, path])}`;
   const draft = useDraft(key, initialValue);
   const commitDraft = useDraft(`${key}/commit`, {});
-  return {
-    ...draft,
-    commitDraft,
-    getValue: () => drafts.getDraft(key),
-    clear() {
-      draft.clear();
-      commitDraft.clear();
-    },
-  };
+  const getValue = () => drafts.getDraft(key);
+  const renderedValue = getValue();
+
+  function clear() {
+    draft.clear();
+    commitDraft.clear();
+  }
+
+  /** Keeps what was typed since this render, such as during a slow commit. */
+  function clearIfUnchanged() {
+    if (getValue() === renderedValue) {
+      clear();
+    }
+  }
+
+  return {...draft, commitDraft, getValue, clear, clearIfUnchanged};
 }

@@ -14,11 +14,17 @@ import {findMatchRanges} from '../../utils/search_queries';
 const MAX_FRAGMENT_COUNT = 2;
 
 function getFragmentTokens(textMatch) {
-  const ranges = findMatchRanges(textMatch).map(range => ({
+  const fragment = textMatch.fragment.trimEnd();
+  const [blankLines] = fragment.match(/^[\r\n]*/);
+  const ranges = findMatchRanges({...textMatch, fragment}).map(range => ({
     ...range,
     mark: 'match',
   }));
-  return markTokens([{text: textMatch.fragment.trimEnd()}], ranges);
+  return markTokens(
+    [{text: fragment.slice(blankLines.length)}],
+    ranges,
+    blankLines.length,
+  );
 }
 
 /** A file found by code search, with its matched fragments. */
@@ -38,7 +44,7 @@ function CodeResultRow({result}) {
       onPress={() => navigation.push('Path', {repoFullName, path})}
       style={styles.row}>
       <View style={styles.heading}>
-        <Icon name="file-code" size={18} />
+        <Icon name="file" size={18} />
         <View style={styles.names}>
           <Text color="muted" numberOfLines={2}>
             {directory}

@@ -72,11 +72,25 @@ test('a draft outlives the deletion of its file', async () => {
   expect(await findEditor()).toHaveDisplayValue('Edited');
 });
 
+test('text typed during a slow commit stays as a draft', async () => {
+  const {navigate} = await openCommitSheet();
+  const reply = {};
+  const until = new Promise(resolve => (reply.release = resolve));
+  servers.github.injectFault({method: 'PUT', fault: 'delay', until});
+  await pressButton('Commit');
+  await pressButton('Close');
+  fireEvent.changeText(await findEditor(), 'Edited again');
+  reply.release();
+  await screen.findByText('Committed to main');
+  await navigate('EditFile', PARAMS);
+  expect(await findEditor()).toHaveDisplayValue('Edited again');
+});
+
 test('a commit needs a message', async () => {
   await openCommitSheet();
   fireEvent.changeText(screen.getByLabelText('Commit message'), '  ');
   await pressButton('Commit');
-  expect(screen.getByText('Enter a commit message')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter a commit message')).toBeOnTheScreen();
 });
 
 test('a protected branch suggests a new branch', async () => {
