@@ -113,7 +113,9 @@ describe('content', () => {
 
   test('a long document mounts only nearby rows', async () => {
     await renderDocument('Paragraph\n\n'.repeat(2000));
-    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryAllByLabelText('Loading').length).toBe(0),
+    );
     expect(screen.getAllByTestId('markdown-row').length).toBeLessThan(40);
   });
 });
