@@ -60,6 +60,7 @@ test('the jump list scrolls to the start of a file', async ({
 
   await page.getByRole('button', {name: 'Jump to file'}).click();
   await page.getByRole('button', {name: 'c.txt, added'}).click();
+  await expect(page.getByRole('dialog', {name: 'Jump to file'})).toBeHidden();
 
   await expect(
     page.getByRole('button', {name: 'Added line 1: c 1', exact: true}),

@@ -7,8 +7,10 @@ import {FileNotice, HunkHeader} from './diff_notices';
 import DiffToolbar from './diff_toolbar';
 import FileHeader from './file_header';
 import FileJumpSheet from './file_jump_sheet';
+import {useStagedFiles} from './use_staged_files';
 
 const NO_ANNOTATIONS = [];
+const SCROLL_SETTLE_MS = 50;
 const KEEP_SCROLL_OFFSET = {disabled: true};
 
 function getRowType(row) {
@@ -53,39 +55,45 @@ export default function DiffList({
   const listRef = useRef(null);
   const [collapsedByPath, setCollapsedByPath] = useState(new Map());
   const [isJumpListOpen, setIsJumpListOpen] = useState(false);
-  const [scrollTarget, setScrollTarget] = useState(null);
+  const [targetPath, setTargetPath] = useState(null);
+  const stagedFiles = useStagedFiles(files);
   const {rows, headerIndices} = useMemo(
     () =>
-      createDiffRows(files, {
+      createDiffRows(stagedFiles, {
         annotations,
         isCollapsed: (file, annotationCount) =>
           collapsedByPath.get(file.filename) ??
           (Boolean(viewedPaths?.has(file.filename)) ||
             (annotationCount === 0 && isGeneratedFile(file))),
       }),
-    [files, annotations, collapsedByPath, viewedPaths],
+    [stagedFiles, annotations, collapsedByPath, viewedPaths],
   );
 
+  const targetIndex =
+    targetPath === null
+      ? undefined
+      : headerIndices[files.findIndex(file => file.filename === targetPath)];
   useEffect(() => {
-    if (scrollTarget) {
-      setScrollTarget(null);
-      listRef.current.scrollToIndex({
-        index: headerIndices[files.indexOf(scrollTarget)],
-      });
+    if (targetIndex === undefined) {
+      return undefined;
     }
-  }, [scrollTarget, files, headerIndices]);
+    // A distant scrollToIndex draws five screens in one task; the estimated offset draws one.
+    const list = listRef.current;
+    const offset = list.getLayout(targetIndex).y + list.getFirstItemOffset();
+    list.scrollToOffset({offset, animated: false});
+    const timer = setTimeout(() => {
+      list.scrollToIndex({index: targetIndex, animated: false});
+      setTargetPath(null);
+    }, SCROLL_SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [targetIndex]);
 
   /** An undefined `isCollapsed` restores the default. */
   function setCollapsed(file, isCollapsed, scrollsToFile) {
     setCollapsedByPath(
       new Map(collapsedByPath).set(file.filename, isCollapsed),
     );
-    setScrollTarget(scrollsToFile ? file : null);
-  }
-
-  function jumpToFile(fileIndex) {
-    setIsJumpListOpen(false);
-    setCollapsed(files[fileIndex], false, true);
+    setTargetPath(scrollsToFile ? file.filename : null);
   }
 
   const openJumpList = () => setIsJumpListOpen(true);
@@ -165,7 +173,7 @@ export default function DiffList({
         onClose={() => setIsJumpListOpen(false)}
         files={files}
         viewedPaths={viewedPaths}
-        onSelect={jumpToFile}
+        onSelect={file => setCollapsed(file, false, true)}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {splitFilePath} from '../../utils/diff/changed_files';
 import PickerSheet from '../sheets/picker_sheet';
 
@@ -20,12 +21,38 @@ function createOption(file, fileIndex) {
   };
 }
 
-/** Lists the files of a diff, with a check on the viewed ones. `onSelect` gets an index into `files`. */
-export default function FileJumpSheet({files, viewedPaths, ...sheetProps}) {
-  const options = sheetProps.isOpen ? files.map(createOption) : [];
+/**
+ * Lists the files of a diff, with a check on the viewed ones. `onSelect` gets a file
+ * once the sheet has gone, because closing returns focus to the button that opened it.
+ */
+export default function FileJumpSheet({
+  isOpen,
+  onClose,
+  files,
+  viewedPaths,
+  onSelect,
+}) {
+  const selectedFile = useRef(null);
+  const options = isOpen ? files.map(createOption) : [];
+
+  function selectFile(fileIndex) {
+    selectedFile.current = files[fileIndex];
+    onClose();
+  }
+
+  function finishClosing() {
+    onClose();
+    if (selectedFile.current) {
+      onSelect(selectedFile.current);
+      selectedFile.current = null;
+    }
+  }
+
   return (
     <PickerSheet
-      {...sheetProps}
+      isOpen={isOpen}
+      onClose={finishClosing}
+      onSelect={selectFile}
       title="Jump to file"
       searchPlaceholder="Search file names"
       emptyText=""

@@ -54,8 +54,7 @@ export async function writeComment(lineLabels, body) {
 }
 
 export function waitUntilClosed(fieldLabel) {
-  // Comparing the element itself would format its whole tree on each failed poll.
   return waitFor(() =>
-    expect(screen.queryAllByLabelText(fieldLabel).length).toBe(0),
+    expect(screen.queryByLabelText(fieldLabel)).not.toBeOnTheScreen(),
   );
 }
