@@ -45,6 +45,18 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
   const showsOwnBanner =
     connection.isOnline && !issueResource.isFetching && !issueResource.error;
 
+  // The Files tab draws it itself, to swap it for the bar of a line selection.
+  const actionBar = (
+    <PullActionBar
+      pull={pull}
+      conversation={conversation}
+      permissions={permissions}
+      stateActions={stateActions}
+      showsComment={tab === 'summary'}
+      seenHeadSha={seenHeadSha ?? headSha}
+    />
+  );
+
   function renderTab() {
     const header = (
       <PullHeading
@@ -61,6 +73,7 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
             pullRequest={pullRequest}
             header={header}
             relatedResources={resources}
+            actionBar={actionBar}
           />
         );
       case 'commits':
@@ -99,14 +112,7 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
       )}
       {showsOwnBanner && <ResourceBanner resource={pullResource} />}
       {renderTab()}
-      <PullActionBar
-        pull={pull}
-        conversation={conversation}
-        permissions={permissions}
-        stateActions={stateActions}
-        showsComment={tab === 'summary'}
-        seenHeadSha={seenHeadSha ?? headSha}
-      />
+      {tab !== 'files' && actionBar}
     </>
   );
 });
