@@ -65,7 +65,8 @@ test('offline after a restart, a repository opened before still reads', async ({
   await app.open();
   await app.navigate('Repository', {repoFullName});
   await expect(readmeRow).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  // Resolves once the queued cache writes have finished.
+  await page.evaluate(() => window.starwakeDev.store.api.cache.trim());
 
   await app.setOffline(true);
   await app.restart();
@@ -87,3 +88,31 @@ test('offline, a repository never opened asks for a connection', async ({
   await expect(page.getByText('Connect to load this page.')).toBeVisible();
   await expect(page.getByText('No README')).toBeHidden();
 });
+
+test('a section link scrolls a README that arrived after the header', async ({
+  app,
+  page,
+  github,
+}) => {
+  github.injectFault({path: /readme/, fault: 'delay', delayMs: 1000});
+  await app.open();
+  await app.navigate('Repository', {repoFullName});
+
+  await page.getByRole('link', {name: 'Usage'}).click();
+
+  await expect(page.getByRole('heading', {name: 'Usage'})).toBeInViewport();
+});
+
+for (const [tab, title] of [
+  ['Issues', 'Tables lose their header row'],
+  ['PRs', 'Retry failed uploads'],
+]) {
+  test(`the ${tab} tab lists its items`, async ({app, page}) => {
+    await app.open();
+    await app.navigate('Repository', {repoFullName});
+
+    await page.getByRole('tab', {name: tab}).click();
+
+    await expect(page.getByText(title)).toBeVisible();
+  });
+}

@@ -49,7 +49,7 @@ test('releases', async ({app, page, capture}) => {
 const STATES = [
   ['empty', 'sample-dev/empty', 'This repository is empty'],
   ['no_readme', 'sample-dev/no-readme', 'No README'],
-  ['private', 'sample-dev/private-notes', 'README.md'],
+  ['private', 'sample-dev/private-notes', 'Select text'],
   ['archived', 'acme/legacy-converter', 'Use pagefold instead.'],
   ['missing', 'acme/missing', 'Not found'],
 ];
