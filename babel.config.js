@@ -10,6 +10,10 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Keeps the unused Paper components out of the bundle.
+    production: {plugins: ['react-native-paper/babel']},
+  },
   overrides: [
     {
       test: filePath => filePath === ENTRY_PATH,
