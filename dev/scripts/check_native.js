@@ -94,6 +94,20 @@ async function checkCodegen(platform) {
   );
 }
 
+function checkXcodeSources() {
+  const project = readProjectFile('ios/Starwake.xcodeproj/project.pbxproj');
+  const filePaths = ['.swift', '.mm'].flatMap(suffix =>
+    findFiles('ios/Starwake', suffix),
+  );
+  assertEmpty(
+    filePaths.filter(
+      filePath =>
+        !project.includes(`/* ${path.basename(filePath)} in Sources */,`),
+    ),
+    'Not in the Xcode target',
+  );
+}
+
 function checkSwiftSyntax() {
   const Parser = require('tree-sitter');
   const parser = new Parser();
@@ -119,6 +133,7 @@ async function main() {
   for (const platform of PLATFORMS) {
     await checkCodegen(platform);
   }
+  checkXcodeSources();
   checkSwiftSyntax();
   await checkKotlinSyntax();
 }

@@ -100,13 +100,16 @@ const Pro = types
         return status;
       }),
 
-      /** Resolves with "restored", "nothingToRestore" or "cancelled". Rejects if the store is unreachable. */
+      /** Resolves with "restored", "pending", "nothingToRestore" or "cancelled". Rejects if the store is unreachable. */
       restore: flow(function* () {
         const entitlement = yield billing.restore();
         if (entitlement === null) {
           return 'cancelled';
         }
         yield applyEntitlement(entitlement);
+        if (self.isPurchasePending) {
+          return 'pending';
+        }
         return entitlement.pro ? 'restored' : 'nothingToRestore';
       }),
     };

@@ -7,6 +7,8 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {AppRegistry, DeviceEventEmitter, Linking} from 'react-native';
+// Compiled up front: on a cold cache that takes longer than a query waits.
+import '../../src/screens/repository/Repository';
 import {buildTrending} from '../support/feed_fixtures';
 import {setUpTestServers} from '../support/test_servers';
 

@@ -132,3 +132,10 @@ test('a purchase unlocks Pro even if the device cannot save it', async () => {
   expect(store.pro.isPro).toBe(true);
   expect(store.messages.toast.text).toMatch(/^Could not save/);
 });
+
+test('a restore that finds a pending purchase reports it', async () => {
+  const {pro, services} = await launchApp(createTestServices());
+  services.billing.restore = async () => ({pro: false, isPending: true});
+
+  expect(await pro.restore()).toBe('pending');
+});

@@ -4,6 +4,7 @@ import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/controls/button';
 import Form from '../../components/controls/form';
+import Divider from '../../components/divider';
 import EmptyState from '../../components/states/empty_state';
 import Text from '../../components/text';
 import {useStore} from '../../hooks/use_store';
@@ -20,16 +21,13 @@ const ActiveSubscription = observer(function ActiveSubscription() {
   const {pro, services} = useStore();
   const manageSubscription = useManageSubscription();
   return (
-    <Form
-      footer={
-        <>
-          <Text variant="summary" color="muted" style={styles.centered}>
-            {describeSubscription(pro, services.billing.storeName)}
-          </Text>
-          <Button label="Manage subscription" onPress={manageSubscription} />
-        </>
-      }>
+    <Form>
       <ProBenefits title="You have Starwake Pro" />
+      <Divider isFullWidth />
+      <Text weight="semibold" style={styles.centered}>
+        {describeSubscription(pro, services.billing.storeName)}
+      </Text>
+      <Button label="Manage subscription" onPress={manageSubscription} />
       <PaywallLinks />
     </Form>
   );
@@ -101,8 +99,8 @@ const Offer = observer(function Offer() {
       <View>
         {product && (
           <Text variant="meta" color="muted" style={styles.centered}>
-            Renews automatically at {product.price} a {product.period} until you
-            cancel in {storeName}, at least 24 hours before the period ends.
+            Renews at {product.price} a {product.period} unless you cancel in{' '}
+            {storeName} 24 hours or more before the renewal.
           </Text>
         )}
         <PaywallLinks showsManageLink />

@@ -16,7 +16,7 @@ const BENEFITS = [
   {
     icon: 'telescope',
     title: 'Unlimited deep dives',
-    text: `Stack, features and use cases. Free has ${FREE_DAILY_DEEP_DIVES} a day.`,
+    text: `The stack, features and use cases of every project, not just ${FREE_DAILY_DEEP_DIVES} a day.`,
   },
 ];
 

@@ -14,13 +14,13 @@ export function describeSubscription(pro, storeName) {
       ? `Paused until ${storeName} can be reached`
       : 'The 180-day timeline and unlimited deep dives';
   }
-  const planText = `${findPlan(entitlement.productId).title} plan`;
+  const planText = findPlan(entitlement.productId).title;
   if (!pro.isStoreReachable) {
     return `${planText} · last confirmed ${formatShortDate(entitlement.lastVerifiedAt)}`;
   }
   return Date.parse(entitlement.expiresAt) > Date.now()
-    ? `${planText} · paid through ${formatShortDate(entitlement.expiresAt)}`
-    : planText;
+    ? `${planText} · through ${formatShortDate(entitlement.expiresAt)}`
+    : `${planText} plan`;
 }
 
 /** What the user is told after a purchase or a restore ends with `outcome`. */

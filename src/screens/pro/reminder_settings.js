@@ -28,7 +28,7 @@ function ReminderSettings() {
       {reminder.isPermissionDenied && (
         <Banner
           icon="bell-slash"
-          text="Notifications are off for Starwake. Allow them to get the reminder."
+          text="Notifications are off. Allow them to get the reminder."
           action={{label: 'Open settings', onPress: openSystemSettings}}
         />
       )}
