@@ -16,6 +16,7 @@ from starwake.analysis.summary import (
     build_summary,
     find_readme_statement,
     find_readme_tagline,
+    read_description,
 )
 from starwake.analysis.tech_stack import build_tech_stack
 from starwake.analysis.text_scores import Presentation, read_pitch, score_clarity, score_pain
@@ -28,12 +29,14 @@ def analyze_repository(facts: RepositoryFacts) -> Analysis:
     readme = parse_readme(facts.readme_filename, facts.readme_text)
     outline = Outline(readme)
     readme_statement = find_readme_statement(outline, name)
-    summary = build_summary(facts, name, readme_statement, find_readme_tagline(outline, name))
-    features = extract_features(outline, name, facts.description) if readme.text else []
+    readme_tagline = find_readme_tagline(outline, name)
+    description = read_description(facts.description, name)
+    summary = build_summary(facts, name, description, readme_statement, readme_tagline)
+    features = extract_features(outline, name, description) if readme.text else []
     deep_dive = DeepDive(
         tech_stack=build_tech_stack(facts),
         core_features=features,
-        use_cases=extract_use_cases(outline, name, features) if readme.text else [],
+        use_cases=extract_use_cases(outline, name, description, features) if readme.text else [],
     )
     presentation = Presentation(
         readme, read_pitch(facts, outline), summary, readme_statement, deep_dive

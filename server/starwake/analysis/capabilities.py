@@ -19,7 +19,7 @@ MIN_PREDICATE_WORDS = 3
 
 CAPABILITY_VERB = compile_phrases(
     """supports?, provides?, offers?, allows?, lets, enables?, includes?, features, can, handles,
-    gives, has an?, comes with, ships with, works, acts as, uses, reduces, designed to,
+    gives, has an?, comes with, ships with, works, acts as, uses, reduces, designed to(?! be),
     makes it easy""",
     "支持, 提供, 可以, 지원",
 )
@@ -34,10 +34,20 @@ OFF_TOPIC = compile_phrases(
     these, if, install(?:ed|ation), find (?:it|us|more), readme, demo, contribut\\w+""",
     r"\w\.(?:com|dev|org|io|sh|ai)\b",
 )
-NAMED_FEATURES = re.compile(r"\b(?:features|capabilities),? (?:like|such as|including|include) ")
+NAMED_FEATURES = re.compile(
+    r"\b(?:[Ff]eatures|[Cc]apabilities),? (?:like|such as|including|include) "
+)
+ONE_WORD_PHRASE = re.compile(r"^(\S+)\n(?=.+ and )", re.M)
 SERIES_SEPARATOR = re.compile(r"(,? (?:and|or) (?=[a-z]+s )|, (?:and |or )?)")
-PREDICATE = re.compile(r"(?!(?:as|its|this|plus|was|is|less)\b)[a-z]+[^s\W]s (?!(?:for|and|of) )\w")
+# A word in -s is a plural noun if a preposition follows, as in "files and messages with friends".
+PREDICATE = re.compile(
+    r"(?:works|runs|comes|ships|integrates|scales|syncs|connects) "
+    r"|(?!(?:as|its|this|plus|was|is|less)\b)[a-z]+[^s\W]s (?!(?:for|and|of|with|by|in|per) )\w"
+)
 ENUMERATION = re.compile(r"(?: with|featuring|including| —|:) ([^—:,]{3,60}, [^—:]+)")
+CHINESE_ENUMERATION = re.compile(
+    r"(?:包含|包括|含|提供|具备) ?((?:[^，。、；：]{4,20}、){2,}[^，。、；：等]{4,20})"
+)
 NOUN_PHRASE = re.compile(
     r"(?!(?:then|only|it|more|making|with|without|no|start)\b)\S+(?: \S+){0,6}"
 )
@@ -51,7 +61,9 @@ def split_named_features(sentence: str) -> list[str]:
     if not match:
         return []
     head, _, tail = PARENTHETICAL.sub("", sentence[match.end() :]).partition(", and ")
-    return [*head.split(", "), tail.partition(", ")[0]]
+    phrases = [*head.split(", "), tail.partition(", ")[0]]
+    # A single word is usually part of its neighbor, as in "CPU, memory and device hotplug".
+    return ONE_WORD_PHRASE.sub(r"\1, ", "\n".join(phrases)).splitlines()
 
 
 def split_predicates(sentence: str) -> list[str]:
@@ -87,6 +99,8 @@ def describe_sentence(sentence: str, name: ProjectName) -> list[str]:
 
 def describe_enumeration(sentence: str) -> list[str]:
     """Split "A scanner with quality gates, secret detection and live reports" after "with"."""
+    if match := CHINESE_ENUMERATION.search(sentence):
+        return format_items(match[1].split("、"))
     match = ENUMERATION.search(PARENTHETICAL.sub("", sentence))
     if not match or not is_noun_phrase(sentence) or OFF_TOPIC.search(sentence):
         return []

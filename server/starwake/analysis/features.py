@@ -9,6 +9,7 @@ from starwake.analysis.capabilities import (
     describe_capabilities,
     describe_enumeration,
     get_sentences,
+    split_named_features,
 )
 from starwake.analysis.headings import Outline
 from starwake.analysis.items import (
@@ -23,8 +24,7 @@ from starwake.analysis.items import (
 from starwake.analysis.patterns import compile_phrases
 from starwake.analysis.project_name import ProjectName
 from starwake.analysis.readme import Listing, Section
-from starwake.analysis.summary import read_description
-from starwake.analysis.text import count_words, split_sentences
+from starwake.analysis.text import count_words
 from starwake.analysis.wording import is_task
 
 MAX_FEATURE_COUNT = 8
@@ -39,6 +39,11 @@ FEATURE_INTRODUCTION = compile_phrases(
     you get, gives you, such as""",
     "功能, 特性, 特点, 機能, 기능",
 )
+FEATURE_CAPTION = compile_phrases("features, capabilities", "功能, 特性")
+# Introduces other projects, prerequisites or causes.
+FOREIGN_INTRODUCTION = compile_phrases(
+    "other, alternatives, similar, none of, need, steps, ways, versions, causes", "原因, 需要, 步骤"
+)
 STEP_NUMBER = re.compile(r"\d")
 NOT_A_CATALOG = re.compile(r"(?:for|build|\w+ing) ", re.I)  # "For agents", "Writing plugins"
 IDENTIFIER = re.compile(r"[a-z]+[A-Z._]\w{3}|\.\w|--\w")  # Opens an entry of an API reference.
@@ -52,6 +57,8 @@ def is_explanatory(listing: Listing) -> bool:
     if headings.is_housekeeping(listing.caption) or listing.is_quotations:
         return False
     if headings.PROBLEM.search(" ".join([listing.caption, *listing.header])):
+        return False
+    if listing.is_reference or FOREIGN_INTRODUCTION.search(listing.caption):
         return False
     rows = [row for row in listing.rows[:MAX_FEATURE_COUNT] if row]
     if sum(bool(IDENTIFIER.match(row[0].text)) for row in rows) > 1:
@@ -70,7 +77,13 @@ def is_titled(listing: Listing) -> bool:
 
 
 def is_introduced_as_features(listing: Listing) -> bool:
-    return bool(FEATURE_INTRODUCTION.search(" ".join([listing.caption, *listing.header])))
+    introduction = " ".join([listing.caption, *listing.header])
+    is_announced = FEATURE_INTRODUCTION.search(introduction) and not listing.is_reference
+    return bool(is_announced) and not FOREIGN_INTRODUCTION.search(listing.caption)
+
+
+def is_captioned_as_features(listing: Listing) -> bool:
+    return bool(FEATURE_CAPTION.search(listing.caption)) and is_introduced_as_features(listing)
 
 
 def condense_listing(listing: Listing) -> list[str]:
@@ -79,8 +92,8 @@ def condense_listing(listing: Listing) -> list[str]:
     words = [text for text in texts if count_words(text) == 1]
     if not listing.caption or len(words) < MIN_FEATURE_COUNT:
         return texts
-    lead_in = split_sentences(listing.introduction)[-1]
-    return [join_label(lead_in, ", ".join(words)), *(text for text in texts if text not in words)]
+    phrases = [text for text in texts if text not in words]
+    return [join_label(listing.introduction, ", ".join(words)), *phrases]
 
 
 def describe_listings(listings: Iterable[Listing]) -> list[str]:
@@ -124,7 +137,10 @@ def describe_task_headings(section: Section) -> list[str]:
             STEP_NUMBER.match(subsection.title) and headings.INSTALLATION.search(section.title)
         )
     )
-    return list(filter(is_task, titles))
+    tasks = list(filter(is_task, titles))
+    # Getting started is a series of steps, unless it is a tour of several tasks.
+    is_steps = headings.FIRST_STEPS.search(section.title) and len(tasks) < MIN_FEATURE_COUNT
+    return [] if is_steps else tasks
 
 
 def iterate_listed_features(outline: Outline) -> Iterator[list[str]]:
@@ -134,7 +150,7 @@ def iterate_listed_features(outline: Outline) -> Iterator[list[str]]:
         yield describe_section(section)
     for section in outline.opening_sections:
         yield describe_listings(filter(is_introduced_as_features, section.listings))
-    for section in outline.find_sections(headings.MOTIVATION):
+    for section in filter(outline.is_prominent, outline.find_sections(headings.MOTIVATION)):
         for part in (section, *section.subsections):
             if not outline.is_within(part, headings.PROBLEM):
                 listed_items = describe_listings(filter(is_explanatory, part.listings))
@@ -161,6 +177,7 @@ def iterate_implied_features(outline: Outline, name: ProjectName) -> Iterator[li
         and not outline.is_within(section, headings.EXAMPLES)
     ]
     for section in body_sections[: headings.EARLY_SECTION_COUNT]:
+        yield describe_listings(filter(is_captioned_as_features, section.listings))
         yield describe_listings(filter(is_titled, filter(is_explanatory, section.listings)))
     yield describe_capabilities(chain(*map(get_sentences, outline.opening_sections)), name)
     yield describe_cards(outline)
@@ -180,10 +197,12 @@ def iterate_implied_features(outline: Outline, name: ProjectName) -> Iterator[li
         yield describe_capabilities(filter(name.is_prefix_of, get_sentences(section)), name)[:2]
 
 
-def extract_features(outline: Outline, name: ProjectName, description: str | None) -> list[str]:
+def extract_features(outline: Outline, name: ProjectName, description: list[str]) -> list[str]:
     groups = chain(
         iterate_listed_features(outline),
+        (format_items(split_named_features(sentence)) for sentence in description),
         iterate_implied_features(outline, name),
-        map(describe_enumeration, read_description(description, name)),
+        map(describe_enumeration, description),
+        (describe_capabilities([sentence], name) for sentence in description[1:]),
     )
     return collect_items(groups, MIN_FEATURE_COUNT, MAX_FEATURE_COUNT)

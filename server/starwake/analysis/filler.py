@@ -2,20 +2,24 @@
 
 import re
 
-from starwake.analysis.patterns import join_phrases
+from starwake.analysis.patterns import WORD_START, join_phrases
 from starwake.analysis.text import normalize_spaces
 
 FILLER = join_phrases(
     r"""(?:blazing(?:ly)?|lightning|insanely|incredibly|ultra|super)[ -]?(?:fast|quick),
     (?:world|best|first)[ -](?:in-)?class(?= (?!support|citizen)), industry[ -]leading,
-    next[ -]gen(?:eration)?, cutting[ -]edge, state[ -]of[ -]the[ -]art,
-    battle[ -]tested(?! by| at| in), feature[ -](?:rich|packed),
-    (?:production|enterprise|industrial)[ -](?:grade|ready), brand[ -]new, game[ -]changing,
-    award[ -]winning, one and only, world['’]s (?:most \w+|first|best|\w+est|leading), \#1, no\. ?1,
-    most (?:popular|powerful|advanced|loved|complete|intelligent|comprehensive), powerful, ultimate,
-    revolutionary, amazing, incredible, stunning, gorgeous, beautiful, elegant, delightful, sleek,
-    premier, definitive, leading(?! to| zero), seamless, effortless, supercharged, groundbreaking,
-    (?:^|(?<=^the ))(?:best|fastest|largest|easiest)(?![ -](?:practi|of|for|way|effort|match))""",
+    next[ -]gen(?:eration)?, cutting[ -]edge,
+    state[ -]of[ -]the[ -]art(?! results| performance| accuracy), battle[ -]tested(?! by| at| in),
+    feature[ -](?:rich|packed), (?:production|enterprise|industrial)[ -](?:grade|ready),
+    brand[ -]new, game[ -]changing, award[ -]winning, one and only,
+    world['’]s (?:most \w+|first|best|\w+est|leading), \#1, no\. ?1,
+    (?<!for the )(?<!of the )most (?:popular|powerful|advanced|loved|complete|comprehensive),
+    most intelligent, fantastic, beautifully[ -](?:designed|crafted), best and (?:simplest|fastest),
+    powerful, ultimate, revolutionary, amazing, incredible, stunning, gorgeous, beautiful, elegant,
+    delightful, sleek, premier, definitive, leading(?! to| zero), seamless, effortless,
+    supercharged, groundbreaking,
+    (?:^|(?<=^the ))(?:best|(?:fast|larg|easi|simpl)est)(?![ -](?:practi|of|for|way|effort|match))
+    """,
 )
 FILLER_ADVERB = re.compile(
     r"(?<=\w) (?:seamlessly|effortlessly|beautifully|with ease)\b(?! and)"
@@ -25,16 +29,18 @@ FILLER_ADVERB = re.compile(
 # Filler counts only before a noun or another adjective: "is powerful" would lose its predicate.
 LEADING_FILLER = re.compile(
     rf"(?<![\w#/-])(?P<article>(?:an?|the) )?(?:(?:very|most|more|extremely|truly) )?{FILLER}"
-    r"(?:,? (?:and|yet|but|&)|,)? (?=(?P<next>[\w.]+))",
+    r"(?:,? (?:and|yet|but|&)|,)? (?=(?P<next>[\w.-]+))",
     re.I,
 )
 ADJECTIVE = join_phrases(
-    r"""\w+(?:ive|ble|ple|al|ent|ed|ful|ic|ous|less|weight), fast, modern, free, small, tiny, clean,
-    secure, robust, easy, new"""
+    r"""\w+(?:ive|ble|ple|al|[ae]nt|ed|ful|ic|ous|less|weight|ile), [a-z]+-[a-z]+, fast, modern,
+    free, small, tiny, clean, secure, robust, easy, new, premium"""
 )
 # Filler that follows another adjective goes with the comma or conjunction between them.
 COORDINATED_FILLER = re.compile(
-    rf"\b(?P<head>{ADJECTIVE})(?:,? (?:and|yet|but|&)|,) {FILLER}(?= (?!and\b|yet\b)\w)", re.I
+    rf"\b(?P<head>{ADJECTIVE})(?:,? (?:and|yet|but|&)|,) {FILLER}"
+    r"(?:,(?= (?-i:[A-Z])))?(?= (?!and\b|yet\b)\w)",
+    re.I,
 )
 FUNCTION_WORD = re.compile(
     r"(?:and|or|for|to|in|on|with|of|by|as|at|than|that|when|it|enough|way|is|are)$", re.I
@@ -43,6 +49,8 @@ COPULA_END = re.compile(r"\b(?:is|are|be|it|them|and|yet|but|more|as|so) $", re.
 CHINESE_FILLER = re.compile(
     r"(?:功能)?(?:最强大?|最好用|强大|极致|优雅|革命性|下一代|新一代|业界领先|全网最[全强])(?:的|、|且)"
 )
+# Most text has no filler, and one search costs less than every substitution.
+ANY_FILLER = re.compile(rf"{WORD_START}(?:{FILLER}|with ease)|{CHINESE_FILLER.pattern}", re.I)
 LEFTOVER_COMMA = re.compile(r"^((?:(?:an?|the) )?[\w-]+),(?= and )", re.I)
 MAX_ADJACENT_FILLER_COUNT = 3
 
@@ -65,6 +73,8 @@ def replace_filler(match: re.Match[str]) -> str:
 
 
 def remove_filler(text: str) -> str:
+    if not ANY_FILLER.search(text):
+        return normalize_spaces(text)
     result = CHINESE_FILLER.sub("", FILLER_ADVERB.sub("", text))
     result = COORDINATED_FILLER.sub(r"\g<head>", result)
     for _ in range(MAX_ADJACENT_FILLER_COUNT):

@@ -8,7 +8,7 @@ from starwake.analysis.readme import Readme, Section
 
 FEATURES = compile_phrases(
     """features?, highlights, capabilit(?:y|ies), functionality, at a glance, benefits, advantages,
-    what (?:\\S+ ){1,3}(?:does|do|makes|get|offers|provides|gives),
+    what (?:\\S+ ){1,3}(?:does|do|makes|get|offers|provides|gives), ^objectives$,
     what(?:'s|’s| is) (?:inside|included|in the box), funktionen, fonctionnalités, caract\\w+sticas,
     funcionalidades, funzionalità, tính năng, özellikler""",
     """功能, 特性, 特点, 特色, 亮点, 能力, 能做什么, 优势, 機能, 特徴, 特長, 기능, 특징, возможност,
@@ -19,12 +19,13 @@ MOTIVATION = compile_phrases(
     "为什么, 為什麼, 痛点, 背景, 初衷, 解决, なぜ, 왜, зачем, почему",
 )
 OVERVIEW = compile_phrases(
-    "about, overview, intro, introduction, description, what is, what's this, summary",
+    "about, overview, intro, introduction, description, ^purpose$, what is, what's this, summary",
     "简介, 簡介, 介绍, 介紹, 概述, 是什么, 概要, とは, 소개, 개요, описание",
 )
 USE_CASES = compile_phrases(
     r"""use[ -]?cases?, scenarios, when (?:to|should \w+|would \w+) use,
-    (?:use it|use this|used) for, what (?:you can|can you|can i) (?:build|make|create),
+    (?:use it|use this|used) for, what (?:you can|can you|can i) (?:build|make|create|ask),
+    ^applications$, ways (?:people|teams) use,
     casos de uso""",
     "场景, 場景, 用途, 用例, ユースケース, 활용, 사용 사례, сценари",
 )
@@ -40,6 +41,7 @@ EXAMPLES = compile_phrases(
 TUTORIAL = compile_phrases(
     "get(?:ting)? started, quick ?start, how to use, guides?, usage$, scenarios"
 )
+FIRST_STEPS = compile_phrases("get(?:ting)? started, quick ?start")
 CATALOG = compile_phrases(
     "skills, tools, agents, plugins, commands, modules, components",
     "技能, 工具, 模块, スキル",
@@ -55,8 +57,11 @@ HOUSEKEEPING = compile_phrases(
     r"""contents, toc, index$, \w*install\w*, set ?up, prerequisites?, requirements?, dependencies,
     building, from source, compil\w+, downloads?, upgrad\w+, migrat\w+, configuration, options,
     environment variables, troubleshooting, faq, sponsor\w*, donat\w+, backers, partners?, funding,
-    support(?: us| the| this|$), supported by, contribut\w+, development$, test(?:s|ing)$, ^api$,
-    ^interface$, parameters, licen[sc]\w+, citation, citing, credits?, acknowledg\w+, thanks?,
+    support(?: us| the| this|$), supported by, contribut\w+, development$, test(?:s|ing)$,
+    ^api(?: overview| docs)?$, ^interface$, ^(?:methods|endpoints|properties|functions)$,
+    codebase, directory (?:descriptions?|overview|tree), parameters, candidates, unsupported,
+    deprecated, outside, (?:missing|removed|wanted|requested) features, in progress,
+    ^alternatives$, licen[sc]\w+, citation, citing, credits?, acknowledg\w+, thanks?,
     community, contact, team$, authors?, maintainers?, star history, changelog, news,
     what['’]?s new, new in, ^updates?, notes?, notices?, q&a, status$, conduct, vulnerabilit\w+,
     inspired by, learning \w+$, release notes, roadmap, to-?do, planned, upcoming, future,
@@ -66,8 +71,8 @@ HOUSEKEEPING = compile_phrases(
     flags, pricing, (?:pro|premium|paid|enterprise|cloud) (?:features|edition|version|plan),
     for (?:enterprise|business)\w*, (?:when|is|does) not, not (?:for|a|to), something else""",
     """目录, 目錄, 安装, 安裝, 部署, 配置, 赞助, 贊助, 致谢, 鸣谢, 感谢, 贡献, 许可, 协议$, 更新,
-    计划, 待办, 常见问题, 免责, 声明, 联系, 交流, 技术栈, 结构, 目次, インストール, ライセンス,
-    목차, 설치, 라이선스, 업데이트, установк""",
+    计划, 待办, 常见问题, 免责, 声明, 联系, 交流, 技术栈, 结构, 已知, 目次, インストール,
+    ライセンス, 목차, 설치, 라이선스, 업데이트, установк""",
 )
 
 PROBLEM = compile_phrases(
@@ -77,6 +82,7 @@ MECHANISM = compile_phrases(r"how (?:\S+ ){1,2}(?:works?|runs)", "工作原理, 
 COMPOUND_SEPARATOR = re.compile(r" (?:/|&|and) |[与和]")
 
 EARLY_SECTION_COUNT = 8
+MAX_MATCHING_SECTION_COUNT = 8
 TAGLINE_MIN_LEVEL = 3
 
 
@@ -109,7 +115,7 @@ class Outline:
             for section in self.sections
             if OVERVIEW.search(section.title)
             or (section in first_sections and not INSTALLATION.search(section.title))
-        ]
+        ][:MAX_MATCHING_SECTION_COUNT]
 
     def iterate_descendants(self, root: Section) -> Iterator[Section]:
         """Yield `root` and its descendants in document order, without housekeeping."""
@@ -126,7 +132,7 @@ class Outline:
             section
             for section in self.sections
             if heading.search(section.title) and not self.is_project_title(section)
-        ]
+        ][:MAX_MATCHING_SECTION_COUNT]
 
     def is_project_title(self, section: Section) -> bool:
         """Return whether `section` spans the document, as opposed to being one topic of many."""
@@ -142,6 +148,9 @@ class Outline:
     def is_top_level(self, section: Section) -> bool:
         """Return whether `section` is about the whole project, and not one of its parts."""
         return section.parent in self.opening_sections
+
+    def is_prominent(self, section: Section) -> bool:
+        return self.is_top_level(section) or section in self.early_sections
 
     def is_within(self, section: Section, heading: re.Pattern[str]) -> bool:
         """Return whether `heading` matches the title of `section` or of an ancestor."""

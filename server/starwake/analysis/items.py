@@ -5,7 +5,7 @@ from collections.abc import Iterable, Iterator
 from itertools import chain, zip_longest
 
 from starwake.analysis.filler import remove_filler
-from starwake.analysis.headings import HOUSEKEEPING, INSTALLATION, is_housekeeping
+from starwake.analysis.headings import HOUSEKEEPING, INSTALLATION, PROBLEM, is_housekeeping
 from starwake.analysis.patterns import compile_phrases
 from starwake.analysis.readme import SUMMARY_LEVEL, Listing, Passage, Section
 from starwake.analysis.text import (
@@ -36,6 +36,16 @@ FOOTNOTE = re.compile(r"\[\^?\w{1,3}\]| ?\((?:see|run|docs|more|details|read)\b[
 COMMAND_LINE = re.compile(
     r"(?:^| )--?[a-z]\S*.*(?:^| )--[a-z]|^[$>] |[{}]| ={2,3} |\w=\S|\(\w+, ?\w+="
 )
+# Opens with a call, an option or a typed parameter: "open(path)", "--force", "limit (int):".
+API_ENTRY = re.compile(
+    r"[\w.:]+\([^()]*\)(?:\W|$)|--?[a-z]|(?:GET|POST|PUT|PATCH|DELETE) /"
+    r"|\w+:? \((?:optional|required|str|string|int|number|bool|boolean|default)\b"
+)
+DISCLOSURE_LABEL = compile_phrases("expand, click, ^show, ^more", "展开, 点击")
+LIMITATION = re.compile(
+    r"does(?: not|n['’]t) (?:yet )?(?:include|support|have)|not yet supported", re.I
+)
+CROSS_REFERENCE = re.compile(r"\b(?:the|listed|shown|described|see) (?:above|below)\b", re.I)
 COMMAND_ARGUMENT = re.compile(r" \[[^\[\]]*\]")
 DETAIL_COLUMN = compile_phrases(
     "description, details?, what, does, purpose, summary, covers, benefits?",
@@ -108,15 +118,28 @@ def describe_row(header: list[str], cells: list[Passage]) -> list[str]:
     if not named_cells and len(header) > 2:  # A comparison, or columns of unknown meaning.
         return []
     detail = named_cells[0] if named_cells else max(others, key=lambda cell: len(cell.text))
+    if header and PROBLEM.search(header[0]):  # Only the solution is a feature.
+        return [detail.text]
     if count_words(detail.text) < 3 or detail.is_mostly_code or detail.is_mostly_links:
         return [label.text] if ACTION_VERB.match(label.text) else []
     return [join_label(label.text, detail.text)]
+
+
+def is_side_by_side(listing: Listing) -> bool:
+    """Return whether a table's two columns are separate lists, not labels and their details."""
+    if len(listing.header) != 2 or DETAIL_COLUMN.search(listing.header[1]):
+        return False
+    first_cells = [row[0] for row in listing.rows[:MAX_LISTING_ROW_COUNT] if row]
+    sentence_count = sum(count_words(cell.text) > MAX_LABEL_WORDS for cell in first_cells)
+    return sentence_count * 3 > len(first_cells) * 2 and not PROBLEM.search(listing.header[0])
 
 
 def describe_listing(listing: Listing) -> list[str]:
     if listing.is_table_of_contents:
         return []
     rows = listing.rows[:MAX_LISTING_ROW_COUNT]
+    if is_side_by_side(listing):
+        return [cell.text for cells in rows for cell in cells]
     if listing.is_table:
         return [text for cells in rows for text in describe_row(listing.header, cells)]
     return [describe_passage(item) for (item,) in rows if not item.is_mostly_code]
@@ -163,6 +186,8 @@ def describe_section(section: Section) -> list[str]:
 def describe_subsection(section: Section) -> list[str]:
     """A single item under a sub-heading is a remark, and the heading says more."""
     items = describe_section(section)
+    if section.level == SUMMARY_LEVEL and DISCLOSURE_LABEL.search(section.title):
+        return items
     return items if len(items) > 1 else format_items([describe_heading(section)]) or items
 
 
@@ -183,6 +208,8 @@ def format_item(text: str) -> str:
         return ""
     text = FOOTNOTE.sub("", ITEM_MARKER.sub("", text))
     if EMPTY_PHRASE.match(text) or URL.search(text) or NOTICE.search(text):
+        return ""
+    if API_ENTRY.match(text) or CROSS_REFERENCE.search(text) or LIMITATION.search(text):
         return ""
     if INSTRUCTION.search(text) or COMMAND_LINE.search(text) or not any(map(str.isalpha, text)):
         return ""

@@ -11,6 +11,10 @@ from xml.etree import ElementTree
 import yaml
 
 MAX_MANIFEST_LENGTH = 100_000
+MAX_YAML_LENGTH = 20_000  # PyYAML takes several times longer per character.
+MAX_YAML_BRACKET_COUNT = 200
+MAX_TOML_LINE_DOT_COUNT = 100  # tomllib is quadratic in the parts of a dotted key.
+MAX_DEPENDENCY_COUNT = 500
 REQUIREMENT_NAME = re.compile(r"\s*([A-Za-z0-9][\w.-]*)\s*(?:$|[\[(<>=!~;@#])")
 GO_REQUIREMENT = re.compile(r"^[ \t]*(?:require[ \t]+)?([\w.~/-]+) v\d\S*(.*)$", re.M)
 GO_MAJOR_VERSION = re.compile(r"[/.]v\d+$")
@@ -39,6 +43,12 @@ def get_requirement_names(requirements: list[str]) -> list[str]:
     return [match[1].lower().replace("_", "-") for match in matches if match]
 
 
+def load_toml(text: str) -> dict[str, Any]:
+    if any(line.count(".") > MAX_TOML_LINE_DOT_COUNT for line in text.split("\n")):
+        raise ValueError(f"a line has more than {MAX_TOML_LINE_DOT_COUNT} dots")
+    return tomllib.loads(text)
+
+
 def parse_package_json(text: str) -> Manifest:
     document = json.loads(text)
     return Manifest(
@@ -53,7 +63,7 @@ def parse_composer_json(text: str) -> Manifest:
 
 
 def parse_pyproject(text: str) -> Manifest:
-    document = tomllib.loads(text)
+    document = load_toml(text)
     requirements = document.get("project", {}).get("dependencies", [])
     poetry_names = get_keys(document, "tool", "poetry", "dependencies")
     names = get_requirement_names(requirements + poetry_names)
@@ -75,7 +85,7 @@ def parse_go_mod(text: str) -> Manifest:
 
 
 def parse_cargo_toml(text: str) -> Manifest:
-    document = tomllib.loads(text)
+    document = load_toml(text)
     dependencies = document.get("workspace", {}).get("dependencies", {}) | document.get(
         "dependencies", {}
     )
@@ -83,6 +93,8 @@ def parse_cargo_toml(text: str) -> Manifest:
 
 
 def parse_pubspec(text: str) -> Manifest:
+    if len(text) > MAX_YAML_LENGTH or text.count("[") + text.count("{") > MAX_YAML_BRACKET_COUNT:
+        raise ValueError("text exceeds MAX_YAML_LENGTH or MAX_YAML_BRACKET_COUNT")
     dependencies = yaml.safe_load(text).get("dependencies") or {}
     return Manifest([str(name) for name, source in dependencies.items() if not is_local(source)])
 
@@ -129,7 +141,11 @@ def parse_manifests(texts: Mapping[str, str]) -> dict[str, Manifest]:
     for filename, text in texts.items():
         if is_supported_manifest(filename) and len(text) <= MAX_MANIFEST_LENGTH:
             try:
-                manifests[filename] = MANIFEST_PARSERS[filename](text.lstrip("\ufeff"))
+                manifest = MANIFEST_PARSERS[filename](text.lstrip("\ufeff"))
             except MALFORMED_MANIFEST_ERRORS:
                 continue
+            manifests[filename] = Manifest(
+                manifest.runtime_dependencies[:MAX_DEPENDENCY_COUNT],
+                manifest.secondary_dependencies[:MAX_DEPENDENCY_COUNT],
+            )
     return manifests

@@ -2,7 +2,7 @@
 
 import re
 
-from starwake.analysis.text import count_words, get_comparison_key
+from starwake.analysis.text import WORD, count_words, get_comparison_key
 from starwake.analysis.wording import PRODUCT_NOUN
 
 # Each expression captures a subject and ends where the part worth keeping starts.
@@ -14,6 +14,9 @@ DEFINITION = re.compile(
 )
 LABEL = re.compile(
     r"(?P<subject>.{1,60}?)(?: ?\([^()]{1,80}\))?(?:[:：｜] ?| ?[—–]+ ?| [-|·]+ |[,，] ?)"
+)
+QUALIFIED_LABEL = re.compile(
+    r"(?P<subject>\S{1,40})(?: project| (?:app )?for [^:–—]{1,40}?)(?::| [-–—]) ", re.I
 )
 PREDICATE = re.compile(
     r"(?P<subject>.{1,40}?)(?: \([^()]{1,80}\))? (?:is |是 ?|"
@@ -34,6 +37,7 @@ CLAUSE_START = re.compile(r"[,:] | ?[—–] ?")
 VERB_START = re.compile(
     r"(?:also |[a-z]+ly )?(?:can|doesn['’]t|[a-z]+s) (?!(?:for|and|of|can|are|have) )"
 )
+VERSION = re.compile(r"v?\d{1,3}b?")
 MIN_PARTIAL_MATCH_LENGTH = 3
 MAX_CLAUSE_COUNT = 5
 MIN_REMAINDER_WORDS = 2
@@ -49,12 +53,14 @@ class ProjectName:
         self.key = get_comparison_key(name)
         self.owner_key = get_comparison_key(owner)
         spaced_name = re.sub(r"(?<=[a-z])(?=[A-Z])", " ", full_name)
-        self.words = frozenset(re.split(r"[\W_]+", f"{full_name} {spaced_name}".casefold()))
+        self.words = frozenset(WORD.findall(f"{full_name} {spaced_name}".casefold()))
 
     def matches(self, text: str) -> bool:
         """Return whether `text` is the name, allowing for punctuation, a vendor or a suffix."""
         key = get_comparison_key(text).removeprefix("the")
         if key in {self.key.removeprefix("the"), self.owner_key, self.owner_key + self.key}:
+            return True
+        if key.startswith(self.key) and VERSION.fullmatch(key, len(self.key)):
             return True
         head, _, last_word = text.rpartition(" ")
         if PRODUCT_NOUN.fullmatch(last_word) and get_comparison_key(head).removeprefix("the") in {
@@ -71,7 +77,7 @@ class ProjectName:
         """Turn "Acme is a parser", "Acme: a parser" and "Acme parses" into their predicates."""
         if greeting := GREETING.match(sentence):
             sentence = sentence[greeting.end() :]
-        for pattern in (DEFINITION, LABEL, PREDICATE):
+        for pattern in (DEFINITION, QUALIFIED_LABEL, LABEL, PREDICATE):
             match = pattern.match(sentence)
             if not match:
                 continue

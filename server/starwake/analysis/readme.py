@@ -7,7 +7,7 @@ from functools import cached_property
 from lxml.html import HtmlElement
 
 from starwake.analysis.markup import render_readme
-from starwake.analysis.text import clean_text, count_words
+from starwake.analysis.text import clean_text, count_words, split_sentences
 
 HEADING_LEVELS = {f"h{level}": level for level in range(1, 7)}
 SUMMARY_LEVEL = 7  # The <summary> of a collapsed block heads it, below every real heading.
@@ -18,7 +18,9 @@ INLINE_TAGS = BOLD_TAGS | frozenset(
     {"a", "abbr", "br", "cite", "code", "em", "font", "i", "img", "ins", "kbd", "mark", "picture"}
     | {"samp", "small", "source", "span", "sub", "sup", "tt", "u"}
 )
-MAX_PASSAGE_LENGTH = 2000
+MAX_SECTION_COUNT = 300
+MAX_PASSAGE_LENGTH = 1000
+MAX_TITLE_OFFSET = 100  # Room for indentation, a number or an emoji before a bold title.
 MAX_CAPTION_LENGTH = 70
 MAX_TITLE_WORDS = 12
 
@@ -32,6 +34,7 @@ class Passage:
     link_length: int = 0
     anchor_length: int = 0  # The part of `link_length` that points into the README itself.
     code_length: int = 0
+    opens_with_code: bool = False
     children: list["Passage"] = field(default_factory=list)
 
     @cached_property
@@ -57,15 +60,20 @@ class Passage:
 class Listing:
     """A list or a table. A list has one passage a row and no header."""
 
-    introduction: str
+    preceding_paragraph: Passage
     rows: list[list[Passage]]
     header: list[str] = field(default_factory=list)
     is_ordered: bool = False
     is_table: bool = False
 
-    @property
+    @cached_property
+    def introduction(self) -> str:
+        """The sentence that precedes the listing."""
+        return "".join(split_sentences(self.preceding_paragraph.text)[-1:])
+
+    @cached_property
     def caption(self) -> str:
-        """The end of the preceding paragraph, if it leads into the listing."""
+        """The end of the introduction, if it leads into the listing."""
         is_lead_in = self.introduction.endswith((":", "：")) or count_words(self.introduction) <= 5
         return self.introduction[-MAX_CAPTION_LENGTH:] if is_lead_in else ""
 
@@ -73,6 +81,12 @@ class Listing:
     def is_quotations(self) -> bool:
         """Quoted items are example prompts or testimonials."""
         return not self.is_table and all(row[0].text.startswith(tuple('"“「')) for row in self.rows)
+
+    @property
+    def is_reference(self) -> bool:
+        """Most rows open with an identifier or a command."""
+        first_cells = [row[0] for row in self.rows[:10] if row]
+        return sum(cell.opens_with_code for cell in first_cells) * 2 > len(first_cells)
 
     @property
     def is_table_of_contents(self) -> bool:
@@ -114,16 +128,19 @@ def append_element(passage: Passage, element: HtmlElement) -> None:
         append_element(passage, child)
         passage.raw_text += child.tail or ""
     added_text = passage.raw_text[start_index:]
+    is_opening = start_index <= MAX_TITLE_OFFSET and not any(
+        map(str.isalpha, passage.raw_text[:start_index])
+    )
     if element.tag == "a":
         passage.link_length += len(added_text.strip())
         if element.get("href", "").startswith("#"):
             passage.anchor_length += len(added_text.strip())
     elif element.tag == "code":
         passage.code_length += len(added_text)
+        passage.opens_with_code |= is_opening
     elif element.tag == "br" or element.tag not in INLINE_TAGS:
         passage.raw_text += " "
-    is_emphasized = element.tag in BOLD_TAGS or element.tag in HEADING_LEVELS
-    if is_emphasized and not any(map(str.isalpha, passage.raw_text[:start_index])):
+    if is_opening and (element.tag in BOLD_TAGS or element.tag in HEADING_LEVELS):
         passage.raw_title = added_text
 
 
@@ -163,7 +180,7 @@ def is_leaf_block(element: HtmlElement) -> bool:
     return element.tag in {*HEADING_LEVELS, *LIST_TAGS, "pre", "summary"}
 
 
-def read_listing(element: HtmlElement, introduction: str) -> Listing:
+def read_listing(element: HtmlElement, introduction: Passage) -> Listing:
     if element.tag in LIST_TAGS:
         rows = [[read_passage(item)] for item in element.iterchildren("li")]
         return Listing(introduction, rows, is_ordered=element.tag == "ol")
@@ -193,6 +210,8 @@ def parse_readme(filename: str | None, text: str | None) -> Readme:
         return Readme(sections)
     introduction = Passage()
     for block in iterate_blocks(root):
+        if len(sections) > MAX_SECTION_COUNT:
+            break
         if isinstance(block, Passage):
             if block.raw_text.strip():
                 sections[-1].paragraphs.append(block)
@@ -204,7 +223,7 @@ def parse_readme(filename: str | None, text: str | None) -> Readme:
             level = HEADING_LEVELS.get(block.tag, SUMMARY_LEVEL)
             open_section(sections, read_passage(block).text, level)
         else:
-            sections[-1].listings.append(read_listing(block, introduction.text))
+            sections[-1].listings.append(read_listing(block, introduction))
         introduction = Passage()
     return Readme(
         sections,

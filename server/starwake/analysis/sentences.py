@@ -18,6 +18,7 @@ from starwake.analysis.text import (
     split_sentences,
 )
 from starwake.analysis.wording import (
+    INSTRUCTION,
     NOTICE,
     PRODUCT_NOUN,
     SLOGAN,
@@ -43,6 +44,7 @@ LINK_ASIDE = re.compile(
     rf" ?[(（\[][^()（）\[\]]{{0,60}}?{URL.pattern}[^()（）\[\]]{{0,60}}[)）\]]", re.I
 )
 BRACKETED_TAG = re.compile(r"^(?:\[[^\[\]]{1,40}\]|【[^【】]{1,40}】) ?(?=\w)| \[[^\[\]]{1,60}\]$")
+REPOSITORY_ASIDE = re.compile(r" \((?:main|official|read-only) (?:repo|repository|mirror)\)", re.I)
 POINTER_END = re.compile(
     r"(?:[:：>→]|(?:\bat|\bto|\bon|here|\bsee|\bvia|\bfrom|\bof|\bin|\bfor))\W*$", re.I
 )
@@ -89,7 +91,7 @@ def split_translations(sentence: str) -> list[str]:
 def extract_sentences(text: str, name: ProjectName) -> list[str]:
     """Split cleaned `text` into sentences without links, notices, filler or a leading name."""
     text = URL.sub(lambda match: f" {match.group()} ", text) if "://" in text else text
-    text = BRACKETED_TAG.sub("", OPAQUE_TOKEN.sub("", text))
+    text = BRACKETED_TAG.sub("", OPAQUE_TOKEN.sub("", REPOSITORY_ASIDE.sub("", text)))
     sentences = []
     for segment in SEGMENT_BOUNDARY.split(normalize_spaces(text)):
         for mixed_sentence in split_sentences(segment):
@@ -121,7 +123,8 @@ def join_sentences(sentences: Sequence[str]) -> str:
     for sentence in map(format_sentence, sentences[1:]):
         if count_words(summary) >= SUFFICIENT_WORD_COUNT or not summary:
             break
-        if SLOGAN.search(sentence) or get_comparison_key(sentence) in get_comparison_key(summary):
+        is_repeated = get_comparison_key(sentence) in get_comparison_key(summary)
+        if is_repeated or SLOGAN.search(sentence) or INSTRUCTION.search(sentence):
             continue
         separator = "" if summary.endswith("。") else " "
         if len(summary + separator + sentence) > MAX_SUMMARY_LENGTH:

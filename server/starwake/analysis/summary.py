@@ -144,14 +144,18 @@ def read_description(description: str | None, name: ProjectName) -> list[str]:
 
 
 def build_summary(
-    facts: RepositoryFacts, name: ProjectName, readme_statement: str, readme_tagline: str
+    facts: RepositoryFacts,
+    name: ProjectName,
+    description: list[str],
+    readme_statement: str,
+    readme_tagline: str,
 ) -> Summary:
-    sentences = read_description(facts.description, name)
-    if text := summarize_statements(sentences, name):
+    text = summarize_statements(description, name)
+    if text and (count_words(text) >= MIN_README_STATEMENT_WORDS or not readme_statement):
         return Summary(text, SummarySource.DESCRIPTION)
     if readme_statement:
         return Summary(readme_statement, SummarySource.README)
-    sentences = [sentence for sentence in sentences if is_informative(sentence, name)]
+    sentences = [sentence for sentence in description if is_informative(sentence, name)]
     sentences.sort(key=lambda sentence: SLOGAN.search(sentence) is not None)
     if sentences and (text := join_sentences(sentences)):
         return Summary(text, SummarySource.SLOGAN)

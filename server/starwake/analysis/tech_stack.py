@@ -82,11 +82,12 @@ def build_tech_stack(facts: RepositoryFacts) -> list[str]:
             *find_technologies(ROOT_FILE_TECHNOLOGIES, list(facts.root_files)),
         ]
     )
+    if len(stack) >= MIN_STACK_SIZE or not runtime:
+        return stack[:MAX_STACK_SIZE]
     project_name = ProjectName(facts.full_name)
     other_labels = [
         label
         for label in (get_package_label(name) for name in runtime if not WELL_KNOWN.match(name))
         if PACKAGE_NAME.fullmatch(label) and not project_name.matches(label.partition("/")[0])
     ]
-    size = min(max(len(stack), MIN_STACK_SIZE), MAX_STACK_SIZE)
-    return remove_duplicates(stack + other_labels)[:size]
+    return remove_duplicates(stack + other_labels)[:MIN_STACK_SIZE]

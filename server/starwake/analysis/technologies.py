@@ -145,10 +145,18 @@ TOOLING = """
     */go-cmp criterion insta sphinx* mkdocs* setuptools* wheel pip build twine typing-* *polyfill*
     *lombok golang.org/x/* importlib-* exceptiongroup tomli colorama packaging six @babel/* babel-*
     *webpack* *-loader esbuild vite rollup postcss* bandit *dotenv* certifi cc cupertino_icons
-    path_provider flutter_localizations
+    path_provider flutter_localizations gulp* grunt* del rimraf react-dom
 """
 
 ROOT_FILE_TECHNOLOGIES = {
+    "Tauri": "src-tauri/",
+    "Godot": "project.godot",
+    ".NET": "*.csproj global.json",
+    "PlatformIO": "platformio.ini",
+    "Swift Package Manager": "package.swift",
+    "CocoaPods": "*.podspec podfile",
+    "Bazel": "module.bazel workspace.bazel",
+    "Meson": "meson.build",
     "CMake": "cmakelists.txt",
     "Gradle": "build.gradle build.gradle.kts",
     "Docker": "dockerfile docker-compose.y*ml compose.y*ml",

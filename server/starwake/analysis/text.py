@@ -37,6 +37,9 @@ MARKUP_REPLACEMENTS = [
     ]
 ]
 
+MARKUP_CHARACTER = re.compile(r"[\[<*_`~#]")
+STRAY_SPACE = re.compile(r" (?:(?=[,;:!?)，。]+(?: |$)|\.(?: |$))|(?<=\( ))")
+NON_ALPHANUMERIC = re.compile(r"[\W_]+")
 SENTENCE_BOUNDARY = re.compile(
     r"(?<=[。！？])(?![”」）)])\s*"
     r"|(?<=[.!?])(?<!\be\.g\.)(?<!\bi\.e\.)(?<!\bvs\.)(?<!\bincl\.)(?<!\b[A-Z]\.)(?<!\b(?:Dr|Mr|St)\.)"
@@ -74,8 +77,7 @@ def remove_decoration(match: re.Match[str]) -> str:
 
 
 def normalize_spaces(text: str) -> str:
-    text = " ".join(text.split())
-    return re.sub(r" (?=[,;:!?)，。]+(?: |$)|\.(?: |$))|(?<=\() ", "", text)
+    return STRAY_SPACE.sub("", " ".join(text.split()))
 
 
 def remove_emoji(text: str) -> str:
@@ -86,8 +88,9 @@ def remove_emoji(text: str) -> str:
 def clean_text(text: str) -> str:
     """Return `text` on one line without emoji or markup. URLs are kept."""
     text = remove_emoji(html.unescape(text))
-    for pattern, replacement in MARKUP_REPLACEMENTS:
-        text = pattern.sub(replacement, text)
+    if MARKUP_CHARACTER.search(text):
+        for pattern, replacement in MARKUP_REPLACEMENTS:
+            text = pattern.sub(replacement, text)
     return normalize_spaces(text)
 
 
@@ -97,17 +100,16 @@ def split_sentences(text: str) -> list[str]:
 
 def count_words(text: str) -> int:
     """Count words comparably across scripts; Chinese and Japanese have no spaces."""
-    return len(WORD.findall(text)) + round(
-        len(CJK_CHARACTER.findall(text)) / CJK_CHARACTERS_PER_WORD
-    )
+    cjk_count = 0 if text.isascii() else len(CJK_CHARACTER.findall(text))
+    return len(WORD.findall(text)) + round(cjk_count / CJK_CHARACTERS_PER_WORD)
 
 
 def is_latin_script(text: str) -> bool:
-    return len(NON_LATIN_LETTER.findall(text)) * 12 <= len(text)
+    return text.isascii() or len(NON_LATIN_LETTER.findall(text)) * 12 <= len(text)
 
 
 def get_comparison_key(text: str) -> str:
-    return re.sub(r"[\W_]+", "", text.casefold())
+    return NON_ALPHANUMERIC.sub("", text.casefold())
 
 
 def remove_unclosed_bracket(text: str) -> str:

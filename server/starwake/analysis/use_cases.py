@@ -1,29 +1,32 @@
 """Use cases: those that a README names, or else its audience and its examples."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 
 from starwake.analysis import headings
 from starwake.analysis.capabilities import get_sentences
+from starwake.analysis.features import MAX_SEARCHED_SECTION_COUNT, describe_task_headings
 from starwake.analysis.headings import Outline
 from starwake.analysis.items import collect_items, describe_listing, describe_section, format_items
 from starwake.analysis.patterns import compile_phrases
 from starwake.analysis.project_name import ProjectName
 from starwake.analysis.readme import Listing, Section
-from starwake.analysis.text import clean_text, count_words
-from starwake.analysis.wording import is_task
+from starwake.analysis.text import clean_text, count_words, get_comparison_key
+from starwake.analysis.wording import ACTION_VERB, is_task
 
 MAX_USE_CASE_COUNT = 5
 MIN_USE_CASE_COUNT = 2
 MIN_USE_CASE_WORDS = 3
 MAX_EXAMPLE_COUNT = 20
 
-AUDIENCE = "(?:people|teams|developers|users|researchers|anyone|those)"
+AUDIENCE = "(?:people|teams|developers|users|researchers|engineers|students|creators|anyone|those)"
+TARGET = f"(?:{AUDIENCE}|applications|workloads|projects|workflows|environments)"
 # A use case can be cut out of its sentence at one of these.
 PURPOSE_CLAUSE = compile_phrases(
-    rf"""(?:ideal|perfect|great|useful|handy|suitable|well[ -]suited) (?:for|when|if),
-    (?:designed|built|made|meant|intended) for (?:(?:[\w-]+ ){{0,2}}{AUDIENCE}|\w{{3,}}ing),
-    helps (?:you|{AUDIENCE}), aimed at, can be used (?:to|for), use (?:it|this) (?:to|for|when)""",
+    rf"""(?:ideal|perfect|great|useful|handy|suitable|well[ -]suited) (?:for|(?:when|if) you),
+    (?:designed|built|made|meant|intended) for (?:(?:[\w-]+ ){{0,2}}{TARGET}|\w{{3,}}ing),
+    helps (?:you|{AUDIENCE}), aimed at, can (?:also )?be used (?:to|for),
+    use (?:it|this) (?:to|for|when), for {AUDIENCE} (?:who|that|\w{{3,}}ing)""",
 )
 PURPOSE_SENTENCE = compile_phrases(
     rf"""you can use \w+ (?:to|for), use cases include, ^whether you(?:'re|’re| are),
@@ -39,23 +42,56 @@ PROMPT_CAPTION = compile_phrases(
     "ask, try, tell, prompts?, examples?", "例如, 比如, 示例, 告诉, 试试"
 )
 NEGATION = compile_phrases(r"not, \w+n['’]t", "不适")
+# Goals of a reader who is finding their way around the repository.
+ORIENTATION = compile_phrases(
+    r"""install\w*, ^set ?up, ^get started, contribut(?:e|ing), my environment,
+    report an? (?:bug|issue)""",
+    "安装",
+)
+QUOTED_REQUEST = re.compile(r'["“「]([^"“”「」]+)["”」]$')
+REQUEST_OPENING = re.compile(r"(?:Make|Design|Tell me|I (?:want|need)) |帮我|把|请(?!注意)")
+OPERATING_REQUEST = re.compile(r"(?:Run|Use|Read|Fetch) ")
+# A code block that holds one sentence and no code.
+WRITTEN_REQUEST = re.compile(r"[A-Z][a-z]+(?: [\w'’,.?-]+){4,30}\s*$")
 CODE_COMMENT = re.compile(r"^(?:#|//) (.+)$", re.M)
 
 
 def get_affirmations(section: Section) -> list[str]:
-    return [
-        sentence
-        for sentence in get_sentences(section)
-        if not sentence.endswith((":", "：", "?", "？")) and not NEGATION.search(sentence)
-    ]
+    sentences = (sentence for sentence in get_sentences(section) if not is_open_ended(sentence))
+    return [sentence for sentence in sentences if not NEGATION.search(sentence)]
+
+
+def is_open_ended(sentence: str) -> bool:
+    return sentence.endswith((":", "：", "?", "？"))
 
 
 def find_purpose(sentence: str, name: ProjectName) -> str:
     """Reduce "A server, perfect for small teams" to "perfect for small teams"."""
-    if PURPOSE_SENTENCE.search(sentence):
-        return name.remove_prefix(sentence)
-    clause = PURPOSE_CLAUSE.search(sentence)
-    return sentence[clause.start() :] if clause else ""
+    clause = PURPOSE_SENTENCE.search(sentence) or PURPOSE_CLAUSE.search(sentence)
+    if not clause or is_open_ended(sentence) or NEGATION.search(sentence[: clause.end()]):
+        return ""
+    is_whole = clause.re is PURPOSE_SENTENCE
+    return name.remove_prefix(sentence) if is_whole else sentence[clause.start() :]
+
+
+def describe_purposes(sentences: Iterable[str], name: ProjectName) -> list[str]:
+    return format_items(find_purpose(sentence, name) for sentence in sentences)
+
+
+def describe_requests(section: Section) -> list[str]:
+    """Return the example prompts that are quoted or typed in a code block."""
+    cells = [row[0] for listing in section.listings for row in listing.rows if row]
+    passages = (section.paragraphs + cells)[:MAX_EXAMPLE_COUNT]
+    quotations = (QUOTED_REQUEST.match(passage.text) for passage in passages)
+    requests = [match[1] for match in quotations if match]
+    if PROMPT_CAPTION.search(" ".join([section.title, *get_sentences(section)])):
+        requests += [code.strip() for code in section.code_blocks if WRITTEN_REQUEST.match(code)]
+    return list(filter(is_request, format_items(map(clean_text, requests[:MAX_EXAMPLE_COUNT]))))
+
+
+def is_request(text: str) -> bool:
+    is_imperative = ACTION_VERB.match(text) or REQUEST_OPENING.match(text)
+    return bool(is_imperative) and not OPERATING_REQUEST.match(text)
 
 
 def describe_goals(section: Section, listing: Listing) -> list[str]:
@@ -87,11 +123,14 @@ def describe_examples(section: Section) -> list[str]:
     return list(filter(is_task, format_items(map(clean_text, captions[:MAX_EXAMPLE_COUNT]))))
 
 
-def iterate_use_case_groups(outline: Outline, name: ProjectName) -> Iterator[list[str]]:
+def iterate_use_case_groups(
+    outline: Outline, name: ProjectName, description: list[str]
+) -> Iterator[list[str]]:
     """Yield candidate lists of use cases, from the most reliable source to the least."""
     for heading in (headings.USE_CASES, headings.AUDIENCE):
         for section in outline.find_sections(heading):
-            if outline.is_top_level(section) or count_words(section.title) <= 2:
+            names_project = name.key in get_comparison_key(section.title)
+            if outline.is_top_level(section) or names_project or count_words(section.title) <= 2:
                 yield (
                     describe_goal_listings(section)
                     or describe_section(section)
@@ -102,13 +141,28 @@ def iterate_use_case_groups(outline: Outline, name: ProjectName) -> Iterator[lis
             yield describe_goal_listings(section)
     for section in outline.find_sections(headings.EXAMPLES):
         yield describe_examples(section)
+    for section in outline.sections[:MAX_SEARCHED_SECTION_COUNT]:
+        yield describe_requests(section)
+    for section in outline.find_sections(headings.TUTORIAL):
+        yield describe_task_headings(section)
     for section in outline.opening_sections + outline.find_sections(headings.MOTIVATION):
-        yield format_items(find_purpose(sentence, name) for sentence in get_affirmations(section))
+        yield describe_purposes(get_sentences(section), name)
+    for section in outline.sections[: headings.EARLY_SECTION_COUNT]:
+        yield describe_purposes(filter(name.is_prefix_of, get_sentences(section)), name)
+    yield describe_purposes(description, name)
 
 
-def extract_use_cases(outline: Outline, name: ProjectName, features: list[str]) -> list[str]:
+def is_use_case(item: str, features: list[str]) -> bool:
+    is_repeated = any(item.rstrip(".").casefold() in feature.casefold() for feature in features)
+    is_substantial = count_words(item) >= MIN_USE_CASE_WORDS
+    return is_substantial and not is_repeated and not ORIENTATION.search(item)
+
+
+def extract_use_cases(
+    outline: Outline, name: ProjectName, description: list[str], features: list[str]
+) -> list[str]:
     groups = (
-        [item for item in group if item not in features and count_words(item) >= MIN_USE_CASE_WORDS]
-        for group in iterate_use_case_groups(outline, name)
+        [item for item in group if is_use_case(item, features)]
+        for group in iterate_use_case_groups(outline, name, description)
     )
     return collect_items(groups, MIN_USE_CASE_COUNT, MAX_USE_CASE_COUNT)

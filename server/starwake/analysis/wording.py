@@ -3,7 +3,7 @@
 import re
 
 from starwake.analysis.patterns import compile_phrases, join_phrases
-from starwake.analysis.text import count_words, is_latin_script
+from starwake.analysis.text import CJK_CHARACTER, WORD, count_words, is_latin_script
 
 NOT_AGENT_NOUN = join_phrases(
     r"""[a-z]*(?:other|ever|power), together, better, faster, smarter, after, under, super, former,
@@ -37,6 +37,8 @@ ACTION_VERB = re.compile(
         let, list, manage, measure, mirror, monitor, orchestrate, organi[sz]e, parse, play,
         print, provide, push, read, record, remove, render, return, run, scan, scrape, search,
         send, serve, share, show, store, stream, summari[sz]e, sync, test, track, train,
+        annotate, audit, clean up, compare, crawl, draw, encrypt, explain, filter, fix, investigate,
+        merge, plan, query, refactor, research, resize, review, schedule, validate,
         transfer, transform, translate, turn, use, view, visuali[sz]e, watch, write"""
     )
     + r"(?:e?s)? ",
@@ -45,7 +47,8 @@ ACTION_VERB = re.compile(
 # A caption that opens with one of these is about operating the project, not about its purpose.
 OPERATING_VERB = compile_phrases(
     """us(?:e|ing), run(?:ning)?, add(?:ing)?, import, enabl(?:e|ing), build(?:ing)?, test(?:ing)?,
-    check, keep, provide, help, creat(?:e|ing), connect, [gs]etting, updating, starting, working""",
+    check, keep, provide, help, creat(?:e|ing), connect, [gs]etting, updating, starting, working,
+    booting, restoring, migrating""",
 )
 NOT_A_TASK = compile_phrases("is, are, will, demo, things, ^watch")
 GERUND_PHRASE = re.compile(
@@ -65,10 +68,9 @@ NOTICE = compile_phrases(
     (?:official|main|canonical) (?:repo|repository|source) is, only official, licensed under,
     (?:report|file|submit|log) (?:\w+ )?(?:issues|bugs) (?:at|to|on|in|here),
     for more (?:info\w*|details), (?:learn|read|find out) more, click here, this readme,
-    copyright (?:\(c|\d+),
-    ^thanks?, ^trusted by, ^backed by, not affiliated, the waitlist,
-    (?:is|are) now (?:available|live|out), \d+% off""",
-    r"""^see (?!\w+ your),
+    copyright (?:\(c|\d+), (?:is|are) (?:also )?available (?:from|at), ^thanks?, ^trusted by,
+    ^backed by, not affiliated, the waitlist, (?:is|are) now (?:available|live|out), \d+% off""",
+    r"""^see(?::| (?!\w+ your)), ^feel free,
     ^(?:visit|check out|refer|try|sign up|contact (?:us|me))\b,
     ^(?:note|warning|important|news|new|update|contact) ?[:!],
     ^(?:docs?|documentation|website|homepage|demo|discord|telegram|download)s?(?: here| at)?\W*$,
@@ -79,25 +81,28 @@ NOTICE = compile_phrases(
 # Steps to install or configure the project.
 INSTRUCTION = compile_phrases(
     r"""(?:pip|npm|pnpm|yarn|brew|cargo|go|apt|winget|gem|uv) (?:install|add|i|get|test|run \w+$),
-    git clone, npx, docker (?:run|pull), make sure, installation is,
+    git clone, npx, curl -\w+, docker (?:run|pull), make sure, installation is,
     (?:follow|see) (?:the|these|our), the following, to get started""",
-    r"""^(?:install|clone|cd|sign in|log in|restart|requires?|step \d)\b(?![-:]),
+    r"""^(?:install|clone|cd|sign in|log in|restart|requires?|step \d)\b(?![-:,]),
     ^to (?:install|use|run), ^(?:path|option|method) \w:, ^download (?:the|it|from)\b""",
 )
 SLOGAN = compile_phrases(
-    """you(?:'ll| will)? (?:ever )?need, you (?:like|love|deserve), your dreams,
+    r"""you(?:'ll| will)? (?:ever )?need, you (?:like|love|deserve), your dreams,
     re-?imagin(?:ed|ation), re-?invented, redefined, done right, made (?:simple|easy), simplified,
     just works, that works, for (?:everyone|humans|the rest of us), the future of, speed of thought,
-    your way, make it yours, say (?:goodbye|hello), welcome to, superpowers, nothing you, why""",
+    your way, make it yours, ^own it, ^stop \w+ing, say (?:goodbye|hello), welcome to, superpowers,
+    nothing you, why""",
     r"[?？]$, 集大成",
 )
 # Words that say only that this is a repository.
-GENERIC_WORDS = compile_phrases(
-    """the, an?, of, for, and, this, is, my, official, main, public, new, open, source, opensource,
-    code, git, github, repo, repository, monorepo, project, mirror, read-only, home, development,
-    core, apache, version, free, community, edition""",
-    "官方, 仓库, 开源, 项目",
+GENERIC_WORDS = frozenset(
+    WORD.findall(
+        """the a an of for and this is my official main public new open source opensource code git
+        github repo repository monorepo project mirror home development core apache version free
+        community edition"""
+    )
 )
+GENERIC_PHRASE = re.compile("read-only|官方|仓库|开源|项目")
 
 SUBORDINATE_OPENING = re.compile(
     r"(?:if|on|when|as|after|since|while|for|we|i|our|you|available) ", re.I
@@ -112,8 +117,10 @@ def is_notice(sentence: str) -> bool:
 
 def count_specific_words(sentence: str, name_words: frozenset[str]) -> int:
     """Count the words that are neither generic nor part of the repository's own name."""
-    words = re.split(r"[\W_]+", GENERIC_WORDS.sub(" ", sentence).casefold())
-    return count_words(" ".join(word for word in words if word not in name_words))
+    text = GENERIC_PHRASE.sub(" ", sentence.casefold())
+    words = [word for word in WORD.findall(text) if word not in GENERIC_WORDS]
+    cjk_text = "".join(CJK_CHARACTER.findall(text))
+    return sum(word not in name_words for word in words) + count_words(cjk_text)
 
 
 def is_task(caption: str) -> bool:

@@ -4,6 +4,7 @@ from tests.analysis.helpers import analyze_readme
 
 FEATURES = ["Scales recipes to any size.", "Prints shopping lists.", "Works without a network."]
 FEATURE_LIST = "".join(f"- {feature}\n" for feature in FEATURES)
+EXPLAINED_LIST = "".join(f"- Item {index} is explained in several words\n" for index in range(3))
 
 
 def get_features(text, filename="README.md"):
@@ -58,6 +59,12 @@ def test_features_are_limited_to_eight_across_all_groups():
         "Sponsored by Example",
         "And much more!",
         "Guide at https://example.com",
+        "`scale(recipe)`: Returns a scaled copy",
+        "`--servings`: Number of people to cook for",
+        "GET /recipes lists every recipe",
+        "servings (optional): Number of people",
+        "Completion for all of the above",
+        "Does not support imperial units",
     ],
 )
 def test_item_that_is_no_finished_feature_is_left_out(item):
@@ -75,6 +82,65 @@ def test_lists_in_other_sections_are_not_features(heading):
 def test_table_of_contents_is_not_a_feature_list():
     links = "".join(f"- [How to cook dish number {index}](#dish-{index})\n" for index in range(4))
     assert get_features(f"# Quill\n\nIt provides:\n\n{links}") == []
+
+
+@pytest.mark.parametrize(
+    "introduction",
+    ["There are other tools for recipes:", "To add a recipe you need:", "## Directory overview"],
+)
+def test_list_about_something_else_is_not_a_feature_list(introduction):
+    assert get_features(f"# Quill\n\n{introduction}\n\n{EXPLAINED_LIST}") == []
+
+
+def test_reference_list_is_not_a_feature_list():
+    entries = "".join(f"- `field{index}`: is explained in several words\n" for index in range(3))
+    assert get_features(f"# Quill\n\nIt provides:\n\n{entries}") == []
+
+
+def test_first_steps_are_not_features():
+    assert get_features("# Quill\n## Getting started\n### Loading recipes") == []
+
+
+def test_label_of_a_collapsed_block_is_not_a_feature():
+    readme = "# Quill\n## Features\n<details><summary>Click to see all</summary></details>"
+    assert get_features(readme) == []
+
+
+def test_features_come_from_a_captioned_list_under_any_early_heading():
+    readme = f"# Quill\n## In the kitchen\n\nIt has these features:\n\n{FEATURE_LIST}"
+    assert get_features(readme) == FEATURES
+
+
+def test_problem_column_is_left_out():
+    table = "| Problem | Solution |\n|-|-|\n| Too many guests | Scales recipes to any size |"
+    assert get_features(f"# Quill\n## Features\n{table}") == ["Scales recipes to any size."]
+
+
+def test_side_by_side_columns_are_separate_features():
+    table = "| Cook | Shop |\n|-|-|\n| Scales recipes to any party size | Prints shopping lists |"
+    assert get_features(f"# Quill\n## Features\n{table}") == [
+        "Scales recipes to any party size.",
+        "Prints shopping lists.",
+    ]
+
+
+def test_sentence_is_not_split_at_a_plural_noun():
+    features = get_features("# Quill\n\nQuill shares recipes with photos and menus with friends.")
+    assert features == ["Shares recipes with photos and menus with friends."]
+
+
+@pytest.mark.parametrize(
+    ("description", "expected"),
+    [
+        (
+            "A recipe tool. Features include unit, portion and time scaling, shopping lists",
+            ["Unit, portion and time scaling.", "Shopping lists."],
+        ),
+        ("菜谱工具，包含份量换算、购物清单、离线阅读", ["份量换算。", "购物清单。", "离线阅读。"]),
+    ],
+)
+def test_features_come_from_the_description_when_the_readme_has_none(description, expected):
+    assert analyze_readme("# Quill", description=description).deep_dive.core_features == expected
 
 
 def test_single_words_are_joined_to_their_caption():
@@ -116,6 +182,35 @@ def test_use_cases_come_from_lists_examples_and_prompts(body):
 def test_use_case_comes_from_an_audience_clause():
     use_cases = get_use_cases("# Quill\n\nQuill is a recipe tool, ideal for small bakeries.")
     assert use_cases == ["Ideal for small bakeries."]
+
+
+@pytest.mark.parametrize("example", ["```\n{}\n```", '> "{}"'])
+def test_use_case_comes_from_an_example_prompt(example):
+    prompt = "Plan a week of vegetarian dinners."
+    assert get_use_cases(f"# Quill\n## First prompt\n\n{example.format(prompt)}") == [prompt]
+
+
+def test_use_case_comes_from_the_description():
+    analysis = analyze_readme("# Quill", description="A recipe tool for people who bake daily")
+    assert analysis.deep_dive.use_cases == ["For people who bake daily."]
+
+
+def test_negation_after_an_audience_clause_keeps_it():
+    use_cases = get_use_cases("# Quill\n\nA tool, ideal for kitchens that are not online.")
+    assert use_cases == ["Ideal for kitchens that are not online."]
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "It is not ideal for large restaurants.",
+        "Timers are useful when they ring on time.",
+        "## Start\n| I want to | Page |\n|-|-|\n| Set up my device | Guide |",
+        "## Scope\nIt skips rare use cases. We value:\n- Code that is simple",
+    ],
+)
+def test_text_that_only_resembles_a_use_case_is_left_out(body):
+    assert get_use_cases(f"# Quill\n\n{body}") == []
 
 
 def test_use_cases_are_limited_to_five():

@@ -6,7 +6,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from starwake.analysis.manifests import MANIFEST_PARSERS
-from starwake.analysis.markup import MAX_MARKDOWN_LENGTH
+from starwake.analysis.markup import MAX_DELIMITER_COUNT, MAX_LINE_COUNT, MAX_MARKDOWN_LENGTH
 from tests.analysis.helpers import analyze_facts, analyze_readme
 
 SEEDED = settings(derandomize=True, deadline=None, max_examples=150, database=None)
@@ -85,6 +85,22 @@ def test_repetitive_manifest_is_analyzed():
     assert analysis.deep_dive.tech_stack == ["Go"]
 
 
-def test_text_past_the_size_limit_is_ignored():
-    padding = "```\n" + "code\n" * (MAX_MARKDOWN_LENGTH // 5) + "```\n"
-    assert analyze_readme(f"{padding}## Features\n- Prints lists").deep_dive.core_features == []
+@pytest.mark.parametrize(
+    ("filename", "text"),
+    [
+        ("Cargo.toml", "a." * 200 + 'a = 1\n[dependencies]\ntokio = "1"'),
+        ("pubspec.yaml", f"a: [{'[],' * 300}]\ndependencies:\n  dio: any"),
+    ],
+)
+def test_manifest_past_a_nesting_limit_is_skipped(filename, text):
+    assert analyze_facts(language="C", manifests={filename: text}).deep_dive.tech_stack == ["C"]
+
+
+@pytest.mark.parametrize(
+    "padding",
+    ["a" * MAX_MARKDOWN_LENGTH, "a\n" * MAX_LINE_COUNT, "&" * MAX_DELIMITER_COUNT],
+    ids=["characters", "lines", "delimiters"],
+)
+def test_text_past_a_size_limit_is_ignored(padding):
+    analysis = analyze_readme(f"## Features\n- Scales recipes\n\n{padding}\n\n- Prints lists")
+    assert analysis.deep_dive.core_features == ["Scales recipes."]

@@ -30,6 +30,11 @@ def test_leading_name_is_removed(prefix):
     assert summarize_description(description) == STATEMENT
 
 
+@pytest.mark.parametrize("label", ["Quill 2:", "Quill project -", "Quill for macOS and Linux:"])
+def test_leading_name_is_removed_with_its_qualifier(label):
+    assert summarize_description(f"{label} {STATEMENT}") == STATEMENT
+
+
 @pytest.mark.parametrize("subject", ["Quill", "The Sample Quill SDK"])
 def test_name_is_removed_before_a_verb(subject):
     assert (
@@ -45,6 +50,9 @@ def test_name_is_removed_before_a_verb(subject):
         " (see https://example.com)",
         ". Docs: www.example.com",
         ". Please star us!",
+        ". Feel free to contribute.",
+        ". Install with pip install quill.",
+        " (main repository)",
         ", report bugs at https://example.com",
     ],
 )
@@ -59,6 +67,9 @@ def test_links_and_calls_to_action_are_removed(suffix):
         ("The ultimate, blazing-fast CSV parser", "CSV parser."),
         ("A beautiful, typed, and small editor", "A typed and small editor."),
         ("A text editor written with ❤️ in Lua", "A text editor written in Lua."),
+        ("A simple, yet elegant, HTTP library", "A simple HTTP library."),
+        ("A self-hosted and powerful wiki engine", "A self-hosted wiki engine."),
+        ("Lightning-fast, on-device speech engine", "On-device speech engine."),
         ("A small yet powerful HTTP client", "A small HTTP client."),
         (
             "A web framework with expressive, elegant syntax",
@@ -77,6 +88,8 @@ def test_marketing_filler_is_removed_grammatically(description, expected):
         "Note taking app backed by SQLite.",
         "A donation and hiring platform for charities.",
         "A query language that is powerful and typed.",
+        "A facade for the most popular logging tools.",
+        "A model that achieves state-of-the-art results.",
         "iOS client for Node.js servers.",
     ],
 )
@@ -145,6 +158,10 @@ def test_readme_replaces_a_missing_description_or_slogan(description):
 def test_description_that_is_a_statement_outranks_the_readme():
     analysis = analyze_readme("Quill is a tool for cooks.", description=STATEMENT)
     assert analysis.summary == STATEMENT
+
+
+def test_readme_statement_outranks_a_description_of_two_words():
+    assert analyze_readme(STATEMENT, description="Recipe app").summary == STATEMENT
 
 
 def test_unrecognized_first_paragraph_is_the_last_resort():

@@ -83,3 +83,8 @@ def test_languages_and_root_files_give_a_stack_without_manifests():
 def test_only_known_file_names_are_manifests():
     assert is_supported_manifest("Cargo.toml")
     assert not is_supported_manifest("package-lock.json")
+
+
+def test_root_files_name_the_platform():
+    analysis = analyze_facts(language="Swift", root_files=["Package.swift", "Quill.podspec"])
+    assert analysis.deep_dive.tech_stack == ["Swift", "Swift Package Manager", "CocoaPods"]
