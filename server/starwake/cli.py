@@ -1,5 +1,6 @@
 """The `starwake` command."""
 
+import gc
 import logging
 import signal
 from collections.abc import Iterator
@@ -99,6 +100,8 @@ def import_history_command(
     ] = None,
 ) -> None:
     """Backfill past trending lists, so that a new deployment starts with timelines."""
+    # The rows live until the process exits, so collections would only traverse them again.
+    gc.disable()
     with report_errors():
         result = import_history(get_engine(), file, repositories)
     if not result.has_changes:

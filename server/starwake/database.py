@@ -1,10 +1,9 @@
 """The PostgreSQL connection pool."""
 
-from collections.abc import Iterator
 from functools import cache
 
 from sqlalchemy import Engine
-from sqlmodel import Session, create_engine
+from sqlmodel import create_engine
 
 from starwake.config import get_settings
 
@@ -16,6 +15,8 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         database_url,
         pool_pre_ping=True,
+        # A logged SQL error would otherwise name the repository that a user asked for.
+        hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
 
@@ -23,9 +24,3 @@ def create_database_engine(database_url: str) -> Engine:
 @cache
 def get_engine() -> Engine:
     return create_database_engine(get_settings().database_url)
-
-
-def get_session() -> Iterator[Session]:
-    """Yield the session of one request, as a FastAPI dependency."""
-    with Session(get_engine()) as session:
-        yield session

@@ -4,12 +4,18 @@ import datetime as dt
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import ARRAY, BigInteger, Column, DateTime, Enum, Index, String
+from sqlalchemy import ARRAY, BigInteger, Column, Computed, DateTime, Enum, Float, Index, String
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
 ALL_LANGUAGES = ""
 """The `list_language` of the all-languages list, since a primary key column cannot be null."""
+
+TOTAL_SCORE_EXPRESSION = """round((
+    (scores -> 'pain')::numeric + (scores -> 'clarity')::numeric + (scores -> 'value')::numeric
+    + (scores -> 'momentum30')::numeric + (scores -> 'activity')::numeric
+    + (scores -> 'freshness')::numeric
+) / 6, 1)"""
 
 
 class Period(StrEnum):
@@ -21,11 +27,6 @@ class Period(StrEnum):
 class RankingSource(StrEnum):
     GITHUB = "github"
     COMPUTED = "computed"
-
-
-class RunKind(StrEnum):
-    INGEST = "ingest"
-    IMPORT = "import"
 
 
 class RunStatus(StrEnum):
@@ -63,13 +64,9 @@ class Repository(SQLModel, table=True):
     stars_gained_7_days: int | None = None
     stars_gained_30_days: int | None = None
     topics: list[str] = Field(default_factory=list, sa_column=Column(ARRAY(String), nullable=False))
-    license: str | None = None
     is_archived: bool = False
     # True when the API no longer serves the repository: deleted, private or blocked.
     is_unavailable: bool = False
-    created_at: dt.datetime | None = Field(
-        default=None, sa_column=create_timestamp_column(nullable=True)
-    )
     # The day that the columns above describe. Older input never overwrites them.
     recorded_on: dt.date
     enriched_at: dt.datetime | None = Field(
@@ -78,7 +75,12 @@ class Repository(SQLModel, table=True):
 
     # The output of starwake.analysis. The JSON columns have the feed's camelCase keys.
     summary: str
+    # False when `summary` only says that nothing is known.
+    has_summary: bool = True
     scores: dict[str, int] = Field(sa_column=Column(JSONB, nullable=False))
+    total_score: float = Field(
+        default=None, sa_column=Column(Float, Computed(TOTAL_SCORE_EXPRESSION, persisted=True))
+    )
     evidence: dict[str, list[str]] = Field(sa_column=Column(JSONB, nullable=False))
     deep_dive: dict[str, list[str]] = Field(sa_column=Column(JSONB, nullable=False))
     is_provisional: bool = True
@@ -160,22 +162,15 @@ class ObservedDay(SQLModel, table=True):
 
 
 class IngestionRun(SQLModel, table=True):
-    """One ingestion or import.
-
-    A run advances `updated_at` in every transaction that changes served data, so the largest
-    `updated_at` identifies the version of that data.
-    """
+    """One ingestion. `updated_at` is the time of its latest commit."""
 
     __tablename__ = "ingestion_run"
 
     id: int | None = Field(default=None, primary_key=True)
-    kind: RunKind = Field(sa_column=create_enum_column(RunKind))
     # A run is PARTIAL from the commit of its lists until it finishes without an error.
     status: RunStatus = Field(sa_column=create_enum_column(RunStatus))
     started_at: dt.datetime = Field(sa_column=create_timestamp_column(nullable=False))
-    updated_at: dt.datetime = Field(
-        sa_column=Column(DateTime(timezone=True), nullable=False, index=True)
-    )
+    updated_at: dt.datetime = Field(sa_column=create_timestamp_column(nullable=False))
     # Null while the run is in progress, and after it was killed.
     finished_at: dt.datetime | None = Field(
         default=None, sa_column=create_timestamp_column(nullable=True)

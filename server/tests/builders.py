@@ -10,7 +10,6 @@ from starwake.models import (
     RankingSource,
     Repository,
     RepositoryName,
-    RunKind,
     RunStatus,
     TrendingEntry,
     TrendingList,
@@ -80,7 +79,6 @@ def add_list(session, repositories, period=Period.DAILY, list_language=ALL_LANGU
 
 def add_run(session, **columns):
     defaults = {
-        "kind": RunKind.INGEST,
         "status": RunStatus.SUCCEEDED,
         "started_at": NOW,
         "updated_at": NOW,

@@ -7,16 +7,17 @@ from sqlalchemy.dialects import postgresql
 revision = "0001"
 down_revision = None
 
+TOTAL_SCORE_EXPRESSION = """round((
+    (scores -> 'pain')::numeric + (scores -> 'clarity')::numeric + (scores -> 'value')::numeric
+    + (scores -> 'momentum30')::numeric + (scores -> 'activity')::numeric
+    + (scores -> 'freshness')::numeric
+) / 6, 1)"""
+
 
 def upgrade() -> None:
     op.create_table(
         "ingestion_run",
         sa.Column("id", sa.Integer(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum("ingest", "import", name="runkind", native_enum=False, length=16),
-            nullable=False,
-        ),
         sa.Column(
             "status",
             sa.Enum(
@@ -29,9 +30,6 @@ def upgrade() -> None:
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("errors", sa.ARRAY(sa.String()), nullable=False),
         sa.PrimaryKeyConstraint("id"),
-    )
-    op.create_index(
-        op.f("ix_ingestion_run_updated_at"), "ingestion_run", ["updated_at"], unique=False
     )
     op.create_table(
         "observed_day",
@@ -51,14 +49,14 @@ def upgrade() -> None:
         sa.Column("stars_gained_7_days", sa.Integer(), nullable=True),
         sa.Column("stars_gained_30_days", sa.Integer(), nullable=True),
         sa.Column("topics", sa.ARRAY(sa.String()), nullable=False),
-        sa.Column("license", sa.String(), nullable=True),
         sa.Column("is_archived", sa.Boolean(), nullable=False),
         sa.Column("is_unavailable", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("recorded_on", sa.Date(), nullable=False),
         sa.Column("enriched_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("summary", sa.String(), nullable=False),
+        sa.Column("has_summary", sa.Boolean(), nullable=False),
         sa.Column("scores", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("total_score", sa.Float(), sa.Computed(TOTAL_SCORE_EXPRESSION, persisted=True)),
         sa.Column("evidence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("deep_dive", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("is_provisional", sa.Boolean(), nullable=False),
@@ -157,5 +155,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_repository_last_trending_date"), table_name="repository")
     op.drop_table("repository")
     op.drop_table("observed_day")
-    op.drop_index(op.f("ix_ingestion_run_updated_at"), table_name="ingestion_run")
     op.drop_table("ingestion_run")

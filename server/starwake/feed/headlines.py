@@ -83,8 +83,10 @@ def create_headline(kind: HeadlineKind, full_name: str, predicate: str) -> Headl
     return Headline(kind=kind, title=f"{short_name} {predicate}", repo_full_name=full_name)
 
 
-def format_stars(star_count: int) -> str:
-    return f"{star_count:,} new {'star' if star_count == 1 else 'stars'}"
+def format_gain_clause(star_count: int) -> str:
+    """Returns the clause that ends a headline, which is empty where GitHub gave no gain."""
+    noun = "star" if star_count == 1 else "stars"
+    return f" with {star_count:,} new {noun}" if star_count else ""
 
 
 def describe_leader(standing: Standing, has_history: bool) -> Headline:
@@ -96,7 +98,7 @@ def describe_leader(standing: Standing, has_history: bool) -> Headline:
         action = "keeps first place"
     else:
         action = "takes first place"
-    predicate = f"{action} with {format_stars(standing.stars_gained)}"
+    predicate = f"{action}{format_gain_clause(standing.stars_gained)}"
     return create_headline("leader", standing.full_name, predicate)
 
 
@@ -137,11 +139,11 @@ def describe_returns(standings: Sequence[Standing]) -> Iterator[Headline]:
 
 def describe_language_leaders(leaders: Sequence[LanguageLeader]) -> Iterator[Headline]:
     for leader in sorted(leaders, key=lambda item: -item.stars_gained):
-        predicate = f"leads the {leader.language} list with {format_stars(leader.stars_gained)}"
+        predicate = f"leads the {leader.language} list{format_gain_clause(leader.stars_gained)}"
         yield create_headline("languageLeader", leader.full_name, predicate)
 
 
 def describe_ranks(standings: Sequence[Standing]) -> Iterator[Headline]:
     for standing in standings:
-        predicate = f"ranks #{standing.rank} with {format_stars(standing.stars_gained)}"
+        predicate = f"ranks #{standing.rank}{format_gain_clause(standing.stars_gained)}"
         yield create_headline("ranked", standing.full_name, predicate)

@@ -7,13 +7,12 @@ from sqlmodel import func, select
 from starwake.errors import DATABASE_UNAVAILABLE_ERRORS
 from starwake.feed import schemas
 from starwake.feed.queries import open_snapshot
-from starwake.models import IngestionRun, RunKind, RunStatus
+from starwake.models import IngestionRun, RunStatus
 
 
 def fetch_health() -> schemas.Health:
-    """A history import does not count as an ingestion: it says nothing about the worker."""
     statement = select(func.max(IngestionRun.updated_at)).where(
-        IngestionRun.kind == RunKind.INGEST, IngestionRun.status != RunStatus.FAILED
+        IngestionRun.status != RunStatus.FAILED
     )
     try:
         with open_snapshot() as session:

@@ -1,10 +1,8 @@
-"""The operator's picks file, and the rules that fill its collections. No database access."""
+"""The schema of the operator's picks file."""
 
-import re
 import tomllib
-from functools import cached_property
 from pathlib import Path
-from typing import Annotated, Literal, NamedTuple
+from typing import Annotated, Literal
 
 from pydantic import BaseModel, ConfigDict, Field, StringConstraints, field_validator
 
@@ -13,30 +11,9 @@ from starwake.feed.schemas import Score
 DEFAULT_PICKS_PATH = Path(__file__).with_name("picks.toml")
 
 FullName = Annotated[str, StringConstraints(to_lower=True, pattern=r"^[\w.-]+/[\w.-]+$")]
-Keyword = Annotated[str, StringConstraints(to_lower=True, min_length=1)]
+Keyword = Annotated[str, StringConstraints(to_lower=True, pattern=r"^[^\x00]{1,100}$")]
+Limit = Annotated[int, Field(ge=0, le=1_000_000_000)]
 ScoreKey = Literal["pain", "clarity", "value", "momentum30", "activity", "freshness"]
-
-
-class Candidate(NamedTuple):
-    """The values that the rules test. The scores are in the order of schemas.Scores."""
-
-    id: int
-    search_text: str
-    stars: int
-    appearances: int
-    days_since_debut: int | None
-    pain: int
-    clarity: int
-    value: int
-    momentum30: int
-    activity: int
-    freshness: int
-
-    @property
-    def score_sum(self) -> int:
-        return (
-            self.pain + self.clarity + self.value + self.momentum30 + self.activity + self.freshness
-        )
 
 
 class PicksFileModel(BaseModel):
@@ -51,31 +28,19 @@ class CollectionRules(PicksFileModel):
     include: list[FullName] = []
     keywords: list[Keyword] = []
     min_scores: dict[ScoreKey, Score] = {}
-    min_appearances: int = 0
-    max_stars: int | None = None
-    max_days_since_debut: int | None = None
-
-    @cached_property
-    def keyword_pattern(self) -> re.Pattern[str]:
-        """Matches whole keywords, reading a hyphen in one as a hyphen or a space."""
-        alternatives = ("[- ]".join(map(re.escape, word.split("-"))) for word in self.keywords)
-        return re.compile(rf"(?<!\w)(?:{'|'.join(alternatives)})(?!\w)", re.ASCII | re.IGNORECASE)
-
-    def matches_candidate(self, candidate: Candidate) -> bool:
-        return (
-            candidate.appearances >= self.min_appearances
-            and is_within_limit(candidate.stars, self.max_stars)
-            and is_within_limit(candidate.days_since_debut, self.max_days_since_debut)
-            and all(getattr(candidate, key) >= score for key, score in self.min_scores.items())
-            and (
-                not self.keywords or self.keyword_pattern.search(candidate.search_text) is not None
-            )
-        )
+    min_appearances: Limit = 0
+    max_stars: Limit | None = None
+    max_days_since_debut: Limit | None = None
 
 
 class PickRules(PicksFileModel):
     exclude: list[FullName] = []
     collections: list[CollectionRules] = []
+
+    @property
+    def full_names(self) -> list[str]:
+        """Every repository that the file includes or excludes."""
+        return [*self.exclude, *(name for each in self.collections for name in each.include)]
 
     @field_validator("collections")
     @classmethod
@@ -83,10 +48,6 @@ class PickRules(PicksFileModel):
         if len({collection.id for collection in collections}) < len(collections):
             raise ValueError("each collection needs a unique id")
         return collections
-
-
-def is_within_limit(value: int | None, limit: int | None) -> bool:
-    return limit is None or (value is not None and value <= limit)
 
 
 def load_pick_rules(path: Path) -> PickRules:

@@ -1,13 +1,11 @@
 """The session and the queries that several feed routes share."""
 
 import datetime
-from statistics import fmean
 
 from sqlalchemy import ColumnElement, all_, and_, literal
 from sqlmodel import Session, col, func, select
 
 from starwake.database import get_engine
-from starwake.feed.schemas import Scores
 from starwake.models import (
     ALL_LANGUAGES,
     ObservedDay,
@@ -17,9 +15,6 @@ from starwake.models import (
     TrendingList,
     TrendingListItem,
 )
-
-SCORE_COLUMNS = [col(Repository.scores)[key].as_integer() for key in Scores.model_fields]
-TOTAL_SCORE = func.round(sum(SCORE_COLUMNS, literal(0)) / len(SCORE_COLUMNS), 1)
 
 # Joins a repository to its row on the served daily list that `rank_list_language` names.
 IS_CURRENT_RANK = and_(
@@ -71,7 +66,3 @@ def fetch_list_languages(session: Session, period: Period) -> list[str]:
 
 def get_window_start(last_day: datetime.date, day_count: int) -> datetime.date:
     return last_day - datetime.timedelta(days=day_count - 1)
-
-
-def compute_total_score(scores: dict[str, int]) -> float:
-    return round(fmean(scores.values()), 1)

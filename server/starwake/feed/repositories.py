@@ -8,7 +8,6 @@ from starwake.errors import ApiError
 from starwake.feed import schemas
 from starwake.feed.queries import (
     IS_CURRENT_RANK,
-    compute_total_score,
     fetch_latest_day,
     fetch_previous_day,
     get_window_start,
@@ -44,7 +43,7 @@ def fetch_insight(session: Session, repository: Repository) -> schemas.RepoInsig
         language=repository.language,
         stars=repository.stars,
         scores=schemas.Scores.model_validate(repository.scores),
-        total_score=compute_total_score(repository.scores),
+        total_score=repository.total_score,
         evidence=schemas.Evidence.model_validate(repository.evidence),
         is_provisional=repository.is_provisional,
         appearances=repository.appearances,

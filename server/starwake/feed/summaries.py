@@ -6,7 +6,6 @@ from sqlmodel import Session, Text, cast, col, func, select
 
 from starwake.feed.queries import (
     IS_CURRENT_RANK,
-    TOTAL_SCORE,
     fetch_latest_day,
     get_window_start,
     open_snapshot,
@@ -32,7 +31,7 @@ def fetch_summaries_json(session: Session) -> str:
             col(Repository.full_name).label("repoFullName"),
             col(Repository.github_id).label("repoId"),
             col(Repository.summary),
-            TOTAL_SCORE.label("totalScore"),
+            col(Repository.total_score).label("totalScore"),
         )
         .add_columns(
             col(Repository.rank_list_language).label("rankListLanguage"),

@@ -3,7 +3,7 @@
 from sqlmodel import Session, col, select
 
 from starwake.feed import schemas
-from starwake.feed.queries import compute_total_score, fetch_list_languages
+from starwake.feed.queries import fetch_list_languages
 from starwake.models import Period, RankingSource, Repository, TrendingList, TrendingListItem
 
 
@@ -42,6 +42,6 @@ def build_trending_item(item: TrendingListItem, repository: Repository) -> schem
         stars=repository.stars,
         stars_today=item.period_stars,
         scores=schemas.Scores.model_validate(repository.scores),
-        total_score=compute_total_score(repository.scores),
+        total_score=repository.total_score,
         is_provisional=repository.is_provisional,
     )

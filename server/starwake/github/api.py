@@ -13,6 +13,7 @@ from pydantic import TypeAdapter, ValidationError
 from starwake.github.http import HostUnavailableError, RequestError, RetryingClient
 from starwake.github.schemas import (
     Blob,
+    GraphQLError,
     GraphQLResponse,
     ReadmeFile,
     RepositoryDetails,
@@ -24,7 +25,6 @@ from starwake.github.schemas import (
 API_HEADERS = {"Accept": "application/vnd.github+json", "X-GitHub-Api-Version": "2026-03-10"}
 TIMEOUT_STATUSES = (502, 504)
 UNAVAILABLE_STATUSES = (403, 404, 422, 451)
-UNAVAILABLE_ERROR_TYPES = ("NOT_FOUND", "FORBIDDEN")
 # Six weeks always span 30 days.
 STAR_HISTORY_WEEKS = 6
 
@@ -128,7 +128,7 @@ class GitHubApi:
     def query_batch(
         self, selections: Mapping[str, str], model: type[Model]
     ) -> dict[str, Model | None]:
-        """Query each repository's selection in one request, halving the batch on a timeout."""
+        """Query each repository's selection in one request, halving a batch that is too heavy."""
         if not selections:
             return {}
         response = self.client.send(
@@ -138,7 +138,9 @@ class GitHubApi:
             accepted_statuses=TIMEOUT_STATUSES if len(selections) > 1 else (),
         )
         if response.is_success:
-            return parse_batch(parse_response(response, GraphQLResponse), list(selections), model)
+            body = parse_response(response, GraphQLResponse)
+            if len(selections) == 1 or not any(map(is_overload_error, body.errors)):
+                return parse_batch(body, list(selections), model)
 
         items = list(selections.items())
         results: dict[str, Model | None] = {}
@@ -147,6 +149,11 @@ class GitHubApi:
             with suppress(RequestError):
                 results |= self.query_batch(dict(half), model)
         return results
+
+
+def is_overload_error(error: GraphQLError) -> bool:
+    """Return whether `error`, sent under HTTP 200, says that the query was too heavy."""
+    return error.type == "RESOURCE_LIMITS_EXCEEDED" or "timeout" in error.message.lower()
 
 
 def parse_batch(
@@ -163,7 +170,8 @@ def parse_batch(
         alias = f"r{index}"
         node = body.data.get(alias)
         errors = [error for error in body.errors if error.path and error.path[0] == alias]
-        if node is None and errors and errors[0].type in UNAVAILABLE_ERROR_TYPES:
+        # FORBIDDEN is a failed read: an organization can refuse the token on a public repository.
+        if node is None and errors and errors[0].type == "NOT_FOUND":
             results[full_name] = None
         elif node is not None and not errors:
             with suppress(ValidationError):

@@ -100,7 +100,9 @@ class RetryingClient:
             if error.is_rate_limit or self.consecutive_failure_count >= MAX_CONSECUTIVE_FAILURES:
                 raise HostUnavailableError(str(error)) from error
             raise
-        self.consecutive_failure_count = 0
+        # An accepted 502 does not show that the host has recovered.
+        if not response.is_server_error:
+            self.consecutive_failure_count = 0
         return response
 
     def send_once(

@@ -1,7 +1,7 @@
 """The URL and the markup of GitHub's trending page."""
 
 import re
-from dataclasses import dataclass
+from typing import NamedTuple
 from urllib.parse import quote
 
 from bs4 import BeautifulSoup, Tag
@@ -19,8 +19,7 @@ class PageParseError(ValueError):
     """The page is truncated, or its markup is not that of the requested trending list."""
 
 
-@dataclass(frozen=True, slots=True)
-class TrendingRow:
+class TrendingRow(NamedTuple):
     rank: int
     full_name: str
     description: str | None

@@ -7,16 +7,17 @@ import zlib
 from collections import defaultdict
 from collections.abc import Iterator
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, NotRequired
 
 from pydantic import (
     AfterValidator,
-    BaseModel,
     BeforeValidator,
     Field,
     StringConstraints,
+    TypeAdapter,
     ValidationError,
 )
+from typing_extensions import TypedDict
 
 from starwake.github.trending_page import FULL_NAME_PATTERN, TrendingRow
 from starwake.ingestion.lists import ListSnapshot
@@ -52,32 +53,37 @@ Description = Annotated[
 Count = Annotated[int, Field(ge=0, le=10_000_000)]
 
 
-class HistoryLine(BaseModel):
+class HistoryLine(TypedDict):
+    """A TypedDict, because it validates faster than a model."""
+
     date: Annotated[dt.date, Field(ge=GITHUB_LAUNCH_DATE), AfterValidator(reject_future_date)]
     period: Annotated[Period, BeforeValidator(normalize_keyword)]
     list_language: Language | None
     rank: Annotated[int, Field(ge=1, le=10_000)]
     full_name: FullName
-    description: Description | None = None
-    language: Language | None = None
+    description: NotRequired[Description | None]
+    language: NotRequired[Language | None]
     stars: Count
     forks: Count
     period_stars: Count
+
+
+LINE_ADAPTER = TypeAdapter(HistoryLine)
 
 
 def read_history_file(path: Path) -> list[ListSnapshot]:
     """Return one snapshot for each list and day in `path`, or raise HistoryFileError."""
     rows_by_list = defaultdict(list)
     for line in read_lines(path):
-        rows_by_list[line.date, line.period, line.list_language or ALL_LANGUAGES].append(
+        rows_by_list[line["date"], line["period"], line["list_language"] or ALL_LANGUAGES].append(
             TrendingRow(
-                rank=line.rank,
-                full_name=line.full_name,
-                description=line.description or None,
-                language=line.language or None,
-                stars=line.stars,
-                forks=line.forks,
-                period_stars=line.period_stars,
+                rank=line["rank"],
+                full_name=line["full_name"],
+                description=line.get("description") or None,
+                language=line.get("language") or None,
+                stars=line["stars"],
+                forks=line["forks"],
+                period_stars=line["period_stars"],
             )
         )
     if not rows_by_list:
@@ -110,7 +116,7 @@ def read_lines(path: Path) -> Iterator[HistoryLine]:
 
 def parse_line(text: str, location: str) -> HistoryLine:
     try:
-        return HistoryLine.model_validate_json(text.strip())
+        return LINE_ADAPTER.validate_json(text.strip())
     except ValidationError as error:
         raise HistoryFileError(f"{location}: {describe_problem(error)}") from error
 

@@ -13,7 +13,6 @@ from starwake.ingestion.history_file import read_history_file
 from starwake.ingestion.lists import store_lists
 from starwake.ingestion.lock import open_locked_session
 from starwake.ingestion.repositories import find_repositories, store_facts
-from starwake.models import IngestionRun, RunKind, RunStatus
 from starwake.repository_directory import load_repository_facts
 
 
@@ -28,7 +27,6 @@ def import_history(
     engine: Engine, history_path: Path, repositories_directory: Path | None = None
 ) -> ImportResult:
     """Import `history_path`, and enrich from each subdirectory of `repositories_directory`."""
-    started_at = dt.datetime.now(dt.UTC)
     snapshots = read_history_file(history_path)
     paths = sorted(repositories_directory.iterdir()) if repositories_directory else []
     recordings = [load_repository_facts(path) for path in paths if path.is_dir()]
@@ -36,22 +34,10 @@ def import_history(
     with open_locked_session(engine) as session:
         has_list_changes = store_lists(session, snapshots)
         enriched_count = store_recordings(session, recordings)
-        has_changes = has_list_changes or enriched_count > 0
-        if has_changes:
-            finished_at = dt.datetime.now(dt.UTC)
-            session.add(
-                IngestionRun(
-                    kind=RunKind.IMPORT,
-                    status=RunStatus.SUCCEEDED,
-                    started_at=started_at,
-                    updated_at=finished_at,
-                    finished_at=finished_at,
-                )
-            )
         session.commit()
 
     row_count = sum(len(snapshot.rows) for snapshot in snapshots)
-    return ImportResult(row_count, enriched_count, has_changes)
+    return ImportResult(row_count, enriched_count, has_list_changes or enriched_count > 0)
 
 
 def store_recordings(session: Session, recordings: Sequence[RepositoryFacts]) -> int:

@@ -28,17 +28,17 @@ INSERT_REPOSITORY = text("""
     WITH created AS (
         INSERT INTO repository (
             full_name, recorded_on, updated_at, stars, forks, topics, is_archived, is_unavailable,
-            summary, scores, evidence, deep_dive, is_provisional,
+            summary, has_summary, scores, evidence, deep_dive, is_provisional,
             appearances, streak_days, stars_gained_trending
         )
         VALUES (
             :name, :date, :read_at, 0, 0, '{}', false, false,
-            '', '{}', '{}', '{}', true,
+            '', false, '{}', '{}', '{}', true,
             0, 0, 0
         )
         RETURNING id, full_name
     )
-    INSERT INTO repository_name (name, repository_id) SELECT full_name, id FROM created
+    INSERT INTO repository_name (name, repository_id) SELECT lower(full_name), id FROM created
 """)
 CREATE_STAGING_TABLE = text("CREATE TEMPORARY TABLE staged_entry (LIKE trending_entry)")
 ENTRY_KEY = "repository_id, period, list_language, date, is_computed"
@@ -93,6 +93,8 @@ def store_lists(
     ]
     store_observed_days(session, snapshots, [normalize_language(name) for name in unread_lists])
     refresh_records(session)
+    # Until autovacuum runs, the feed's queries would be planned for empty tables.
+    session.connection().execute(text("ANALYZE repository, trending_list_item, observed_day"))
     return any(changes)
 
 
@@ -108,8 +110,8 @@ def find_or_create_repositories(
     """Return a repository for each name. `store_provisional_facts` fills in the new ones."""
     known_names = set(session.exec(select(RepositoryName.name)))
     new_rows = [
-        {"name": name, "date": snapshot.date, "read_at": snapshot.read_at}
-        for name, (_, snapshot) in newest_rows.items()
+        {"name": row.full_name, "date": snapshot.date, "read_at": snapshot.read_at}
+        for name, (row, snapshot) in newest_rows.items()
         if name not in known_names
     ]
     if new_rows:
@@ -213,7 +215,8 @@ def store_observed_days(
         if snapshot.period == Period.DAILY:
             read_lists_by_date[snapshot.date].add(snapshot.list_language)
 
+    stored_days = {day.date: day for day in session.exec(select(ObservedDay))}
     for date, read_lists in read_lists_by_date.items():
-        day = session.get(ObservedDay, date) or ObservedDay(date=date, unread_lists=unread_lists)
+        day = stored_days.get(date) or ObservedDay(date=date, unread_lists=unread_lists)
         day.unread_lists = [name for name in day.unread_lists if name not in read_lists]
         session.add(day)

@@ -35,12 +35,11 @@ def store_facts(repository: Repository, facts: RepositoryFacts, read_at: dt.date
     repository.forks = facts.forks or 0
     repository.stars_gained_30_days = facts.stars_gained_30_days
     repository.topics = list(facts.topics)
-    repository.license = facts.license
     repository.is_archived = facts.is_archived
-    repository.created_at = facts.created_at
     repository.recorded_on = facts.as_of
     repository.enriched_at = read_at if facts.is_enriched else None
     repository.summary = analysis.summary
+    repository.has_summary = analysis.has_summary
     repository.scores = analysis.scores
     repository.evidence = analysis.evidence
     repository.deep_dive = {

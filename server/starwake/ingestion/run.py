@@ -23,7 +23,7 @@ from starwake.ingestion.enrichment import enrich_batch, select_stale_names
 from starwake.ingestion.identity import apply_identity
 from starwake.ingestion.lists import ListSnapshot, store_lists
 from starwake.ingestion.pages import PageResults, read_pages
-from starwake.models import IngestionRun, RankingSource, RunKind, RunStatus
+from starwake.models import IngestionRun, RankingSource, RunStatus
 
 logger = logging.getLogger(__name__)
 
@@ -36,7 +36,7 @@ Sleep = Callable[[float], None]
 def run_ingestion(session: Session, settings: Settings, sleep: Sleep = time.sleep) -> IngestionRun:
     """Run one ingestion on a session that holds the writer lock, and return its row."""
     now = dt.datetime.now(dt.UTC)
-    run = IngestionRun(kind=RunKind.INGEST, status=RunStatus.FAILED, started_at=now, updated_at=now)
+    run = IngestionRun(status=RunStatus.FAILED, started_at=now, updated_at=now)
     commit_run(session, run)
 
     with open_clients(settings, sleep) as (website, api):

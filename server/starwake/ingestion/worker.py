@@ -10,7 +10,7 @@ from sqlmodel import Session, col, select
 from starwake.config import Settings
 from starwake.ingestion.lock import LockUnavailableError, open_locked_session
 from starwake.ingestion.run import run_ingestion
-from starwake.models import IngestionRun, RunKind, RunStatus
+from starwake.models import IngestionRun, RunStatus
 
 logger = logging.getLogger(__name__)
 
@@ -21,10 +21,7 @@ RETRY_INTERVAL = dt.timedelta(minutes=15)
 def is_ingestion_due(session: Session, interval: dt.timedelta) -> bool:
     """Decide from the latest run in the database, so that all workers share one schedule."""
     latest_run = session.exec(
-        select(IngestionRun)
-        .where(IngestionRun.kind == RunKind.INGEST)
-        .order_by(col(IngestionRun.started_at).desc())
-        .limit(1)
+        select(IngestionRun).order_by(col(IngestionRun.started_at).desc()).limit(1)
     ).first()
     if latest_run is None:
         return True

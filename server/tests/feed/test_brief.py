@@ -102,6 +102,12 @@ def test_language_lists_stand_in_for_a_missing_all_languages_list(client, sessio
     assert get_titles(client, "languageLeader") == ["widget leads the Rust list with 100 new stars"]
 
 
+def test_headline_leaves_out_a_gain_of_zero(client, session):
+    add_entry(session, add_repository(session), period_stars=0)
+
+    assert get_titles(client, "leader") == ["widget leads the list"]
+
+
 def test_brief_links_to_the_neighbouring_observed_days(client, add_history):
     add_history("quill", {5: 1, 2: 1, 0: 1})
 

@@ -2,7 +2,7 @@ import datetime
 
 import time_machine
 
-from starwake.models import RunKind, RunStatus
+from starwake.models import RunStatus
 from tests.builders import NOW, add_run
 
 
@@ -10,7 +10,6 @@ def test_health_gives_the_age_of_the_last_good_ingestion(client, session):
     later = NOW + datetime.timedelta(minutes=10)
     add_run(session)
     add_run(session, status=RunStatus.FAILED, updated_at=later)
-    add_run(session, kind=RunKind.IMPORT, updated_at=later)
 
     with time_machine.travel(later, tick=False):
         assert client.get("/health").json() == {

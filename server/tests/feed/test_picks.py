@@ -40,6 +40,9 @@ def get_picked_names(client, *collection_rules, exclude=()):
             {"first_trending_date": days_ago(7)},
             {"first_trending_date": days_ago(8)},
         ),
+        ({"keywords": ["笔记"]}, {"summary": "本地笔记工具"}, {}),
+        ({"min_scores": {"pain": 7, "value": 6}}, {}, {"scores": SCORES | {"value": 5}}),
+        ({}, {}, {"has_summary": False}),
         ({}, {}, {"is_archived": True}),
         ({}, {}, {"is_unavailable": True}),
         ({}, {"last_trending_date": days_ago(1)}, {"last_trending_date": days_ago(2)}),
@@ -59,6 +62,13 @@ def test_best_score_goes_to_the_first_collection_only(client, add_candidate):
     add_candidate("acme/best", scores=SCORES | {"value": 10})
 
     assert get_picked_names(client, {"size": 1}, {"size": 2}) == [["acme/best"], ["acme/good"]]
+
+
+def test_collection_is_filled_past_excluded_matches(client, add_candidate):
+    add_candidate("acme/spam", stars=2)
+    add_candidate("acme/good", stars=1)
+
+    assert get_picked_names(client, {"size": 1}, exclude=["acme/spam"]) == [["acme/good"]]
 
 
 def test_included_repository_comes_first_whatever_the_rules(client, add_candidate):

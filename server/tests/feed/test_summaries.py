@@ -21,6 +21,12 @@ def test_summaries_leave_out_unavailable_repositories(client, session):
     assert get_names(client) == []
 
 
+def test_summaries_list_a_repository_of_which_nothing_is_known(client, session):
+    add_entry(session, add_repository(session, last_trending_date=TODAY, has_summary=False))
+
+    assert get_names(client) == ["acme/widget"]
+
+
 def test_body_built_by_the_database_matches_the_schema(client, session):
     add_entry(session, add_repository(session, last_trending_date=TODAY, summary='"引号" \\'))
 

@@ -1,5 +1,4 @@
 import json
-from dataclasses import replace
 
 import pytest
 from hypothesis import given
@@ -52,7 +51,7 @@ def test_path_uses_the_language_slug(period, language, expected_path):
 
 @given(st.lists(rows, max_size=5), st.sampled_from(Period))
 def test_rows_are_parsed_in_page_order(unranked_rows, period):
-    expected_rows = [replace(row, rank=rank) for rank, row in enumerate(unranked_rows, start=1)]
+    expected_rows = [row._replace(rank=rank) for rank, row in enumerate(unranked_rows, start=1)]
 
     html = render_page(expected_rows, period)
 

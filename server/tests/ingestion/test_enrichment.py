@@ -32,7 +32,6 @@ def test_repository_gets_the_facts_of_the_api(github, ingest):
         "stars": 4321,
         "stars_gained_30_days": 300,
         "topics": ["widgets"],
-        "license": "MIT",
         "is_provisional": False,
     }
 
@@ -132,10 +131,47 @@ def test_api_failure_leaves_a_listed_provisional_repository(github, ingest, resp
     assert (repository.is_provisional, repository.is_unavailable) == (True, False)
 
 
-def test_repository_that_times_out_does_not_fail_its_batch(github, ingest):
+def build_error_response(data=None, **error):
+    return 200, json.dumps({"data": data, "errors": [error]})
+
+
+def test_repository_whose_owner_refuses_the_token_stays_available(github, ingest):
+    github.add_repository("acme/widget")
+    response = build_error_response(
+        {"r0": None}, type="FORBIDDEN", path=["r0"], message="IP allow list enabled"
+    )
+    github.intercept = lambda path, _body: response if path == "/graphql" else None
+
+    ingest()
+
+    assert not load_repository().is_unavailable
+
+
+def test_api_outage_stops_the_enrichment_after_three_repositories(github, ingest, waits):
+    for index in range(40):
+        github.add_repository(f"acme/project-{index}")
+    github.intercept = lambda _path, body: (502, "") if "stargazerCount" in body else None
+
+    ingest()
+
+    assert [wait for wait in waits if wait] == [2, 4, 8] * 3
+
+
+@pytest.mark.parametrize(
+    "response",
+    [
+        (502, ""),
+        build_error_response(message="Something went wrong. This may be the result of a timeout."),
+        build_error_response({}, type="RESOURCE_LIMITS_EXCEEDED", message="Limits exceeded."),
+    ],
+    ids=["bad gateway", "timeout under HTTP 200", "resource limits"],
+)
+def test_heavy_repository_does_not_fail_its_batch(github, ingest, response):
     for name in ("first", "huge", "third", "fourth"):
         github.add_repository(f"acme/{name}")
-    github.intercept = lambda _path, body: (502, "") if "huge" in body else None
+    github.intercept = lambda _path, body: (
+        response if "huge" in body and "stargazerCount" in body else None
+    )
 
     run = ingest()
 

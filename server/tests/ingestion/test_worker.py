@@ -13,7 +13,7 @@ from sqlalchemy import text
 from starwake.ingestion.lock import open_locked_session
 from starwake.ingestion.run import ENRICHMENT_BATCH_SIZE
 from starwake.ingestion.worker import ingest_if_due, is_ingestion_due
-from starwake.models import IngestionRun, Repository, RunKind, RunStatus
+from starwake.models import IngestionRun, Repository, RunStatus
 from tests.builders import add_run
 from tests.ingestion.helpers import build_line, dump_tables, load_all, load_names
 
@@ -120,7 +120,6 @@ def test_lock_is_released_after_an_exception(engine):
     [
         (59, {}, False),
         (61, {}, True),
-        (1, {"kind": RunKind.IMPORT}, True),
         (14, {"status": RunStatus.FAILED}, False),
         (16, {"status": RunStatus.FAILED}, True),
         (16, {"status": RunStatus.PARTIAL, "finished_at": None}, True),
