@@ -19,6 +19,12 @@ async function fillForm(route, params, label, text) {
   return app;
 }
 
+function waitForSheetToClose() {
+  return waitFor(() =>
+    expect(screen.queryByLabelText('Close')).not.toBeOnTheScreen(),
+  );
+}
+
 function expectRepositoryScreen({navigation}, params) {
   return waitFor(() =>
     expect(navigation.getCurrentRoute()).toMatchObject({
@@ -48,6 +54,7 @@ describe('NewRepository', () => {
     const app = await fillName('tools');
     await pressButton('Owner: sample-dev');
     await pressButton('acme');
+    await waitForSheetToClose();
     await pressButton('Create repository');
     await expectRepositoryScreen(app, {repoFullName: 'acme/tools'});
   });
@@ -109,6 +116,7 @@ test('a new file at a path in use is refused beside the path', async () => {
   await fillForm('NewFile', params, 'File path', 'README.md');
   await pressButton('Review and commit');
   await pressButton('Commit');
+  await waitForSheetToClose();
   expect(
     await screen.findByText('README.md already exists on main'),
   ).toBeOnTheScreen();
