@@ -67,11 +67,19 @@ function CommitBar({
     onPathError: showPathError,
   });
 
+  // A commit can fail after its sheet was closed. The screen shows a path error itself.
+  const {error, clearError} = commit.write;
+  const showsError = !change && error && error.field !== 'path';
+
+  function dismissSheet() {
+    return sheet.close().then(clearError);
+  }
+
   function openSheet() {
     const createdChange = createChange();
     if (createdChange) {
       Keyboard.dismiss();
-      commit.write.clearError();
+      clearError();
       sheet.open(createdChange);
     }
   }
@@ -80,8 +88,7 @@ function CommitBar({
     <>
       {!isHidden && (
         <ActionBar>
-          {/* A commit can fail after its sheet was closed. */}
-          {!change && commit.write.error && <WriteError write={commit.write} />}
+          {showsError && <WriteError write={commit.write} />}
           <Button
             variant={variant}
             icon="git-commit"
@@ -94,15 +101,12 @@ function CommitBar({
       )}
       <CommitSheet
         isOpen={sheet.isOpen}
-        onClose={() => {
-          sheet.handleClosed();
-          commit.write.clearError();
-        }}
+        onClose={sheet.handleClosed}
         change={change}
         commit={commit}
         reloadLabel={reloadLabel}
-        onReload={() => sheet.close().then(onReload)}
-        onLeave={sheet.close}
+        onReload={() => dismissSheet().then(onReload)}
+        onLeave={dismissSheet}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {TEST_TOKENS} from '../../../dev/test_logins';
 import {renderApp} from '../../support/render_app';
 import {setUpTestServers} from '../../support/test_servers';
@@ -9,7 +9,7 @@ const servers = setUpTestServers();
 
 const findEditor = () => screen.findByLabelText('File contents');
 const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
+  fireEvent.press(await screen.findByLabelText(name));
 
 function openEditor(params, token = TEST_TOKENS.main) {
   return renderApp(servers, {
@@ -84,6 +84,21 @@ test('text typed during a slow commit stays as a draft', async () => {
   await screen.findByText('Committed to main');
   await navigate('EditFile', PARAMS);
   expect(await findEditor()).toHaveDisplayValue('Edited again');
+});
+
+test('a commit that fails after its sheet was closed says so', async () => {
+  await openCommitSheet();
+  servers.github.injectFault({
+    method: 'PUT',
+    fault: 'validation',
+    message: 'Refused',
+  });
+  await pressButton('Commit');
+  await pressButton('Close');
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Close')).not.toBeOnTheScreen(),
+  );
+  expect(await screen.findByText('Refused')).toBeOnTheScreen();
 });
 
 test('a commit needs a message', async () => {

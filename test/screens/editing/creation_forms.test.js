@@ -7,7 +7,7 @@ const NAME = 'acme/pagefold';
 const servers = setUpTestServers();
 
 const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
+  fireEvent.press(await screen.findByLabelText(name));
 
 async function fillForm(route, params, label, text) {
   const app = await renderApp(servers, {
@@ -53,7 +53,7 @@ describe('NewRepository', () => {
   test('an organization can be the owner', async () => {
     const app = await fillName('tools');
     await pressButton('Owner: sample-dev');
-    await pressButton('acme');
+    fireEvent.press(await screen.findByText('acme'));
     await waitForSheetToClose();
     await pressButton('Create repository');
     await expectRepositoryScreen(app, {repoFullName: 'acme/tools'});
