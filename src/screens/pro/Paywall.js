@@ -99,8 +99,8 @@ const Offer = observer(function Offer() {
       <View>
         {product && (
           <Text variant="meta" color="muted" style={styles.centered}>
-            Renews at {product.price} a {product.period} unless you cancel in{' '}
-            {storeName} 24 hours or more before the renewal.
+            Renews automatically at {product.price} a {product.period} unless
+            you cancel in {storeName} 24 hours or more before the renewal.
           </Text>
         )}
         <PaywallLinks showsManageLink />
