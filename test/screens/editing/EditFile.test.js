@@ -8,8 +8,11 @@ const PARAMS = {repoFullName: NAME, branch: 'main', path: 'README.md'};
 const servers = setUpTestServers();
 
 const findEditor = () => screen.findByLabelText('File contents');
-const pressButton = async name =>
+
+// `fireEvent` returns the handler's promise, which must not be awaited while a reply is held back.
+async function pressButton(name) {
   fireEvent.press(await screen.findByLabelText(name));
+}
 
 function openEditor(params, token = TEST_TOKENS.main) {
   return renderApp(servers, {
