@@ -41,11 +41,20 @@ API_ENTRY = re.compile(
     r"[\w.:]+\([^()]*\)(?:\W|$)|--?[a-z]|(?:GET|POST|PUT|PATCH|DELETE) /"
     r"|\w+:? \((?:optional|required|str|string|int|number|bool|boolean|default)\b"
 )
+OPTION = re.compile(r"--?[a-z]")
+REFERENCE_COLUMN = re.compile(
+    "flags?|options?|param(?:eter)?s?|arguments?|variable|endpoint|default|required|参数",
+    re.I,
+)
+BENCHMARK_RESULT = re.compile(r"\d\.\d+%.+\d\.\d+%")
 DISCLOSURE_LABEL = compile_phrases("expand, click, ^show, ^more", "展开, 点击")
 LIMITATION = re.compile(
-    r"does(?: not|n['’]t) (?:yet )?(?:include|support|have)|not yet supported", re.I
+    r"does(?: not|n['’]t) (?:yet )?(?:include|support|have)|not yet supported|\bis not an? [^,;:]+$",
+    re.I,
 )
 CROSS_REFERENCE = re.compile(r"\b(?:the|listed|shown|described|see) (?:above|below)\b", re.I)
+REMARKS = (BENCHMARK_RESULT, LIMITATION, CROSS_REFERENCE)
+DANGLING_END = re.compile(r",? (?:and|or|including|such as):?$")
 COMMAND_ARGUMENT = re.compile(r" \[[^\[\]]*\]")
 DETAIL_COLUMN = compile_phrases(
     "description, details?, what, does, purpose, summary, covers, benefits?",
@@ -68,6 +77,8 @@ def get_first_sentences(text: str) -> str:
 
 
 def join_label(label: str, detail: str) -> str:
+    if OPTION.match(label):
+        return ""
     label = COMMAND_ARGUMENT.sub("", label).strip(EDGE_PUNCTUATION + ".。!")
     detail = get_first_sentences(detail.strip(EDGE_PUNCTUATION + ".。"))
     if not label or not detail or get_comparison_key(detail) == get_comparison_key(label):
@@ -135,7 +146,7 @@ def is_side_by_side(listing: Listing) -> bool:
 
 
 def describe_listing(listing: Listing) -> list[str]:
-    if listing.is_table_of_contents:
+    if listing.is_table_of_contents or any(map(REFERENCE_COLUMN.fullmatch, listing.header)):
         return []
     rows = listing.rows[:MAX_LISTING_ROW_COUNT]
     if is_side_by_side(listing):
@@ -209,11 +220,11 @@ def format_item(text: str) -> str:
     text = FOOTNOTE.sub("", ITEM_MARKER.sub("", text))
     if EMPTY_PHRASE.match(text) or URL.search(text) or NOTICE.search(text):
         return ""
-    if API_ENTRY.match(text) or CROSS_REFERENCE.search(text) or LIMITATION.search(text):
+    if API_ENTRY.match(text) or any(pattern.search(text) for pattern in REMARKS):
         return ""
     if INSTRUCTION.search(text) or COMMAND_LINE.search(text) or not any(map(str.isalpha, text)):
         return ""
-    return fit_sentence(remove_filler(re.sub(r",? (?:and|or)$", "", text)), MAX_ITEM_LENGTH)
+    return fit_sentence(remove_filler(DANGLING_END.sub("", text)), MAX_ITEM_LENGTH)
 
 
 def format_items(texts: Iterable[str]) -> list[str]:

@@ -145,7 +145,7 @@ TOOLING = """
     */go-cmp criterion insta sphinx* mkdocs* setuptools* wheel pip build twine typing-* *polyfill*
     *lombok golang.org/x/* importlib-* exceptiongroup tomli colorama packaging six @babel/* babel-*
     *webpack* *-loader esbuild vite rollup postcss* bandit *dotenv* certifi cc cupertino_icons
-    path_provider flutter_localizations gulp* grunt* del rimraf react-dom
+    path_provider flutter_localizations gulp* grunt* del rimraf react-dom *-parent
 """
 
 ROOT_FILE_TECHNOLOGIES = {

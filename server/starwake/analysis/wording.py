@@ -50,7 +50,7 @@ OPERATING_VERB = compile_phrases(
     check, keep, provide, help, creat(?:e|ing), connect, [gs]etting, updating, starting, working,
     booting, restoring, migrating""",
 )
-NOT_A_TASK = compile_phrases("is, are, will, demo, things, ^watch")
+NOT_A_TASK = compile_phrases("is, are, will, demo, things, test app, mappings, shortcuts, ^watch")
 GERUND_PHRASE = re.compile(
     r"(?!\w*thing|[Ee]xisting|During)\w{3,}ing \w|[\w-]+ \w{3,}ing(?: \(|\.?$)"
 )

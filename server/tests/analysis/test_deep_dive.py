@@ -65,6 +65,8 @@ def test_features_are_limited_to_eight_across_all_groups():
         "servings (optional): Number of people",
         "Completion for all of the above",
         "Does not support imperial units",
+        "Quill is not a meal planner",
+        "Scores 67.9% on one benchmark and 63.2% on another",
     ],
 )
 def test_item_that_is_no_finished_feature_is_left_out(item):
@@ -95,6 +97,17 @@ def test_list_about_something_else_is_not_a_feature_list(introduction):
 def test_reference_list_is_not_a_feature_list():
     entries = "".join(f"- `field{index}`: is explained in several words\n" for index in range(3))
     assert get_features(f"# Quill\n\nIt provides:\n\n{entries}") == []
+
+
+@pytest.mark.parametrize(("column", "name"), [("Flag", "servings"), ("Name", "`--servings`")])
+def test_table_of_options_is_not_a_feature_list(column, name):
+    table = f"| {column} | Description |\n|-|-|\n| {name} | Number of people to cook for |"
+    assert get_features(f"# Quill\n## Commands\n{table}") == []
+
+
+def test_lead_in_to_a_nested_list_is_trimmed():
+    readme = "## Features\n- Prints lists for every shop you visit, including\n  - Markets"
+    assert get_features(readme) == ["Prints lists for every shop you visit."]
 
 
 def test_first_steps_are_not_features():
