@@ -49,7 +49,8 @@ REFERENCE_COLUMN = re.compile(
 BENCHMARK_RESULT = re.compile(r"\d\.\d+%.+\d\.\d+%")
 DISCLOSURE_LABEL = compile_phrases("expand, click, ^show, ^more", "展开, 点击")
 LIMITATION = re.compile(
-    r"does(?: not|n['’]t) (?:yet )?(?:include|support|have)|not yet supported|\bis not an? [^,;:]+$",
+    r"does(?: not|n['’]t) (?:yet )?(?:include|support|have)|not yet supported"
+    r"|\bis not an? [^,;:]+$",
     re.I,
 )
 CROSS_REFERENCE = re.compile(r"\b(?:the|listed|shown|described|see) (?:above|below)\b", re.I)
