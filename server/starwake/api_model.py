@@ -17,5 +17,5 @@ class ErrorResponse(ApiModel):
 
 
 def describe_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:
-    """Returns the `responses` argument of a route that can fail with `status_codes`."""
+    """Return the `responses` argument of a route that can fail with `status_codes`."""
     return {status_code: {"model": ErrorResponse} for status_code in status_codes}

@@ -8,6 +8,8 @@ from sqlmodel import create_engine
 from starwake.config import get_settings
 
 CONNECT_TIMEOUT_SECONDS = 3
+# The writer lock's connection is idle for minutes while pages are read, and a NAT could drop it.
+KEEPALIVE_IDLE_SECONDS = 60
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -17,7 +19,10 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         # A logged SQL error would otherwise name the repository that a user asked for.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "keepalives_idle": KEEPALIVE_IDLE_SECONDS,
+        },
     )
 
 

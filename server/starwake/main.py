@@ -19,7 +19,7 @@ MAX_REQUEST_BODY_BYTES = 4096
 
 
 def disable_client_address_logs() -> None:
-    """Silences uvicorn's access log, and its WebSocket handshake lines in the error log."""
+    """Silence uvicorn's access log, and its WebSocket handshake lines in the error log."""
     access_logger = logging.getLogger("uvicorn.access")
     access_logger.handlers.clear()
     access_logger.propagate = False

@@ -11,6 +11,9 @@ from sqlmodel import Field, SQLModel
 ALL_LANGUAGES = ""
 """The `list_language` of the all-languages list, since a primary key column cannot be null."""
 
+RECENT_WINDOW_DAYS = 180
+"""A repository that trended within this many days is in /summaries, and is kept enriched."""
+
 TOTAL_SCORE_EXPRESSION = """round((
     (scores -> 'pain')::numeric + (scores -> 'clarity')::numeric + (scores -> 'value')::numeric
     + (scores -> 'momentum30')::numeric + (scores -> 'activity')::numeric

@@ -7,11 +7,11 @@ from concurrent.futures import ThreadPoolExecutor
 
 import httpx
 import pytest
-from tenacity import Retrying, retry_if_not_result, stop_after_delay, wait_fixed
 
 from benchmarks.processes import HOST, run_uvicorn
 from tests.builders import add_list, add_repository
 from tests.database_proxy import run_database_proxy
+from tests.polling import wait_until
 
 WEBSOCKET_HEADERS = {
     "Connection": "Upgrade",
@@ -19,12 +19,6 @@ WEBSOCKET_HEADERS = {
     "Sec-WebSocket-Version": "13",
     "Sec-WebSocket-Key": "AAAAAAAAAAAAAAAAAAAAAA==",
 }
-
-
-def wait_until(condition):
-    Retrying(retry=retry_if_not_result(bool), stop=stop_after_delay(30), wait=wait_fixed(0.02))(
-        condition
-    )
 
 
 def fetch_uncached_status(client):

@@ -1,6 +1,6 @@
 """Queries behind the daily brief."""
 
-import datetime
+import datetime as dt
 from functools import cache
 
 from sqlalchemy import Date, Executable, bindparam, exists
@@ -18,8 +18,8 @@ from starwake.feed.queries import (
 from starwake.models import ALL_LANGUAGES, ObservedDay, Period, Repository, TrendingEntry
 
 
-def fetch_brief(session: Session, requested_day: datetime.date | None) -> schemas.DailyBrief:
-    """Returns the brief of a day. An unobserved day has no items, but names its neighbours."""
+def fetch_brief(session: Session, requested_day: dt.date | None) -> schemas.DailyBrief:
+    """Return the brief of a day. An unobserved day has no items, but names its neighbours."""
     day = requested_day or fetch_latest_day(session)
     if day is None:
         return schemas.DailyBrief(date=None, previous_date=None, next_date=None, items=[])
@@ -38,9 +38,7 @@ def fetch_brief(session: Session, requested_day: datetime.date | None) -> schema
     )
 
 
-def fetch_standings(
-    session: Session, day: datetime.date, previous_day: datetime.date | None
-) -> list[Standing]:
+def fetch_standings(session: Session, day: dt.date, previous_day: dt.date | None) -> list[Standing]:
     parameters = {"day": day, "previous_day": previous_day}
     rows = session.connection().execute(build_standings_statement(), parameters)
     return [Standing(**row) for row in rows.mappings()]
@@ -48,7 +46,7 @@ def fetch_standings(
 
 @cache
 def build_standings_statement() -> Executable:
-    """Counts streaks and absences in observed days, so an outage neither breaks nor adds one."""
+    """Count streaks and absences in observed days, so an outage neither breaks nor adds one."""
     day = bindparam("day", type_=Date)
     previous_day = bindparam("previous_day", type_=Date)
     earlier = aliased(TrendingEntry)
@@ -71,7 +69,7 @@ def build_standings_statement() -> Executable:
     )
     earlier_streak_days = select(func.count()).where(
         is_earlier_entry,
-        earlier.date > func.coalesce(last_absent_day.scalar_subquery(), datetime.date.min),
+        earlier.date > func.coalesce(last_absent_day.scalar_subquery(), dt.date.min),
     )
     absence_days = select(func.count()).where(
         is_earlier_day, ObservedDay.date > last_entry_day.scalar_subquery()
@@ -95,7 +93,7 @@ def build_standings_statement() -> Executable:
     )
 
 
-def fetch_language_leaders(session: Session, day: datetime.date) -> list[LanguageLeader]:
+def fetch_language_leaders(session: Session, day: dt.date) -> list[LanguageLeader]:
     rows = session.exec(
         select(Repository.full_name, TrendingEntry.list_language, TrendingEntry.period_stars)
         .join(TrendingEntry)

@@ -42,7 +42,7 @@ class LanguageLeader:
 def build_headlines(
     standings: Sequence[Standing], language_leaders: Sequence[LanguageLeader], has_history: bool
 ) -> list[Headline]:
-    """Returns up to MAX_HEADLINES headlines, each about a different repository.
+    """Return up to MAX_HEADLINES headlines, each about a different repository.
 
     `standings` is in rank order. `has_history` is False on the first observed day, when no
     entry can be called a debut or a change of leader.
@@ -84,7 +84,7 @@ def create_headline(kind: HeadlineKind, full_name: str, predicate: str) -> Headl
 
 
 def format_gain_clause(star_count: int) -> str:
-    """Returns the clause that ends a headline, which is empty where GitHub gave no gain."""
+    """Return the clause that ends a headline, which is empty where GitHub gave no gain."""
     noun = "star" if star_count == 1 else "stars"
     return f" with {star_count:,} new {noun}" if star_count else ""
 

@@ -1,6 +1,6 @@
 """State of the database and of ingestion."""
 
-import datetime
+import datetime as dt
 
 from sqlmodel import func, select
 
@@ -16,12 +16,12 @@ def fetch_health() -> schemas.Health:
     )
     try:
         with open_snapshot() as session:
-            ingested_at: datetime.datetime | None = session.exec(statement).one()
+            ingested_at: dt.datetime | None = session.exec(statement).one()
     except DATABASE_UNAVAILABLE_ERRORS:
         return schemas.Health(
             database="unavailable", last_ingestion_at=None, last_ingestion_age_seconds=None
         )
-    now = datetime.datetime.now(datetime.UTC)
+    now = dt.datetime.now(dt.UTC)
     return schemas.Health(
         database="ok",
         last_ingestion_at=ingested_at,

@@ -1,6 +1,6 @@
 """Language trends, counted on the all-languages daily list."""
 
-import datetime
+import datetime as dt
 from collections import Counter
 from dataclasses import dataclass
 
@@ -31,7 +31,7 @@ def fetch_language_trends(session: Session) -> schemas.LanguageTrends:
     if end_date is None:
         return schemas.LanguageTrends(start_date=None, end_date=None, items=[])
     week = fetch_week(session, end_date)
-    previous_week = fetch_week(session, end_date - datetime.timedelta(days=WEEK_DAYS))
+    previous_week = fetch_week(session, end_date - dt.timedelta(days=WEEK_DAYS))
     list_languages = fetch_list_languages(session, Period.DAILY)
     items = [
         schemas.LanguageTrend(
@@ -49,7 +49,7 @@ def fetch_language_trends(session: Session) -> schemas.LanguageTrends:
     )
 
 
-def fetch_week(session: Session, end_date: datetime.date) -> Week:
+def fetch_week(session: Session, end_date: dt.date) -> Week:
     rows = session.exec(
         select(col(TrendingEntry.date), Repository.language)
         .join(Repository)
@@ -65,7 +65,7 @@ def fetch_week(session: Session, end_date: datetime.date) -> Week:
 
 
 def compute_change(language: str, week: Week, previous_week: Week) -> int | None:
-    """Scales the previous count to the same number of days, so an outage is not a trend."""
+    """Scale the previous count to the same number of days, so an outage is not a trend."""
     if previous_week.observed_day_count < MIN_COMPARABLE_DAYS:
         return None
     scale = week.observed_day_count / previous_week.observed_day_count

@@ -1,6 +1,6 @@
 """Validated parameters of the feed routes."""
 
-import datetime
+import datetime as dt
 from typing import Annotated
 from urllib.parse import parse_qs
 
@@ -43,7 +43,7 @@ LanguageParameter = Annotated[str, Depends(parse_language)]
 PeriodParameter = Annotated[Period, BeforeValidator(lambda text: text.strip().lower() or "daily")]
 DaysParameter = Annotated[int, Query(ge=1, le=366)]
 DateParameter = Annotated[
-    datetime.date | None,
+    dt.date | None,
     BeforeValidator(lambda text: text.strip() or None),
     Query(description="UTC day. Defaults to the latest observed day."),
 ]

@@ -1,6 +1,6 @@
 """Fills the collections of the picks file."""
 
-import datetime
+import datetime as dt
 import json
 import re
 from itertools import chain, islice
@@ -47,6 +47,10 @@ SELECT_MATCHING_IDS = text("""
     )
     ORDER BY index
 """)
+SELECT_PICKS = text("""
+    SELECT id, full_name AS repo_full_name, github_id AS repo_id, summary, language, total_score
+    FROM repository WHERE id = ANY(CAST(:ids AS integer[]))
+""")
 
 
 def fetch_picks(session: Session, rules: PickRules) -> schemas.Picks:
@@ -74,7 +78,7 @@ def fetch_picks(session: Session, rules: PickRules) -> schemas.Picks:
 def assign_repositories(
     rules: PickRules, matching_id_lists: list[list[int]], ids_by_name: dict[str, int]
 ) -> list[list[int]]:
-    """Returns the repository ids of each collection: included ones, then the first matches."""
+    """Return the repository ids of each collection: included ones, then the first matches."""
     excluded_ids = {ids_by_name[name] for name in rules.exclude if name in ids_by_name}
     used_ids = set(ids_by_name.values())
     id_lists = []
@@ -87,9 +91,7 @@ def assign_repositories(
     return id_lists
 
 
-def fetch_matching_ids(
-    session: Session, rules: PickRules, last_day: datetime.date
-) -> list[list[int]]:
+def fetch_matching_ids(session: Session, rules: PickRules, last_day: dt.date) -> list[list[int]]:
     conditions = []
     # Enough matches to fill a collection even if the named and earlier picks are all among them.
     max_count = len(rules.full_names)
@@ -115,7 +117,7 @@ def build_condition(collection: CollectionRules) -> dict[str, object]:
 
 
 def build_keyword_pattern(keywords: list[str]) -> str | None:
-    """Matches whole keywords, reading a hyphen in one as a hyphen or a space."""
+    """Match whole keywords, reading a hyphen in one as a hyphen or a space."""
     alternatives = "|".join("[- ]".join(map(re.escape, word.split("-"))) for word in keywords)
     return f"(?:^|[^a-z0-9_])(?:{alternatives})(?:[^a-z0-9_]|$)" if keywords else None
 
@@ -132,15 +134,5 @@ def fetch_ids_by_name(session: Session, rules: PickRules) -> dict[str, int]:
 
 
 def fetch_picks_by_id(session: Session, ids: list[int]) -> dict[int, schemas.Pick]:
-    statement = (
-        select(col(Repository.id), col(Repository.full_name).label("repo_full_name"))
-        .add_columns(
-            col(Repository.github_id).label("repo_id"),
-            col(Repository.summary),
-            col(Repository.language),
-            col(Repository.total_score),
-        )
-        .where(col(Repository.id).in_(ids))
-    )
-    rows = session.connection().execute(statement).mappings()
-    return {row["id"]: schemas.Pick.model_validate(row) for row in rows}
+    rows = session.connection().execute(SELECT_PICKS, {"ids": ids})
+    return {row.id: schemas.Pick.model_validate(row._asdict()) for row in rows}

@@ -1,6 +1,6 @@
 """Insight, rank history and deep dive of one repository."""
 
-import datetime
+import datetime as dt
 
 from sqlmodel import Session, col, select
 
@@ -8,6 +8,7 @@ from starwake.errors import ApiError
 from starwake.feed import schemas
 from starwake.feed.queries import (
     IS_CURRENT_RANK,
+    IS_LIST_OUTDATED,
     fetch_latest_day,
     fetch_previous_day,
     get_window_start,
@@ -25,7 +26,7 @@ from starwake.models import (
 
 
 def fetch_repository(session: Session, full_name: str) -> Repository:
-    """Finds a repository by its current name or a former one, in any letter case."""
+    """Find a repository by its current name or a former one, in any letter case."""
     repository = session.exec(
         select(Repository).join(RepositoryName).where(RepositoryName.name == full_name.lower())
     ).first()
@@ -58,17 +59,23 @@ def fetch_insight(session: Session, repository: Repository) -> schemas.RepoInsig
 
 
 def fetch_recent_ranks(session: Session, repository: Repository) -> tuple[int | None, int | None]:
-    """Returns the ranks on the served daily list and on that list's previous observed day."""
+    """Return the ranks on the current daily list and on that list's previous observed day."""
     list_language = repository.rank_list_language or ALL_LANGUAGES
-    daily_list = session.get(TrendingList, {"period": Period.DAILY, "list_language": list_language})
-    if daily_list is None:
+    list_day = session.exec(
+        select(col(TrendingList.date)).where(
+            TrendingList.period == Period.DAILY,
+            TrendingList.list_language == list_language,
+            ~IS_LIST_OUTDATED,
+        )
+    ).first()
+    if list_day is None:
         return None, None
     current_rank = session.exec(
         select(TrendingListItem.rank)
         .join(Repository, IS_CURRENT_RANK)
         .where(Repository.id == repository.id)
     ).first()
-    previous_day = fetch_previous_day(session, list_language, daily_list.date)
+    previous_day = fetch_previous_day(session, list_language, list_day)
     if previous_day is None:
         return current_rank, None
     ranks = fetch_ranks_by_day(session, repository, previous_day)
@@ -76,8 +83,8 @@ def fetch_recent_ranks(session: Session, repository: Repository) -> tuple[int | 
 
 
 def fetch_ranks_by_day(
-    session: Session, repository: Repository, first_day: datetime.date
-) -> dict[datetime.date, int]:
+    session: Session, repository: Repository, first_day: dt.date
+) -> dict[dt.date, int]:
     rows = session.exec(
         select(col(TrendingEntry.date), TrendingEntry.rank).where(
             TrendingEntry.repository_id == repository.id,
@@ -95,7 +102,7 @@ def fetch_rank_history(
     if last_day := fetch_latest_day(session):
         first_day = get_window_start(last_day, day_count)
         ranks = fetch_ranks_by_day(session, repository, first_day)
-        days = (first_day + datetime.timedelta(days=offset) for offset in range(day_count))
+        days = (first_day + dt.timedelta(days=offset) for offset in range(day_count))
         items = [schemas.RankPoint(date=day, rank=ranks.get(day)) for day in days]
     return schemas.RankHistory(
         repo_full_name=repository.full_name,

@@ -55,7 +55,7 @@ class PreparedResponse:
 
 
 def prepare_response(key: CacheKey, original: Representation) -> PreparedResponse:
-    """Builds the forms of `original`. A 200 is cacheable unless its route set Cache-Control."""
+    """Build the forms of `original`. A 200 is cacheable unless its route set Cache-Control."""
     digest = hashlib.sha256(original.body).hexdigest()[:32]
     headers = MutableHeaders(raw=list(original.headers))
     is_cacheable = original.status == 200 and "cache-control" not in headers
@@ -117,7 +117,7 @@ class ResponseCacheMiddleware:
         await send({"type": "http.response.body", "body": selected.body})
 
     async def render_once(self, key: CacheKey, scope: Scope, receive: Receive) -> PreparedResponse:
-        """Shares one render between concurrent misses of `key`."""
+        """Share one render between concurrent misses of `key`."""
         if key not in self.pending_renders:
             task = asyncio.create_task(self.render_response(key, scope, receive))
             task.add_done_callback(lambda _: self.pending_renders.pop(key))

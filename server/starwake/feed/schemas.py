@@ -1,6 +1,6 @@
 """Response bodies of the feed routes."""
 
-import datetime
+import datetime as dt
 from typing import Annotated, Literal
 
 from pydantic import Field
@@ -72,8 +72,8 @@ class TrendingItem(RepositorySummary):
 class Trending(ApiModel):
     period: Period
     language: str | None = Field(description="Display name; null for all languages.")
-    date: datetime.date | None = Field(description="UTC day; null if the server has no such list.")
-    updated_at: datetime.datetime | None = Field(description="Null if the server has no such list.")
+    date: dt.date | None = Field(description="UTC day; null if the server has no such list.")
+    updated_at: dt.datetime | None = Field(description="Null if the server has no such list.")
     ranking_source: RankingSource
     available_languages: list[str] = Field(description="Languages with a list in this period.")
     items: list[TrendingItem]
@@ -93,11 +93,11 @@ class RepoInsight(RepositorySummary):
     rank_list_language: RankListLanguage
     current_rank: CurrentRank
     previous_rank: int | None = Field(description="Rank on the previous day of that list.")
-    updated_at: datetime.datetime
+    updated_at: dt.datetime
 
 
 class RankPoint(ApiModel):
-    date: datetime.date
+    date: dt.date
     rank: int | None
 
 
@@ -122,9 +122,9 @@ class Headline(ApiModel):
 
 
 class DailyBrief(ApiModel):
-    date: datetime.date | None = Field(description="Null if the server has observed no day.")
-    previous_date: datetime.date | None
-    next_date: datetime.date | None
+    date: dt.date | None = Field(description="Null if the server has observed no day.")
+    previous_date: dt.date | None
+    next_date: dt.date | None
     items: list[Headline]
 
 
@@ -138,8 +138,8 @@ class LanguageTrend(ApiModel):
 
 
 class LanguageTrends(ApiModel):
-    start_date: datetime.date | None
-    end_date: datetime.date | None
+    start_date: dt.date | None
+    end_date: dt.date | None
     items: list[LanguageTrend]
 
 
@@ -171,5 +171,5 @@ class Summaries(ApiModel):
 
 class Health(ApiModel):
     database: Literal["ok", "unavailable"]
-    last_ingestion_at: datetime.datetime | None
+    last_ingestion_at: dt.datetime | None
     last_ingestion_age_seconds: int | None

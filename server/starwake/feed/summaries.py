@@ -1,6 +1,6 @@
 """Summary, score and rank of every repository that trended recently."""
 
-import datetime
+import datetime as dt
 
 from sqlmodel import Session, Text, cast, col, func, select
 
@@ -10,9 +10,7 @@ from starwake.feed.queries import (
     get_window_start,
     open_snapshot,
 )
-from starwake.models import Repository, TrendingListItem
-
-SUMMARY_WINDOW_DAYS = 180
+from starwake.models import RECENT_WINDOW_DAYS, Repository, TrendingListItem
 
 
 def render_summaries() -> bytes:
@@ -21,11 +19,11 @@ def render_summaries() -> bytes:
 
 
 def fetch_summaries_json(session: Session) -> str:
-    """Returns the body of schemas.Summaries.
+    """Return the body of schemas.Summaries.
 
     PostgreSQL serializes it, which takes less time and memory than thousands of Python models.
     """
-    last_day = fetch_latest_day(session) or datetime.date.max
+    last_day = fetch_latest_day(session) or dt.date.max
     rows = (
         select(
             col(Repository.full_name).label("repoFullName"),
@@ -39,7 +37,7 @@ def fetch_summaries_json(session: Session) -> str:
         )
         .outerjoin(TrendingListItem, IS_CURRENT_RANK)
         .where(
-            col(Repository.last_trending_date) >= get_window_start(last_day, SUMMARY_WINDOW_DAYS),
+            col(Repository.last_trending_date) >= get_window_start(last_day, RECENT_WINDOW_DAYS),
             ~col(Repository.is_unavailable),
         )
         .order_by(col(Repository.id))

@@ -8,7 +8,7 @@ from starwake.models import Period, RankingSource, Repository, TrendingList, Tre
 
 
 def fetch_trending(session: Session, period: Period, language: str) -> schemas.Trending:
-    """Returns the latest read of a list, or a null date and no items if there is no such list."""
+    """Return the latest read of a list, or a null date and no items if there is no such list."""
     available_languages = fetch_list_languages(session, period)
     display_names = {name.lower(): name for name in available_languages}
     list_language = display_names.get(language.lower(), language)

@@ -106,7 +106,7 @@ class GitHubApi:
     def fetch_readme(self, full_name: str) -> tuple[str, str] | None:
         """Return the file name and text of the README that GitHub shows, wherever it is."""
         path = f"/repos/{full_name}/readme"
-        response = self.client.send("GET", path, accepted_statuses=UNAVAILABLE_STATUSES)
+        response = self.client.send_request("GET", path, accepted_statuses=UNAVAILABLE_STATUSES)
         if not response.is_success:
             return None
         readme = parse_response(response, ReadmeFile)
@@ -115,7 +115,7 @@ class GitHubApi:
     def fetch_daily_stars(self, full_name: str) -> dict[dt.date, int] | None:
         """Return the stars gained on each recent day, or None where GitHub has no history."""
         path = f"/repos/{full_name}/stargazers/history?per_page={STAR_HISTORY_WEEKS}"
-        response = self.client.send("GET", path, accepted_statuses=UNAVAILABLE_STATUSES)
+        response = self.client.send_request("GET", path, accepted_statuses=UNAVAILABLE_STATUSES)
         if not response.is_success:
             return None
         # A week starts at midnight in an unspecified time zone. Adding 12 hours gives its Sunday.
@@ -131,7 +131,7 @@ class GitHubApi:
         """Query each repository's selection in one request, halving a batch that is too heavy."""
         if not selections:
             return {}
-        response = self.client.send(
+        response = self.client.send_request(
             "POST",
             "/graphql",
             json={"query": build_batch_query(selections)},

@@ -77,7 +77,7 @@ class RetryingClient:
         self.sleep = sleep
         self.consecutive_failure_count = 0
 
-    def send(
+    def send_request(
         self,
         method: str,
         path: str,
@@ -94,7 +94,7 @@ class RetryingClient:
             reraise=True,
         )
         try:
-            response = retrying(self.send_once, method, path, json, accepted_statuses)
+            response = retrying(self.attempt_request, method, path, json, accepted_statuses)
         except TransientError as error:
             self.consecutive_failure_count += 1
             if error.is_rate_limit or self.consecutive_failure_count >= MAX_CONSECUTIVE_FAILURES:
@@ -105,7 +105,7 @@ class RetryingClient:
             self.consecutive_failure_count = 0
         return response
 
-    def send_once(
+    def attempt_request(
         self, method: str, path: str, json: object, accepted_statuses: Collection[int]
     ) -> httpx.Response:
         try:

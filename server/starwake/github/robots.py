@@ -16,7 +16,7 @@ class Rule:
     pattern: str
     is_allowed: bool
 
-    def matches(self, path: str) -> bool:
+    def matches_path(self, path: str) -> bool:
         pattern = self.pattern[:-1] if self.pattern.endswith("$") else f"{self.pattern}*"
         glob_pattern = "*".join(escape(unquote(part)) for part in pattern.split("*"))
         return fnmatchcase(unquote(path), glob_pattern)
@@ -27,10 +27,10 @@ class RobotsPolicy:
     rules: list[Rule] = field(default_factory=list)
     crawl_delay_seconds: float = 0
 
-    def allows(self, path: str) -> bool:
+    def allows_path(self, path: str) -> bool:
         """Apply the longest rule that matches `path`, query included. Allow wins a tie."""
         matches = [
-            (len(rule.pattern), rule.is_allowed) for rule in self.rules if rule.matches(path)
+            (len(rule.pattern), rule.is_allowed) for rule in self.rules if rule.matches_path(path)
         ]
         return max(matches)[1] if matches else True
 

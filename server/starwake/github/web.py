@@ -15,7 +15,9 @@ class GitHubWebsite:
         self.page_delay_seconds = page_delay_seconds
 
     def fetch_robots_policy(self) -> RobotsPolicy:
-        response = self.client.send("GET", "/robots.txt", accepted_statuses=MISSING_STATUSES)
+        response = self.client.send_request(
+            "GET", "/robots.txt", accepted_statuses=MISSING_STATUSES
+        )
         return parse_robots(response.text if response.is_success else "", PRODUCT_TOKEN)
 
     def fetch_trending_rows(
@@ -23,7 +25,9 @@ class GitHubWebsite:
     ) -> list[TrendingRow] | None:
         """Return the list's rows, or None without a request when `policy` disallows its page."""
         path = build_trending_path(period, list_language)
-        if not policy.allows(path):
+        if not policy.allows_path(path):
             return None
         self.client.sleep(max(self.page_delay_seconds, policy.crawl_delay_seconds))
-        return parse_trending_page(self.client.send("GET", path).text, period, list_language)
+        return parse_trending_page(
+            self.client.send_request("GET", path).text, period, list_language
+        )

@@ -16,6 +16,7 @@ from starwake.github.schemas import RepositoryDetails
 from starwake.ingestion.identity import apply_identity
 from starwake.ingestion.records import estimate_monthly_stars
 from starwake.ingestion.repositories import find_repositories, get_repository_id, store_facts
+from starwake.models import RECENT_WINDOW_DAYS
 
 logger = logging.getLogger(__name__)
 
@@ -29,7 +30,7 @@ SELECT_STALE_NAMES = text("""
     LEFT JOIN (
         SELECT repository_id, min(rank) AS rank FROM trending_list_item GROUP BY repository_id
     ) AS listed ON listed.repository_id = id
-    WHERE (listed.rank IS NOT NULL OR last_trending_date > CAST(:today AS date) - 180)
+    WHERE (listed.rank IS NOT NULL OR last_trending_date > :cutoff_day)
         AND NOT is_unavailable
         AND (
             enriched_at IS NULL
@@ -45,7 +46,8 @@ SELECT_STALE_NAMES = text("""
 
 def select_stale_names(session: Session, now: dt.datetime) -> Sequence[str]:
     """Return the repositories that are due for enrichment, those on a served list first."""
-    parameters = {"now": now, "today": now.date(), "limit": MAX_REPOSITORIES_PER_RUN}
+    cutoff_day = now.date() - dt.timedelta(days=RECENT_WINDOW_DAYS)
+    parameters = {"now": now, "cutoff_day": cutoff_day, "limit": MAX_REPOSITORIES_PER_RUN}
     return session.connection().execute(SELECT_STALE_NAMES, parameters).scalars().all()
 
 

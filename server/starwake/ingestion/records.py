@@ -89,6 +89,12 @@ REFRESH_LIST_ITEMS = text("""
                 AND entry.list_language = list.list_language
                 AND entry.date = list.previous_date
                 AND entry.is_computed = list.is_computed
+                -- A day on which the daily list was empty has no entry, but was still observed.
+                AND NOT EXISTS (
+                    SELECT FROM observed_day AS day
+                    WHERE list.period = 'daily' AND day.date > entry.date AND day.date < list.date
+                        AND list.list_language <> ALL(day.unread_lists)
+                )
         ),
         is_first_appearance = list.previous_date IS NOT NULL AND EXISTS (
             SELECT FROM repository

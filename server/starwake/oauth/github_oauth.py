@@ -104,7 +104,7 @@ def parse_token(token: Mapping[str, Any]) -> TokenResponse:
 
 @contextmanager
 def translate_errors() -> Iterator[None]:
-    """Raises ApiError without GitHub's text or the exception's, which may quote a token."""
+    """Raise ApiError without GitHub's text or the exception's, which may quote a token."""
     try:
         yield
     except OAuthError as error:

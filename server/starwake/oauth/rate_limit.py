@@ -15,6 +15,6 @@ class RateLimiter:
         self.counters: TTLCache[str, Iterator[int]] = TTLCache(MAX_TRACKED_CLIENTS, WINDOW_SECONDS)
 
     def allow_request(self, client_address: str) -> bool:
-        """Counts one request. Advancing the counter in place leaves its expiry unchanged."""
+        """Count one request. Advancing the counter in place leaves its expiry unchanged."""
         counter = self.counters.setdefault(client_address, itertools.count(1))
         return next(counter) <= self.requests_per_window

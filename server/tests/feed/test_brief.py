@@ -6,7 +6,7 @@ from tests.builders import TODAY, add_entry, add_repository, days_ago
 
 @pytest.fixture
 def add_history(session):
-    """Adds a repository with its all-languages ranks, keyed by days ago."""
+    """Add a repository with its all-languages ranks, keyed by days ago."""
 
     def add(name, ranks_by_age, **columns):
         repository = add_repository(session, f"acme/{name}", **columns)

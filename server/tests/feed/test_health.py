@@ -1,4 +1,4 @@
-import datetime
+import datetime as dt
 
 import time_machine
 
@@ -7,7 +7,7 @@ from tests.builders import NOW, add_run
 
 
 def test_health_gives_the_age_of_the_last_good_ingestion(client, session):
-    later = NOW + datetime.timedelta(minutes=10)
+    later = NOW + dt.timedelta(minutes=10)
     add_run(session)
     add_run(session, status=RunStatus.FAILED, updated_at=later)
 

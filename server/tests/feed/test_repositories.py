@@ -45,6 +45,19 @@ def test_repository_that_left_the_list_has_no_current_rank(client, session):
     assert (body["currentRank"], body["previousRank"]) == (None, 4)
 
 
+@pytest.mark.parametrize(
+    ("unread_lists", "expected_rank"), [([], None), (["Nim"], 1)], ids=["not requested", "failed"]
+)
+def test_rank_on_an_older_list_is_current_only_after_a_failed_read(
+    client, session, unread_lists, expected_rank
+):
+    repository = add_repository(session, rank_list_language="Nim")
+    session.add(ObservedDay(date=TODAY, unread_lists=unread_lists))
+    add_list(session, [repository], list_language="Nim", date=days_ago(1))
+
+    assert client.get("/insight/acme/widget").json()["currentRank"] == expected_rank
+
+
 def test_previous_rank_skips_a_day_on_which_the_list_was_not_read(client, session):
     repository = add_repository(session)
     session.add(ObservedDay(date=days_ago(1), unread_lists=[""]))

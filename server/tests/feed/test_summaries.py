@@ -27,6 +27,14 @@ def test_summaries_list_a_repository_of_which_nothing_is_known(client, session):
     assert get_names(client) == ["acme/widget"]
 
 
+def test_outdated_list_gives_no_current_rank(client, session):
+    repository = add_repository(session, last_trending_date=TODAY, rank_list_language="Nim")
+    add_list(session, [repository], list_language="Nim", date=days_ago(1))
+    add_entry(session, repository)
+
+    assert client.get("/summaries").json()["items"][0]["currentRank"] is None
+
+
 def test_body_built_by_the_database_matches_the_schema(client, session):
     add_entry(session, add_repository(session, last_trending_date=TODAY, summary='"引号" \\'))
 

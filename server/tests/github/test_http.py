@@ -38,7 +38,7 @@ def create_client(*outcomes):
 def test_transient_failure_is_retried_with_backoff(failure, expected_waits):
     client, waits = create_client(failure, failure, failure, OK)
 
-    client.send("GET", "/")
+    client.send_request("GET", "/")
 
     assert waits == expected_waits
 
@@ -47,7 +47,7 @@ def test_client_error_is_not_retried():
     client, waits = create_client(httpx.Response(404))
 
     with pytest.raises(RequestError, match="GET / returned HTTP 404"):
-        client.send("GET", "/")
+        client.send_request("GET", "/")
 
     assert waits == []
 
@@ -57,7 +57,7 @@ def test_quota_with_a_distant_reset_stops_the_host_without_waiting():
     client, waits = create_client(httpx.Response(403, headers=headers))
 
     with pytest.raises(HostUnavailableError, match="rate limited"):
-        client.send("GET", "/")
+        client.send_request("GET", "/")
 
     assert waits == []
 
@@ -66,14 +66,14 @@ def test_rejected_token_stops_the_host():
     client, _ = create_client(httpx.Response(401))
 
     with pytest.raises(HostUnavailableError, match="GITHUB_TOKEN"):
-        client.send("GET", "/")
+        client.send_request("GET", "/")
 
 
 def test_third_consecutive_failure_stops_the_host():
     client, _ = create_client(httpx.Response(502))
     for _ in range(2):
         with pytest.raises(RequestError):
-            client.send("GET", "/")
+            client.send_request("GET", "/")
 
     with pytest.raises(HostUnavailableError):
-        client.send("GET", "/")
+        client.send_request("GET", "/")

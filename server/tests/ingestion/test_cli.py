@@ -3,8 +3,10 @@ import json
 import pytest
 from typer.testing import CliRunner
 
+from benchmarks.database import create_temporary_database
 from starwake.cli import app
 from starwake.config import get_settings
+from starwake.database import create_database_engine
 from starwake.ingestion.lock import open_locked_session
 from tests.ingestion.helpers import build_line
 
@@ -50,6 +52,14 @@ def test_ingest_refuses_to_run_beside_another_writer(run_command, engine):
 
     assert result.exit_code == 1
     assert "another ingestion or import is running" in result.stderr
+
+
+@pytest.mark.parametrize("command", ["ingest", "worker"])
+def test_database_without_tables_is_reported(run_command, monkeypatch, command):
+    with create_temporary_database("starwake_test") as database_url:
+        monkeypatch.setattr("starwake.cli.get_engine", lambda: create_database_engine(database_url))
+
+        assert "alembic upgrade head" in run_command(command).stderr
 
 
 def test_invalid_setting_is_reported_by_name(run_command, monkeypatch):

@@ -116,6 +116,16 @@ def test_rank_change_compares_with_the_previous_day_of_the_list(import_lines):
     assert [item.rank_change for item in load_items().values()] == [4, None]
 
 
+def test_rank_change_is_null_after_a_day_on_which_the_list_was_empty(import_lines):
+    import_lines(
+        build_line(list_language="CSS", days_ago=3, rank=5),
+        build_line("acme/other", days_ago=2),
+        build_line(list_language="CSS", rank=1),
+    )
+
+    assert load_items(list_language="CSS")["acme/widget"].rank_change is None
+
+
 def test_first_appearance_excludes_a_repository_that_was_on_another_list(import_lines):
     import_lines(
         build_line("acme/earlier", days_ago=2),

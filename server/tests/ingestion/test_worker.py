@@ -3,7 +3,6 @@ import signal
 import subprocess
 import sys
 import threading
-import time
 from contextlib import contextmanager
 from pathlib import Path
 
@@ -16,12 +15,18 @@ from starwake.ingestion.worker import ingest_if_due, is_ingestion_due
 from starwake.models import IngestionRun, Repository, RunStatus
 from tests.builders import add_run
 from tests.ingestion.helpers import build_line, dump_tables, load_all, load_names
+from tests.polling import wait_until
 
 TIMEOUT_SECONDS = 60
 EXECUTABLE = Path(sys.executable).with_name("starwake")
 COUNT_LOCKS = text("""
     SELECT count(*) FROM pg_locks JOIN pg_database ON database = pg_database.oid
     WHERE locktype = 'advisory' AND datname = current_database()
+""")
+TERMINATE_OTHER_CONNECTIONS = text("""
+    SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity
+    WHERE datname = current_database() AND pid <> pg_backend_pid()
+        AND backend_type = 'client backend'
 """)
 
 
@@ -45,12 +50,21 @@ def start_blocked_worker(github, path_fragment):
             is_released.set()
 
 
-def wait_until_unlocked(engine):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+def count_locks(engine):
     with engine.connect() as connection:
-        while connection.scalar(COUNT_LOCKS):
-            assert time.monotonic() < deadline
-            time.sleep(0.02)
+        return connection.scalar(COUNT_LOCKS)
+
+
+def restart_database_on_request(engine, github, path_fragment):
+    """End the other connections to the test database, with the error that a restart sends."""
+
+    def terminate_connections(path, _body):
+        if path_fragment in path:
+            github.intercept = lambda _path, _body: None
+            with engine.connect() as connection:
+                connection.execute(TERMINATE_OTHER_CONNECTIONS)
+
+    github.intercept = terminate_connections
 
 
 def test_worker_killed_while_reading_pages_changes_no_served_data(github, settings, import_lines):
@@ -70,7 +84,7 @@ def test_run_after_a_worker_killed_while_enriching_finishes_the_work(engine, git
         github.add_repository(name)
     with start_blocked_worker(github, f"/repos/{names[-1]}/") as worker:
         worker.kill()
-    wait_until_unlocked(engine)
+    wait_until(lambda: count_locks(engine) == 0)
     github.requests.clear()
 
     ingest()
@@ -80,6 +94,32 @@ def test_run_after_a_worker_killed_while_enriching_finishes_the_work(engine, git
         (1, False)
     }
     assert sum("/history" in path for path in github.get_paths()) == 1
+
+
+def test_database_restart_before_publication_changes_no_served_data(
+    engine, github, settings, import_lines
+):
+    import_lines(build_line())
+    expected_tables = dump_tables({"ingestion_run"})
+    github.add_repository("acme/newcomer")
+    restart_database_on_request(engine, github, "/trending/python")
+
+    ingest_if_due(engine, settings)
+
+    assert dump_tables({"ingestion_run"}) == expected_tables
+
+
+def test_run_after_a_database_restart_finishes_the_enrichment(engine, github, settings, ingest):
+    for index in range(ENRICHMENT_BATCH_SIZE + 1):
+        last_repository = github.add_repository(f"acme/project-{index}")
+    restart_database_on_request(engine, github, f"/repos/{last_repository.full_name}/")
+    assert ingest_if_due(engine, settings) is None
+
+    ingest()
+
+    assert {(each.appearances, each.is_provisional) for each in load_all(Repository)} == {
+        (1, False)
+    }
 
 
 def test_second_worker_does_not_run_beside_the_first(engine, github, settings):
@@ -111,8 +151,7 @@ def test_lock_is_released_after_an_exception(engine):
         session.connection().execute(text("SELECT 1"))
         raise ZeroDivisionError
 
-    with engine.connect() as connection:
-        assert connection.scalar(COUNT_LOCKS) == 0
+    assert count_locks(engine) == 0
 
 
 @pytest.mark.parametrize(
