@@ -4,16 +4,38 @@ import {ApiError} from './api_error';
 
 export const REQUEST_TIMEOUT_MS = 10000;
 
-function toApiError(axiosError) {
-  if (axios.isCancel(axiosError)) {
-    return new ApiError('cancelled');
+/**
+ * The timer complements the native timeout, which iOS restarts at each received
+ * byte and Android reports as a network error.
+ */
+async function requestWithDeadline(options, signal) {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  const timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+  signal?.addEventListener('abort', abort);
+  if (signal?.aborted) {
+    abort();
   }
-  return new ApiError(axiosError.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  try {
+    return await axios.request({...options, signal: controller.signal,
+      timeout: REQUEST_TIMEOUT_MS,
+      transitional: {clarifyTimeoutError: true},
+    });
+  } catch (error) {
+    if (signal?.aborted) {
+      throw new ApiError('cancelled');
+    }
+    const isTimeout = controller.signal.aborted || error.code === 'ETIMEDOUT';
+    throw new ApiError(isTimeout ? 'timeout' : 'offline');
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
 }
 
 function parseJson(text, status) {
   try {
-    return text === '' ? {} : JSON.parse(text);
+    return text === '' && status !== 200 ? {} : (JSON.parse(text) ?? {});
   } catch {
     if (status >= 400) {
       return {};
@@ -35,6 +57,7 @@ function decodeBody({data, status}, responseType) {
 /**
  * Resolves with the response for every HTTP status. Rejects with an ApiError
  * when no readable response arrives. Error bodies are always parsed as JSON.
+ * The response's `url` is the one reached after redirects.
  *
  * @param {{responseType?: 'json' | 'text' | 'base64'}} options
  */
@@ -46,24 +69,23 @@ export async function sendHttpRequest({
   responseType = 'json',
   signal,
 }) {
-  const response = await axios
-    .request({
+  const response = await requestWithDeadline(
+    {
       url,
       method,
       // The platform's HTTP cache would serve pre-write data and outlive sign-out.
       headers: {'Cache-Control': 'no-cache, no-store', ...headers},
       data: body,
-      signal,
-      timeout: REQUEST_TIMEOUT_MS,
-      transitional: {clarifyTimeoutError: true},
+      // React Native sends and stores cookies by default.
+      withCredentials: false,
       responseType: responseType === 'base64' ? 'arraybuffer' : 'text',
       transformResponse: data => data,
       validateStatus: null,
-    })
-    .catch(error => {
-      throw toApiError(error);
-    });
+    },
+    signal,
+  );
   return {
+    url: response.request?.responseURL || url,
     status: response.status,
     headers: response.headers.toJSON(),
     body: decodeBody(response, responseType),

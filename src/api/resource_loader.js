@@ -17,7 +17,16 @@ function getBody(request, {status, body}) {
   if (request.nullStatuses?.includes(status)) {
     return null;
   }
-  return request.select ? request.select(body) : body;
+  try {
+    const selectedBody = request.select ? request.select(body) : body;
+    // A body without its items would be cached, and then fail every render.
+    if (request.getItems && !Array.isArray(request.getItems(selectedBody))) {
+      throw new TypeError('getItems did not return an array');
+    }
+    return selectedBody;
+  } catch {
+    throw new ApiError('malformed', {status});
+  }
 }
 
 function createEntry(request, response, cachedEntry) {

@@ -4,6 +4,8 @@ import {createTaskQueue} from '../utils/task_queue';
 // Increment when the shape of a cached body changes; old entries then age out.
 const CACHE_VERSION = 1;
 const MEMORY_ENTRY_LIMIT = 200;
+// Images and large files are megabytes each, so a count alone does not bound memory.
+export const MEMORY_CHARACTER_LIMIT = 24 * 1024 * 1024;
 
 /**
  * @typedef {object} CacheEntry
@@ -20,6 +22,10 @@ function getFileName({source, key}) {
   return `${source}-${hashText(`${CACHE_VERSION} ${key}`)}.json`;
 }
 
+function getMemoryKey({source, key}) {
+  return `${source} ${key}`;
+}
+
 /**
  * Stores one file per response, with the most recent entries also in memory.
  * An entry is addressed by `{source, key}`. The cache is disposable: an
@@ -28,6 +34,7 @@ function getFileName({source, key}) {
 export class ResponseCache {
   #files;
   #getLimitBytes;
+  // Key to `{entry, characterCount}`, oldest first.
   #memory = new Map();
   // File changes run in order, so a pending write cannot recreate a cleared entry.
   #enqueue = createTaskQueue();
@@ -41,8 +48,8 @@ export class ResponseCache {
   }
 
   /** Returns the entry if it is in memory. */
-  peek({source, key}) {
-    return this.#memory.get(`${source} ${key}`);
+  peek(address) {
+    return this.#memory.get(getMemoryKey(address))?.entry;
   }
 
   /** @returns {Promise<CacheEntry | undefined>} */
@@ -54,7 +61,7 @@ export class ResponseCache {
     try {
       const text = await this.#files.read(getFileName(address));
       if (text !== null && !this.peek(address)) {
-        this.#remember(address, JSON.parse(text));
+        this.#remember(address, JSON.parse(text), text.length);
       }
     } catch {
       return undefined;
@@ -63,11 +70,12 @@ export class ResponseCache {
   }
 
   write(address, entry) {
-    this.#remember(address, entry);
+    const text = JSON.stringify(entry);
+    this.#remember(address, entry, text.length);
     return this.#enqueue(async () => {
       const name = getFileName(address);
       await this.#loadFileSizes();
-      const sizeBytes = await this.#files.write(name, JSON.stringify(entry));
+      const sizeBytes = await this.#files.write(name, text);
       this.#forgetFile(name);
       this.#fileSizes.set(name, sizeBytes);
       this.#totalBytes += sizeBytes;
@@ -76,7 +84,7 @@ export class ResponseCache {
   }
 
   remove(address) {
-    this.#memory.delete(`${address.source} ${address.key}`);
+    this.#memory.delete(getMemoryKey(address));
     return this.#enqueue(async () => {
       await this.#loadFileSizes();
       await this.#removeFile(getFileName(address));
@@ -110,13 +118,21 @@ export class ResponseCache {
     });
   }
 
-  #remember({source, key}, entry) {
-    const memoryKey = `${source} ${key}`;
+  #remember(address, entry, characterCount) {
+    const memoryKey = getMemoryKey(address);
     this.#memory.delete(memoryKey);
-    this.#memory.set(memoryKey, entry);
-    if (this.#memory.size > MEMORY_ENTRY_LIMIT) {
-      this.#memory.delete(this.#memory.keys().next().value);
-    }
+    let totalCharacterCount = characterCount;
+    const olderItems = [...this.#memory].reverse();
+    olderItems.forEach(([key, item], index) => {
+      totalCharacterCount += item.characterCount;
+      if (
+        index + 1 >= MEMORY_ENTRY_LIMIT ||
+        totalCharacterCount > MEMORY_CHARACTER_LIMIT
+      ) {
+        this.#memory.delete(key);
+      }
+    });
+    this.#memory.set(memoryKey, {entry, characterCount});
   }
 
   async #loadFileSizes() {

@@ -4,11 +4,12 @@ import {createResource} from '../stores/models/Resource';
 import {useStore} from './use_store';
 
 const REFOCUS_MAX_AGE_MS = 30000;
+const RATE_LIMIT_MARGIN_MS = 1000;
 
 /**
  * Keeps `resource` current while its screen is focused: loads it on mount, after
- * a write, on reconnection and on return to the app, and cancels it on leave.
- * The calling component must be an `observer`.
+ * a write, on reconnection, on return to the app and when a rate limit resets, and
+ * cancels it on leave. The calling component must be an `observer`.
  */
 export function useRevalidation(resource) {
   const {connection} = useStore();
@@ -35,6 +36,16 @@ export function useRevalidation(resource) {
       resource.cancel();
     };
   }, [resource, revision, isFocused]);
+
+  const resetAt = resource.error?.resetAt;
+  useEffect(() => {
+    if (!isFocused || !(resetAt > Date.now())) {
+      return undefined;
+    }
+    const delayMs = resetAt - Date.now() + RATE_LIMIT_MARGIN_MS;
+    const timer = setTimeout(resource.load, delayMs);
+    return () => clearTimeout(timer);
+  }, [resource, resetAt, isFocused]);
 }
 
 /**

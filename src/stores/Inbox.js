@@ -68,12 +68,19 @@ const Inbox = types
     /** Shows the mark at once, and takes it back if `sendWrite` fails. */
     function* markThreads(threads, isDone, sendWrite) {
       const {unread, marks} = self;
-      const previousMarks = threads.map(({id}) => [id, marks.get(id)]);
-      threads.forEach(({id, updatedAt}) => marks.set(id, {isDone, updatedAt}));
+      const changes = threads.map(({id, updatedAt}) => ({
+        id,
+        previousMark: marks.get(id),
+        mark: {isDone, updatedAt},
+      }));
+      changes.forEach(({id, mark}) => marks.set(id, mark));
       try {
         yield sendWrite();
       } catch (error) {
-        marks.merge(previousMarks);
+        // A later mark on the same thread belongs to another write.
+        changes
+          .filter(({id, mark}) => marks.get(id) === mark)
+          .forEach(({id, previousMark}) => marks.set(id, previousMark));
         root.messages.showError(error);
         return;
       }

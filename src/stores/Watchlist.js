@@ -1,6 +1,7 @@
-import {compareShallow, observable} from 'mobx';
+import {compareShallow, observable, runInAction} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import {normalizeRepoFullName} from '../utils/repository_names';
+import {createTaskQueue} from '../utils/task_queue';
 import {createRecordStorage} from './create_record_storage';
 import WatchItem from './models/WatchItem';
 
@@ -46,17 +47,22 @@ const Watchlist = types
       label: 'watchlist item',
     });
 
-    function* saveItems(itemsById) {
-      yield records.saveMany(itemsById);
-      self.itemsById.merge(itemsById);
+    // Each change reads the result of the one before, so none can bring back a removed item.
+    const enqueueChange = createTaskQueue();
+
+    async function saveItems(itemsById) {
+      await records.saveMany(itemsById);
+      runInAction(() => self.itemsById.merge(itemsById));
     }
 
-    function* updateItem(repository, changes) {
-      const id = self.findRecordId(repository);
-      const item = self.itemsById.get(id);
-      if (item && !compareShallow(item, {...item, ...changes})) {
-        yield* saveItems({[id]: {...item, ...changes}});
-      }
+    function updateItem(repository, changes) {
+      return enqueueChange(async () => {
+        const id = self.findRecordId(repository);
+        const item = self.itemsById.get(id);
+        if (item && !compareShallow(item, {...item, ...changes})) {
+          await saveItems({[id]: {...item, ...changes}});
+        }
+      });
     }
 
     return {
@@ -64,50 +70,56 @@ const Watchlist = types
         self.itemsById.replace(yield records.loadAll());
       }),
 
+      /** Without `currentRank` the item has no baseline until `markSeen`. */
       watch({repoFullName, repoId = null, currentRank, totalScore}) {
+        const hasBaseline = currentRank !== undefined;
         return self.importItems([
           {
             repoFullName,
             repoId,
             addedAt: new Date().toISOString(),
-            lastRank: currentRank ?? null,
-            lastScore: totalScore ?? null,
+            lastRank: hasBaseline ? currentRank : null,
+            lastScore: hasBaseline ? totalScore : null,
           },
         ]);
       },
 
-      unwatch: flow(function* (repository) {
-        const id = self.findRecordId(repository);
-        yield records.remove(id);
-        self.itemsById.delete(id);
-      }),
+      unwatch(repository) {
+        return enqueueChange(async () => {
+          const id = self.findRecordId(repository);
+          await records.remove(id);
+          runInAction(() => self.itemsById.delete(id));
+        });
+      },
 
       /** Adds the items that are not watched yet, and resolves with their count. */
-      importItems: flow(function* (items) {
-        const newItems = Object.fromEntries(
-          items
-            .filter(item => !self.isWatching(item))
-            .map(item => [
-              createRecordId(item),
-              WatchItem.create(item).toJSON(),
-            ]),
-        );
-        yield* saveItems(newItems);
-        return Object.keys(newItems).length;
-      }),
+      importItems(items) {
+        return enqueueChange(async () => {
+          const newItems = Object.fromEntries(
+            items
+              .filter(item => !self.isWatching(item))
+              .map(item => [
+                createRecordId(item),
+                WatchItem.create(item).toJSON(),
+              ]),
+          );
+          await saveItems(newItems);
+          return Object.keys(newItems).length;
+        });
+      },
 
-      followRename: flow(function* ({repoId, repoFullName}) {
-        yield* updateItem({repoId, repoFullName}, {repoId, repoFullName});
-      }),
+      followRename({repoId, repoFullName}) {
+        return updateItem({repoId, repoFullName}, {repoId, repoFullName});
+      },
 
       /** Makes `summary`, a /summaries item, the baseline for later changes. */
-      markSeen: flow(function* (summary) {
-        yield* updateItem(summary, {
+      markSeen(summary) {
+        return updateItem(summary, {
           ...(summary.repoId && {repoId: summary.repoId}),
           lastRank: summary.currentRank,
           lastScore: summary.totalScore,
         });
-      }),
+      },
     };
   });
 

@@ -3,20 +3,22 @@ function getWatchEntry(item, summary) {
     return {item, hasChanged: false};
   }
   const {currentRank, totalScore} = summary;
-  const wasRanked = item.lastRank !== null;
-  const isRanked = currentRank !== null;
-  const scoreChange =
+  // An item without a score has no baseline, so nothing counts as a change.
+  const {lastRank, lastScore} =
     item.lastScore === null
-      ? 0
-      : Number((totalScore - item.lastScore).toFixed(1));
+      ? {lastRank: currentRank, lastScore: totalScore}
+      : item;
+  const wasRanked = lastRank !== null;
+  const isRanked = currentRank !== null;
+  const scoreChange = Number((totalScore - lastScore).toFixed(1));
   return {
     item,
     summary,
-    rankChange: wasRanked && isRanked ? item.lastRank - currentRank : 0,
+    rankChange: wasRanked && isRanked ? lastRank - currentRank : 0,
     hasEnteredList: isRanked && !wasRanked,
     hasLeftList: wasRanked && !isRanked,
     scoreChange,
-    hasChanged: currentRank !== item.lastRank || scoreChange !== 0,
+    hasChanged: currentRank !== lastRank || scoreChange !== 0,
   };
 }
 

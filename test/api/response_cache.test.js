@@ -1,4 +1,7 @@
-import {ResponseCache} from '../../src/api/response_cache';
+import {
+  MEMORY_CHARACTER_LIMIT,
+  ResponseCache,
+} from '../../src/api/response_cache';
 import {createFakeCacheFiles} from '../fakes/cache_files';
 import {createFakeStorage} from '../fakes/storage';
 
@@ -84,4 +87,14 @@ test('on full storage the entry stays available in memory', async () => {
   await cache.write(getAddress('a'), ENTRY);
 
   expect(await cache.read(getAddress('a'))).toEqual(ENTRY);
+});
+
+test('large entries leave memory oldest first', () => {
+  const cache = createCache();
+  const largeEntry = {body: 'x'.repeat(MEMORY_CHARACTER_LIMIT * 0.4)};
+  const keys = ['a', 'b', 'c'];
+
+  keys.forEach(key => cache.write(getAddress(key), largeEntry));
+
+  expect(keys.filter(key => cache.peek(getAddress(key)))).toEqual(['b', 'c']);
 });

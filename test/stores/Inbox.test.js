@@ -129,3 +129,13 @@ test('the badge ends with the sign-in', async () => {
 
   expect(inbox.badgeText).toBeUndefined();
 });
+
+test('a failed Read does not undo a later Done', async () => {
+  const {inbox} = await loadInbox();
+  const [thread] = inbox.unreadThreads;
+  servers.github.injectFault({method: 'PATCH', fault: 'server_error'});
+
+  await Promise.all([inbox.markRead(thread), inbox.markDone(thread)]);
+
+  expect(inbox.applyMarks([thread])).toEqual([]);
+});

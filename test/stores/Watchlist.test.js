@@ -1,3 +1,4 @@
+import {getWatchEntries} from '../../src/utils/watch_changes';
 import {createTestStore} from '../support/create_test_store';
 import {setUpTestServers} from '../support/test_servers';
 
@@ -46,4 +47,23 @@ test('a failed save adds nothing', async () => {
     'Could not save',
   );
   expect(store.watchlist.items).toHaveLength(1);
+});
+
+test('an item that is marked seen while it is being removed stays removed', async () => {
+  await Promise.all([
+    store.watchlist.unwatch(PAGEFOLD),
+    store.watchlist.markSeen({...PAGEFOLD, currentRank: 1, totalScore: 9}),
+  ]);
+
+  expect(store.watchlist.items).toEqual([]);
+});
+
+test('an item watched before its rank was known does not count as changed', async () => {
+  const quill = {repoFullName: 'northwind/quill', repoId: 2, totalScore: 7};
+  await store.watchlist.watch(quill);
+  const item = store.watchlist.items.find(({repoId}) => repoId === 2);
+
+  const entries = getWatchEntries([item], () => ({...quill, currentRank: 4}));
+
+  expect(entries).toMatchObject([{hasChanged: false, hasEnteredList: false}]);
 });

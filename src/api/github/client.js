@@ -14,6 +14,11 @@ function getRateLimitResource(path) {
   return path === '/graphql' ? 'graphql' : 'core';
 }
 
+// Platforms differ in which characters they percent-encode.
+function getComparablePath(url) {
+  return decodeURIComponent(url.split('?')[0]);
+}
+
 /** Sends every GitHub request: attaches and renews the token, and maps refusals to ApiError. */
 export class GitHubClient {
   #apiUrl;
@@ -60,7 +65,7 @@ export class GitHubClient {
   /** Sends `request` with an explicit token, as sign-in does to validate one. */
   async sendWithToken(request, token) {
     const path = this.#getPath(request.url);
-    const response = await sendHttpRequest({
+    const response = await this.#sendThroughRedirect({
       ...request,
       url: this.#apiUrl + path,
       headers: {
@@ -87,6 +92,23 @@ export class GitHubClient {
       throw createGraphqlError(response, context);
     }
     return {...response, body: data};
+  }
+
+  /**
+   * GitHub redirects the requests for a renamed repository, and iOS follows a
+   * redirect without the request's headers, the token among them. So the request
+   * is repeated at the new URL, unless it is a write that may have been applied.
+   */
+  async #sendThroughRedirect(request) {
+    const response = await sendHttpRequest(request);
+    const {url, status} = response;
+    const wasRedirected =
+      url.startsWith(`${this.#apiUrl}/`) &&
+      getComparablePath(url) !== getComparablePath(request.url);
+    const isRepeatable = !request.isWrite || (status >= 400 && status < 500);
+    return wasRedirected && isRepeatable
+      ? sendHttpRequest({...request, url})
+      : response;
   }
 
   async #sendWithRenewal(request, accountId) {

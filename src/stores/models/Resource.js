@@ -1,3 +1,4 @@
+import {compareShallow, computed} from 'mobx';
 import {flow, getEnv, types} from 'mobx-state-tree';
 import {getNextPageRequest, getPageItems} from '../../api/requests';
 
@@ -25,6 +26,10 @@ const Resource = types
     const entry = request && loader.peekEntry(request);
     return {
       request,
+      // A 304 keeps each body, so what is derived from them need not run again.
+      bodies: computed(() => self.pages.map(page => page.entry.body), {
+        equals: compareShallow,
+      }),
       /** @type {{request: object, entry: import('../../api/response_cache').CacheEntry}[]} */
       pages: entry ? [{request, entry}] : [],
       error: null,
@@ -46,10 +51,9 @@ const Resource = types
     },
 
     get items() {
-      const items = self.pages.flatMap(page =>
-        getPageItems(self.request, page.entry.body),
-      );
-      return self.pages.length > 1
+      const bodies = self.bodies.get();
+      const items = bodies.flatMap(body => getPageItems(self.request, body));
+      return bodies.length > 1
         ? removeDuplicateItems(items, self.request.getItemKey)
         : items;
     },
@@ -123,7 +127,9 @@ const Resource = types
       }
       try {
         yield* appendCachedPages(pageCount, signal);
-        const isFresh = maxAgeMs > 0 && Date.now() - self.updatedAt < maxAgeMs;
+        // A negative age means that the device's clock was set back.
+        const ageMs = Date.now() - self.updatedAt;
+        const isFresh = !self.error && ageMs >= 0 && ageMs < maxAgeMs;
         if (!isFresh) {
           yield* fetchPages(startIndex, pageCount, signal);
         }

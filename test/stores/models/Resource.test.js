@@ -1,4 +1,4 @@
-import {when} from 'mobx';
+import {reaction, when} from 'mobx';
 import {TEST_TOKENS} from '../../../dev/test_logins';
 import {
   createComposedRequest,
@@ -168,4 +168,38 @@ test('a composed request is cached as one result', async () => {
   await loadResource(request);
 
   expect(createResource(store.api, request).data).toBe('pagefold');
+});
+
+test('a failed refresh is cleared by the next load, even within `maxAgeMs`', async () => {
+  const resource = await loadResource({...REPOSITORY, maxAgeMs: 60000});
+  servers.github.injectFault({fault: 'drop_connection'});
+  await resource.refresh();
+
+  await resource.load();
+
+  expect(resource.error).toBeNull();
+});
+
+test('pages that are unchanged do not notify the observers of `items`', async () => {
+  const resource = await loadResource(
+    createGitHubRequest('/user/starred', {...STAR_PAGES, loadsAllPages: true}),
+  );
+  const onChange = jest.fn();
+  const dispose = reaction(() => resource.items, onChange);
+
+  await resource.refresh();
+  dispose();
+
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['`select`', {select: body => body.missing.name, selectKey: 'name'}],
+  ['`getItems`', {getItems: body => body.missing}],
+])('a body that does not suit %s is malformed', async (_, options) => {
+  const resource = await loadResource(
+    createGitHubRequest(REPOSITORY.url, options),
+  );
+
+  expect(resource).toMatchObject({hasData: false, error: {kind: 'malformed'}});
 });
