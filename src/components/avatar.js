@@ -13,7 +13,7 @@ function getInitialBackground(login) {
 }
 
 /** Shows an initial until the image has loaded. Without `url`, the image is found from `login`. */
-export default function Avatar({login = 'ghost', url, size = 20}) {
+export default function Avatar({login = 'ghost', url, size = 20, style}) {
   const styles = useStyles();
   const {config} = useStore();
   const uri =
@@ -30,6 +30,7 @@ export default function Avatar({login = 'ghost', url, size = 20}) {
         styles.avatar,
         frame,
         !isLoaded && {backgroundColor: getInitialBackground(login)},
+        style,
       ]}>
       {!isLoaded && (
         <Text
@@ -41,10 +42,9 @@ export default function Avatar({login = 'ghost', url, size = 20}) {
         </Text>
       )}
       <Image
-        key={uri}
         source={{uri}}
         onLoad={() => setLoadedUri(uri)}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, !isLoaded && styles.hidden]}
       />
     </View>
   );
@@ -57,4 +57,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  // A recycled Image keeps its previous picture until the next has loaded.
+  hidden: {opacity: 0},
 }));

@@ -6,6 +6,9 @@ import {formatTotalScore} from '../utils/scores';
 import Avatar from './avatar';
 import Text from './text';
 
+// A longer name would take three or four lines at the title's size.
+const LONG_NAME_LENGTH = 16;
+
 /** The repository's name, total score and summary. */
 export default function InsightHeading({insight}) {
   const styles = useStyles();
@@ -19,7 +22,9 @@ export default function InsightHeading({insight}) {
           <Text variant="meta" color="muted">
             {owner}
           </Text>
-          <Text variant="title" role="heading">
+          <Text
+            variant={name.length > LONG_NAME_LENGTH ? 'section' : 'title'}
+            role="heading">
             {name}
           </Text>
         </View>

@@ -1,10 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 import {getLanguageColor} from '../theme/languages';
+import {useTheme} from '../theme/use_theme';
 import Text from './text';
 
 export function LanguageDot({language}) {
-  const backgroundColor = getLanguageColor(language);
-  return <View style={[styles.dot, {backgroundColor}]} />;
+  const {colors} = useTheme();
+  const swatch = {
+    backgroundColor: getLanguageColor(language),
+    borderColor: colors.swatchOutline,
+  };
+  return <View style={[styles.dot, swatch]} />;
 }
 
 /** Draws nothing when `language` is null. */
@@ -24,5 +29,5 @@ export default function LanguageLabel({language}) {
 
 const styles = StyleSheet.create({
   row: {alignItems: 'center', flexDirection: 'row', gap: 6},
-  dot: {borderRadius: 5, height: 10, width: 10},
+  dot: {borderRadius: 5, borderWidth: 1, height: 10, width: 10},
 });

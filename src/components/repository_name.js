@@ -13,9 +13,7 @@ export default function RepositoryName({
   const {owner, name} = splitRepoFullName(repoFullName);
   return (
     <View style={[styles.row, style]}>
-      <View style={styles.avatar}>
-        <Avatar login={owner} url={avatarUrl} />
-      </View>
+      <Avatar login={owner} url={avatarUrl} style={styles.avatar} />
       <Text
         variant="rowTitle"
         color="muted"
@@ -32,6 +30,6 @@ export default function RepositoryName({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexShrink: 1, gap: 8},
-  avatar: {paddingTop: 1},
+  avatar: {marginTop: 1},
   name: {flexShrink: 1},
 });

@@ -56,6 +56,14 @@ const StarNotes = createAccountCollection({
       });
     },
 
+    followRename({repoId, repoFullName}) {
+      return self.saveRecords(notes =>
+        notes
+          .filter(note => note.repoId === repoId)
+          .flatMap(note => getDifferingNote(note, {repoFullName})),
+      );
+    },
+
     /**
      * Follows renames, and marks as orphaned the notes that a complete listing lacks.
      *

@@ -18,6 +18,7 @@ export const LIGHT_COLORS = {
   merged: '#8250DF',
   addedLine: '#E6FFEC',
   removedLine: '#FFEBE9',
+  swatchOutline: 'rgba(17, 24, 39, 0.1)',
   pressed: 'rgba(17, 24, 39, 0.06)',
   onSolid: '#FFFFFF',
 };
@@ -40,6 +41,8 @@ export const DARK_COLORS = {
   merged: '#C297FF',
   addedLine: '#1F3A2E',
   removedLine: '#402A31',
+  // Some languages' colours are as dark as the background.
+  swatchOutline: 'rgba(229, 231, 235, 0.3)',
   pressed: 'rgba(229, 231, 235, 0.08)',
   onSolid: '#FFFFFF',
 };
@@ -58,6 +61,8 @@ export const SOLID_COLORS = {
 
 export const GUTTER = 20;
 export const TARGET_SIZE = 44;
+/** A window narrower than this gets the shorter form of a row of controls. */
+export const NARROW_WIDTH = 380;
 export const RADIUS = {small: 6, control: 12, card: 16};
 
 export const MONOSPACE_FONT = Platform.select({

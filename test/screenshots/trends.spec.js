@@ -92,3 +92,23 @@ test('Discover', async ({app, page, capture}) => {
   await app.navigate('Watchlist');
   await capture('watchlist');
 });
+
+test('Discover without data', async ({app, page, capture}) => {
+  await app.open();
+  await app.setOffline(true);
+  await app.navigate('DiscoverTab');
+  await expect(page.getByText(/^No data yet/).last()).toBeVisible();
+  await capture('discover_no_data');
+});
+
+test('Deep dive past the free allowance', async ({app, page, capture}) => {
+  await app.open();
+  await page.evaluate(() =>
+    ['a/a', 'b/b', 'c/c'].forEach(name =>
+      window.starwakeDev.store.deepDives.recordUse(name),
+    ),
+  );
+  await app.navigate('DeepDive', PAGEFOLD);
+  await expect(page.getByRole('button', {name: 'See Pro'})).toBeVisible();
+  await capture('deep_dive_locked');
+});

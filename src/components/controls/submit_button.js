@@ -1,21 +1,16 @@
 import WriteError from '../states/write_error';
 import Button from './button';
 
-/**
- * The footer of a form or sheet: the error of `write`, from `useWrite`, above the button that runs it.
- *
- * @param {{onLeave?: Function}} props `onLeave` closes a sheet before the error's action navigates.
- */
+/** The footer of a form or sheet: the error of `write`, from `useWrite`, above the button that runs it. */
 export default function SubmitButton({
   write,
   label,
   isDisabled,
   onPress = write.run,
-  onLeave,
 }) {
   return (
     <>
-      <WriteError write={write} onLeave={onLeave} />
+      <WriteError write={write} />
       <Button
         variant="primary"
         label={label}

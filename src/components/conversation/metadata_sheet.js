@@ -85,7 +85,6 @@ function MetadataSheet({conversation, field, isOpen, onClose}) {
           write={write}
           label={isOverLimit ? `Choose at most ${field.maxCount}` : 'Save'}
           isDisabled={isOverLimit || haveSameValues(before, after)}
-          onLeave={onClose}
         />
       }
     />

@@ -1,6 +1,8 @@
-import {useEffect, useRef} from 'react';
-import {View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useLayoutEffect, useReducer, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, RADIUS} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import IconButton from '../controls/icon_button';
@@ -8,7 +10,7 @@ import Text from '../text';
 
 /**
  * A bottom sheet. `children` are mounted only while it is open. It covers toasts
- * and dialogs, so show its errors inline.
+ * and dialogs, so show its errors inline. It closes when its screen loses focus.
  *
  * @param {object} props
  * @param {Function} props.onClose Called once the sheet has gone, whoever closed it.
@@ -25,24 +27,52 @@ export default function Sheet({
 }) {
   const styles = useStyles();
   const sheetRef = useRef(null);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  // ActionSheet positions itself only when its own layout changes, so each new
+  // size of the window, as after a rotation, changes the padding by one point.
+  const [paddingTop, togglePadding] = useReducer(padding => 1 - padding, 0);
+  // After a swipe, ActionSheet calls the `onClose` of its first render.
+  const latestOnClose = useRef(onClose);
+
+  useLayoutEffect(() => {
+    latestOnClose.current = onClose;
+  });
 
   useEffect(() => {
     if (isOpen) {
       sheetRef.current.show();
-    } else if (sheetRef.current.isOpen()) {
+      return navigation.addListener('blur', () => sheetRef.current?.hide());
+    }
+    if (sheetRef.current.isOpen()) {
       sheetRef.current.hide();
     }
-  }, [isOpen]);
+    return undefined;
+  }, [isOpen, navigation]);
 
   return (
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
-      onClose={() => onClose()}
+      onClose={() => latestOnClose.current()}
       defaultOverlayOpacity={0.45}
-      containerStyle={styles.sheet}
+      backdropProps={{accessible: false}}
+      ExtraOverlayComponent={
+        <View
+          style={[StyleSheet.absoluteFill, styles.overlay]}
+          onLayout={togglePadding}
+        />
+      }
+      containerStyle={[
+        styles.sheet,
+        {paddingTop, paddingLeft: insets.left, paddingRight: insets.right},
+      ]}
       indicatorStyle={styles.indicator}>
-      <View role="dialog" aria-label={title} style={styles.body}>
+      <View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={() => sheetRef.current.hide()}
+        style={styles.body}>
         <View style={styles.header}>
           <Text variant="section" role="heading" style={styles.title}>
             {title}
@@ -76,6 +106,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
+  overlay: {pointerEvents: 'none'},
   indicator: {backgroundColor: colors.border, height: 4, width: 36},
   body: {flexShrink: 1},
   header: {

@@ -100,7 +100,7 @@ function StarSheet({isOpen, onClose, repository, addsStar, onStarred}) {
       title={addsStar ? 'Star with reason' : 'Reason and group'}
       footer={
         <>
-          <WriteError write={save} onLeave={closeSheet} />
+          <WriteError write={save} />
           <View style={styles.actions}>
             {draft.hasDraft && (
               <Button

@@ -1,4 +1,5 @@
 import {Component} from 'react';
+import {ScrollView} from 'react-native';
 import EmptyState from './empty_state';
 
 /** Contains a render error to one screen. React has no hook for this. */
@@ -14,15 +15,17 @@ export default class ErrorBoundary extends Component {
       return this.props.children;
     }
     return (
-      <EmptyState
-        icon="bug"
-        title="This screen could not be shown"
-        message="Your notes and drafts are safe."
-        action={{
-          label: 'Try again',
-          onPress: () => this.setState({hasError: false}),
-        }}
-      />
+      <ScrollView>
+        <EmptyState
+          icon="bug"
+          title="This screen could not be shown"
+          message="Your notes and drafts are safe."
+          action={{
+            label: 'Try again',
+            onPress: () => this.setState({hasError: false}),
+          }}
+        />
+      </ScrollView>
     );
   }
 }

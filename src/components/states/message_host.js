@@ -1,5 +1,14 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet} from 'react-native';
+import {useEffect} from 'react';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {Dialog, Portal, Snackbar} from 'react-native-paper';
 import {useErrorAction} from '../../hooks/use_error_action';
 import {useStore} from '../../hooks/use_store';
@@ -16,6 +25,15 @@ const Toast = observer(function Toast({toast}) {
   const {messages} = useStore();
   const errorAction = useErrorAction(toast.error);
   const action = toast.action ?? errorAction;
+  const text = toast.error ? getErrorText(toast.error) : toast.text;
+
+  // Snackbar is a live region, which only Android announces.
+  useEffect(() => {
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+
   return (
     <Snackbar
       visible
@@ -26,17 +44,26 @@ const Toast = observer(function Toast({toast}) {
       onDismiss={() => messages.dismissToast(toast.id)}
       wrapperStyle={styles.toastPosition}
       style={styles.toast}>
-      {toast.error ? getErrorText(toast.error) : toast.text}
+      {text}
     </Snackbar>
   );
 });
 
 function ConfirmationDialog({confirmation, onAnswer}) {
   const {title, message, confirmLabel, isDestructive} = confirmation;
+
+  // The keyboard would cover the buttons.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <Portal>
       <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-        <Dialog.Content role="alertdialog" style={styles.content}>
+        <ScrollView
+          role="alertdialog"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}>
           <Text variant="section" role="heading">
             {title}
           </Text>
@@ -48,7 +75,7 @@ function ConfirmationDialog({confirmation, onAnswer}) {
             style={styles.confirm}
           />
           <Button label="Cancel" onPress={() => onAnswer(false)} />
-        </Dialog.Content>
+        </ScrollView>
       </Dialog>
     </Portal>
   );
@@ -60,7 +87,13 @@ function MessageHost() {
   const {toast, confirmation} = messages;
   return (
     <>
-      {toast && <Toast key={toast.id} toast={toast} />}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[StyleSheet.absoluteFill, styles.toastArea]}>
+        <View style={styles.toastArea}>
+          {toast && <Toast key={toast.id} toast={toast} />}
+        </View>
+      </KeyboardAvoidingView>
       {confirmation && (
         <ConfirmationDialog
           confirmation={confirmation}
@@ -72,10 +105,11 @@ function MessageHost() {
 }
 
 const styles = StyleSheet.create({
+  toastArea: {flex: 1, pointerEvents: 'box-none'},
   toastPosition: {bottom: TOAST_BOTTOM_OFFSET},
   toast: {borderRadius: RADIUS.control, marginHorizontal: 12},
-  dialog: {borderRadius: RADIUS.card},
-  content: {gap: 8},
+  dialog: {borderRadius: RADIUS.card, maxHeight: '90%'},
+  content: {gap: 8, paddingBottom: 24, paddingHorizontal: 24},
   confirm: {marginTop: 12},
 });
 

@@ -7,12 +7,8 @@ import Button from '../controls/button';
 import Icon from '../icon';
 import Text from '../text';
 
-/**
- * Draws the failure of `write`, from `useWrite`, or says that it is disabled offline.
- *
- * @param {{onLeave?: Function}} props `onLeave` closes a sheet before the error's action navigates.
- */
-export default function WriteError({write, onLeave}) {
+/** Draws the failure of `write`, from `useWrite`, or says that it is disabled offline. */
+export default function WriteError({write}) {
   const styles = useStyles();
   const action = useErrorAction(write.error);
   if (write.isDisabled) {
@@ -33,15 +29,7 @@ export default function WriteError({write, onLeave}) {
           {getErrorText(write.error)}
         </Text>
       </View>
-      {action && (
-        <Button
-          label={action.label}
-          onPress={() => {
-            onLeave?.();
-            action.onPress();
-          }}
-        />
-      )}
+      {action && <Button {...action} />}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import ScreenHeader from '../../components/header/screen_header';
 import SearchButton from '../../components/header/search_button';
 import SectionTitle from '../../components/section_title';
 import EmptyState from '../../components/states/empty_state';
+import ErrorState from '../../components/states/error_state';
 import ResourceBanner from '../../components/states/resource_banner';
 import ResourceView from '../../components/states/resource_view';
 import {LinesSkeleton} from '../../components/states/skeleton';
@@ -82,7 +83,17 @@ function Discover({navigation}) {
   const resources = [brief, summaries, languages, picks];
   const refreshControl = useRefreshControl(...resources);
   const staleResource = resources.find(each => each.hasData && each.error);
+  const hasOnlyErrors = [brief, languages, picks].every(
+    each => !each.hasData && each.error,
+  );
   const {date, previousDate} = brief.data ?? {};
+  const watchlistSection = (
+    <WatchlistSection
+      entries={entries}
+      hasSummaries={summaries.hasData}
+      onShowAll={() => navigation.push('Watchlist')}
+    />
+  );
 
   return (
     <>
@@ -91,33 +102,43 @@ function Discover({navigation}) {
       </ScreenHeader>
       <ResourceBanner resource={staleResource ?? brief} />
       <ScrollView refreshControl={refreshControl}>
-        <Section
-          title="Daily brief"
-          detail={date && formatBriefDate(date)}
-          resource={brief}>
-          {data => <BriefCard brief={data} />}
-        </Section>
-        {previousDate && (
-          <Button
-            variant="link"
-            label="Earlier days"
-            onPress={() => navigation.push('Brief', {date: previousDate})}
-          />
+        {hasOnlyErrors ? (
+          <>
+            <ErrorState
+              error={brief.error}
+              source="feed"
+              onRetry={() => resources.forEach(each => each.refresh())}
+            />
+            {entries.length > 0 && watchlistSection}
+          </>
+        ) : (
+          <>
+            {' '}
+            <Section
+              title="Daily brief"
+              detail={date && formatBriefDate(date)}
+              resource={brief}>
+              {data => <BriefCard brief={data} />}
+            </Section>
+            {previousDate && (
+              <Button
+                variant="link"
+                label="Earlier days"
+                onPress={() => navigation.push('Brief', {date: previousDate})}
+              />
+            )}
+            {watchlistSection}
+            <Section
+              title="Languages"
+              detail="last 7 days, and change"
+              resource={languages}>
+              {data => <LanguageBars trends={data.items} />}
+            </Section>
+            <Section title="Picks" resource={picks}>
+              {renderPicks}
+            </Section>
+          </>
         )}
-        <WatchlistSection
-          entries={entries}
-          hasSummaries={summaries.hasData}
-          onShowAll={() => navigation.push('Watchlist')}
-        />
-        <Section
-          title="Languages"
-          detail="last 7 days, and change"
-          resource={languages}>
-          {data => <LanguageBars trends={data.items} />}
-        </Section>
-        <Section title="Picks" resource={picks}>
-          {renderPicks}
-        </Section>
       </ScrollView>
     </>
   );

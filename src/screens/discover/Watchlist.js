@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {ScrollView} from 'react-native';
 import EmptyState from '../../components/states/empty_state';
 import ResourceList from '../../components/states/resource_list';
 import {EMPTY_WATCHLIST, useWatchEntries} from './use_watch_entries';
@@ -7,7 +8,11 @@ import WatchRow from './watch_row';
 function Watchlist() {
   const {resource, entries} = useWatchEntries();
   if (entries.length === 0) {
-    return <EmptyState {...EMPTY_WATCHLIST} />;
+    return (
+      <ScrollView>
+        <EmptyState {...EMPTY_WATCHLIST} />
+      </ScrollView>
+    );
   }
   return (
     <ResourceList

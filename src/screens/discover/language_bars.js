@@ -9,6 +9,7 @@ import Text from '../../components/text';
 import {useStore} from '../../hooks/use_store';
 import {getLanguageColor} from '../../theme/languages';
 import {GUTTER, TARGET_SIZE} from '../../theme/tokens';
+import {useTheme} from '../../theme/use_theme';
 import {formatCount} from '../../utils/numbers';
 
 const COLLAPSED_ROW_COUNT = 5;
@@ -18,6 +19,7 @@ function LanguageBar({
   maximumCount,
 }) {
   const navigation = useNavigation();
+  const {colors} = useTheme();
   const {settings, messages} = useStore();
   const comparison =
     change === null ? '' : `, ${describeChange(change)} on the week before`;
@@ -45,6 +47,7 @@ function LanguageBar({
             styles.bar,
             {
               backgroundColor: getLanguageColor(language),
+              borderColor: colors.swatchOutline,
               width: `${(85 * count) / maximumCount}%`,
             },
           ]}
@@ -100,6 +103,12 @@ const styles = StyleSheet.create({
   },
   name: {width: '26%'},
   track: {alignItems: 'center', flex: 1, flexDirection: 'row', gap: 8},
-  bar: {borderRadius: 5, flexShrink: 1, height: 10, minWidth: 4},
+  bar: {
+    borderRadius: 5,
+    borderWidth: 1,
+    flexShrink: 1,
+    height: 10,
+    minWidth: 4,
+  },
   change: {alignItems: 'flex-end', minWidth: 28},
 });

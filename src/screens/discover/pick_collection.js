@@ -15,8 +15,8 @@ function PickCard({pick: {repoFullName, summary, language, totalScore}}) {
     <Touchable
       onPress={() => navigation.push('Insight', {repoFullName})}
       style={styles.card}>
-      <RepositoryName repoFullName={repoFullName} numberOfLines={1} />
-      <Text variant="summary" numberOfLines={3} style={styles.summary}>
+      <RepositoryName repoFullName={repoFullName} />
+      <Text variant="summary" numberOfLines={4} style={styles.summary}>
         {summary}
       </Text>
       <View style={styles.facts}>

@@ -134,7 +134,7 @@ function ThreadRow({thread}) {
 
 const useStyles = createThemedStyles(colors => ({
   row: {
-    alignItems: 'center',
+    alignItems: 'flex-start',
     backgroundColor: colors.background,
     flexDirection: 'row',
     paddingRight: 4,

@@ -5,9 +5,8 @@ import {
   createUserRequest,
 } from '../../api/github/users';
 import RepositoryRow from '../../components/cells/repository_row';
-import ResourceFallback from '../../components/states/resource_fallback';
 import ResourceList from '../../components/states/resource_list';
-import {DetailSkeleton} from '../../components/states/skeleton';
+import ResourceView from '../../components/states/resource_view';
 import {useResource} from '../../hooks/use_resource';
 import {useIsViewer} from './use_is_viewer';
 import UserHeader from './user_header';
@@ -25,7 +24,7 @@ function UserPage({login}) {
     user.hasData ? createUserRepositoriesRequest(user.data, {isViewer}) : null,
   );
   if (!user.hasData) {
-    return <ResourceFallback resource={user} skeleton={<DetailSkeleton />} />;
+    return <ResourceView resource={user} />;
   }
   return (
     <ResourceList

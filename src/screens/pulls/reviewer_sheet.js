@@ -86,7 +86,6 @@ function ReviewerSheet({pull, isOpen, onClose}) {
           write={write}
           label="Save"
           isDisabled={haveSameValues(before, after)}
-          onLeave={onClose}
         />
       }
     />

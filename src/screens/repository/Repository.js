@@ -35,12 +35,7 @@ function useRenameTracking(resource) {
       return;
     }
     watchlist.followRename({repoId, repoFullName}).catch(messages.showError);
-    const note = stars.notes.getRecord(repoId);
-    if (note && note.repoFullName !== repoFullName) {
-      stars.notes
-        .saveNote({repoId, repoFullName}, {updatedAt: note.updatedAt})
-        .catch(messages.showError);
-    }
+    stars.notes.followRename({repoId, repoFullName}).catch(messages.showError);
   }, [repoId, repoFullName, stars, watchlist, messages]);
 }
 

@@ -8,6 +8,7 @@ import {GUTTER} from '../../theme/tokens';
 import ProSettings from '../pro/pro_settings';
 import ReminderSettings from '../pro/reminder_settings';
 import BackupRows from '../stars/backup_rows';
+import AboutSettings from './about_settings';
 import AccountSettings from './account_settings';
 import CacheSettings from './cache_settings';
 
@@ -38,6 +39,8 @@ function Settings() {
       <CacheSettings />
       <GroupHeader title="Account" />
       <AccountSettings />
+      <GroupHeader title="About" />
+      <AboutSettings />
       <Text variant="meta" color="muted" style={styles.about}>
         Starwake uses GitHub’s official API and is independent of GitHub. It
         collects no data about you.

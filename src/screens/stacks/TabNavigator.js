@@ -12,6 +12,7 @@ import {useStore} from '../../hooks/use_store';
 import {useTheme} from '../../theme/use_theme';
 import {shouldHideTabBar} from './routes';
 import TabStack from './TabStack';
+import {useAccountScreenRemoval} from './use_account_screen_removal';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 54;
@@ -52,11 +53,14 @@ function TabNavigator() {
   const insets = useSafeAreaInsets();
   const isTabBarHidden = useIsTabBarHidden();
   useInboxPolling();
+  useAccountScreenRemoval();
   return (
     <Tab.Navigator
       tabBar={props => renderTabBar(isTabBarHidden, props)}
       screenOptions={{
         headerShown: false,
+        // Five labels have no room to grow, as in the platforms' own tab bars.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {fontSize: 11, lineHeight: 14},

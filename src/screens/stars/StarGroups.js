@@ -20,13 +20,13 @@ function StarGroups() {
 
   if (!session.isSignedIn) {
     return (
-      <>
+      <ScrollView>
         <ScreenHeader />
         <SignInPrompt
           icon="file-directory"
           message="Your groups are kept on this device."
         />
-      </>
+      </ScrollView>
     );
   }
 

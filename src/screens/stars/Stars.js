@@ -11,6 +11,7 @@ import StarList from './star_list';
 
 function SearchableStarList() {
   const [query, setQuery] = useState('');
+  const [isTyping, setIsTyping] = useState(false);
   const listQuery = useDeferredValue(query.trim());
   return (
     <>
@@ -18,9 +19,11 @@ function SearchableStarList() {
         placeholder="Search names and reasons"
         value={query}
         onChangeText={setQuery}
+        onFocus={() => setIsTyping(true)}
+        onBlur={() => setIsTyping(false)}
         style={styles.search}
       />
-      <StarList query={listQuery} />
+      <StarList query={listQuery} isTyping={isTyping} />
     </>
   );
 }

@@ -13,6 +13,11 @@ import MoveSheet from './move_sheet';
 import StarListRow from './star_list_row';
 import {useStarListing} from './use_star_listing';
 
+// Each keystroke redraws every mounted row, so none is mounted off screen while
+// the user types. Scrolling dismisses the keyboard, which restores the margin.
+const DRAW_DISTANCE = {typing: 0, scrolling: 250};
+const RECYCLE_POOL_SIZE = 2;
+
 function getEmptyState(query, navigation) {
   if (query !== '') {
     return {
@@ -39,7 +44,7 @@ function RowDivider({leadingItem, trailingItem}) {
   return isBetweenStars ? <Divider /> : null;
 }
 
-function StarList({query}) {
+function StarList({query, isTyping}) {
   const {stars: starsStore} = useStore();
   const navigation = useNavigation();
   const listing = useStarListing();
@@ -100,6 +105,8 @@ function StarList({query}) {
         getItemType={item => item.type}
         renderItem={renderItem}
         ItemSeparatorComponent={RowDivider}
+        drawDistance={DRAW_DISTANCE[isTyping ? 'typing' : 'scrolling']}
+        maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
         keyboardDismissMode="on-drag"
       />
       {editor.row && (

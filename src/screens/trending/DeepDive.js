@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {createDeepDiveRequest} from '../../api/feed';
 import Icon from '../../components/icon';
 import RepositoryName from '../../components/repository_name';
@@ -92,16 +92,18 @@ function DeepDive({navigation, route}) {
 
   if (!canOpen) {
     return (
-      <EmptyState
-        icon="lock"
-        title="Today’s free deep dives are used"
-        message="They renew at midnight. Pro has no limit."
-        action={{
-          label: 'See Pro',
-          variant: 'primary',
-          onPress: () => navigation.push('Paywall'),
-        }}
-      />
+      <ScrollView>
+        <EmptyState
+          icon="lock"
+          title="Today’s free deep dives are used"
+          message="They renew at midnight. Pro has no limit."
+          action={{
+            label: 'See Pro',
+            variant: 'primary',
+            onPress: () => navigation.push('Paywall'),
+          }}
+        />
+      </ScrollView>
     );
   }
 

@@ -11,9 +11,8 @@ import WatchButton from '../../components/header/watch_button';
 import InsightHeading from '../../components/insight_heading';
 import EvidenceSheet from '../../components/sheets/evidence_sheet';
 import ResourceBanner from '../../components/states/resource_banner';
-import ResourceFallback from '../../components/states/resource_fallback';
 import ResourceView from '../../components/states/resource_view';
-import {DetailSkeleton, LinesSkeleton} from '../../components/states/skeleton';
+import {LinesSkeleton} from '../../components/states/skeleton';
 import TrendingRecord from '../../components/trending_record';
 import {useRefreshControl} from '../../hooks/use_refresh_control';
 import {useResource} from '../../hooks/use_resource';
@@ -35,9 +34,7 @@ function Insight({navigation, route}) {
   const insight = resource.data ?? item;
 
   if (!insight) {
-    return (
-      <ResourceFallback resource={resource} skeleton={<DetailSkeleton />} />
-    );
+    return <ResourceView resource={resource} />;
   }
   return (
     <>

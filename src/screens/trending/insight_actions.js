@@ -1,13 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Button from '../../components/controls/button';
 import StarButton from '../../components/star_button';
 import {useStore} from '../../hooks/use_store';
+import {NARROW_WIDTH} from '../../theme/tokens';
 
 export default function InsightActions({insight}) {
   const navigation = useNavigation();
   const {deepDives} = useStore();
   const {repoFullName} = insight;
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const buttonStyle = [styles.action, isNarrow && styles.narrow];
 
   function openDeepDive() {
     const next = {name: 'DeepDive', params: {repoFullName}};
@@ -26,13 +29,13 @@ export default function InsightActions({insight}) {
         variant="primary"
         style={styles.action}
       />
-      <Button label="Deep dive" onPress={openDeepDive} style={styles.action} />
+      <Button label="Deep dive" onPress={openDeepDive} style={buttonStyle} />
       <Button
-        icon="repo"
+        icon={isNarrow ? undefined : 'repo'}
         label="Open"
         accessibilityLabel="Open repository"
         onPress={() => navigation.push('Repository', {repoFullName})}
-        style={styles.action}
+        style={buttonStyle}
       />
     </View>
   );
@@ -41,4 +44,5 @@ export default function InsightActions({insight}) {
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   action: {flexGrow: 1},
+  narrow: {paddingHorizontal: 6},
 });

@@ -1,12 +1,12 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Chip from '../../components/controls/chip';
 import SegmentedControl from '../../components/controls/segmented_control';
 import {LanguageDot} from '../../components/language_label';
 import PickerSheet from '../../components/sheets/picker_sheet';
 import {useStore} from '../../hooks/use_store';
-import {GUTTER} from '../../theme/tokens';
+import {GUTTER, NARROW_WIDTH} from '../../theme/tokens';
 import {PERIODS} from './periods';
 
 const ALL_LANGUAGES = 'All languages';
@@ -20,6 +20,9 @@ function TrendingFilters({availableLanguages}) {
     setLanguages(availableLanguages);
   }
   const languageLabel = settings.trendingLanguage ?? ALL_LANGUAGES;
+  const isAbbreviated =
+    useWindowDimensions().width < NARROW_WIDTH &&
+    settings.trendingLanguage === null;
   const options = [null, ...languages].map(language => ({
     value: language,
     label: language ?? ALL_LANGUAGES,
@@ -36,7 +39,8 @@ function TrendingFilters({availableLanguages}) {
       />
       <Chip
         opensPicker
-        label={languageLabel}
+        icon={isAbbreviated && 'code'}
+        label={isAbbreviated ? 'All' : languageLabel}
         accessibilityLabel={`Language: ${languageLabel}`}
         isSelected={settings.trendingLanguage !== null}
         onPress={() => setIsPickerOpen(true)}
@@ -64,7 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingTop: 8,
   },
-  periods: {flexGrow: 1},
+  periods: {flexGrow: 1, minWidth: 180},
 });
 
 export default observer(TrendingFilters);

@@ -65,6 +65,21 @@ test('a failed section leaves the others', async () => {
   expect(await screen.findByText('pagefold leads')).toBeOnTheScreen();
 });
 
+test('with no section loaded there is one empty state', async () => {
+  for (const path of ['/brief', '/languages', '/picks']) {
+    servers.feed.setHandler(path, (_, response) => response.sendStatus(503));
+  }
+
+  await renderApp(servers, {route: 'DiscoverTab'});
+
+  await waitFor(() =>
+    expect(screen.queryByText('Picks')).not.toBeOnTheScreen(),
+  );
+  expect(
+    screen.getByText('No data yet; connect to load trends'),
+  ).toBeOnTheScreen();
+});
+
 test('the watchlist shows rank and score changes', async () => {
   await renderDiscoverWatching(buildSummary({currentRank: 3, totalScore: 9.1}));
 

@@ -58,3 +58,12 @@ test('a setting that cannot be saved is reported', async () => {
     await screen.findByText(/^Could not save on this device/),
   ).toBeOnTheScreen();
 });
+
+test('the privacy policy opens in the browser', async () => {
+  const config = {...servers.config, privacyUrl: 'https://example.com/privacy'};
+  const {services} = await renderApp({config}, {route: 'Settings'});
+
+  fireEvent.press(screen.getByText('Privacy policy'));
+
+  expect(services.browser.openUrl).toHaveBeenCalledWith(config.privacyUrl);
+});
