@@ -1,6 +1,7 @@
 import {AppRegistry} from 'react-native';
 import {name as appName} from './app.json';
 import App from './src/App';
+import {warmUpMarkdown} from './src/components/markdown/warm_up';
 import {createServices} from './src/native/create_services';
 
 // build.config.js supplies these variables when the bundle is built.
@@ -15,7 +16,7 @@ const config = {
 const services = createServices();
 
 function Starwake() {
-  return <App services={services} config={config} />;
+  return <App services={services} config={config} onReady={warmUpMarkdown} />;
 }
 
 AppRegistry.registerComponent(appName, () => Starwake);

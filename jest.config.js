@@ -18,6 +18,7 @@ const COMPILED_PACKAGES = [
   'hast',
   'htmlparser2',
   'http-link-header',
+  'image-dimensions',
   'is-',
   'linkify-it',
   'markdown-it',

@@ -5,6 +5,7 @@
 import {StackActions} from '@react-navigation/native';
 import {AppRegistry} from 'react-native';
 import App from '../src/App';
+import {warmUpMarkdown} from '../src/components/markdown/warm_up';
 import {createPreviewServices} from './stand_ins/create_services';
 
 const {token, isPro, isOnline} = window.STARWAKE_STAND_INS ?? {
@@ -13,6 +14,7 @@ const {token, isPro, isOnline} = window.STARWAKE_STAND_INS ?? {
 const services = createPreviewServices({isPro, isOnline});
 
 async function exposeApp({store, navigation}) {
+  warmUpMarkdown();
   if (token) {
     await store.session.signInWithToken(token);
   }

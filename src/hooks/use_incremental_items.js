@@ -2,6 +2,7 @@ import {useEffect, useMemo, useReducer} from 'react';
 
 const STEP_DURATION_MS = 16;
 const PUBLISH_INTERVAL_MS = 150;
+const DRAW_DELAY_MS = 32;
 
 function readItems(task, shouldContinue) {
   while (!task.isComplete && shouldContinue()) {
@@ -35,11 +36,11 @@ export function useIncrementalItems(createIterator, initialCount) {
     return newTask;
   }, [createIterator, initialCount]);
 
+  const {snapshot} = task;
+
+  // The steps pause from each publication until it is drawn.
   useEffect(() => {
     let timer;
-    function scheduleStep() {
-      timer = task.isComplete ? undefined : setTimeout(runStep);
-    }
     function runStep() {
       const deadline = Date.now() + STEP_DURATION_MS;
       try {
@@ -51,15 +52,21 @@ export function useIncrementalItems(createIterator, initialCount) {
       if (task.isComplete || isDue) {
         publishItems(task);
         rerender();
+      } else {
+        timer = setTimeout(runStep);
       }
-      scheduleStep();
     }
-    scheduleStep();
+    if (!task.isComplete) {
+      timer = setTimeout(
+        runStep,
+        snapshot.items.length > 0 ? DRAW_DELAY_MS : 0,
+      );
+    }
     return () => clearTimeout(timer);
-  }, [task]);
+  }, [task, snapshot]);
 
   if (task.error) {
     throw task.error;
   }
-  return task.snapshot;
+  return snapshot;
 }

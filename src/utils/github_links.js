@@ -1,3 +1,6 @@
+import {removeRefNamespace} from './refs';
+import {decodeUrlPart} from './urls';
+
 const PUBLIC_ORIGIN =
   /^(?:https?|starwake):\/\/(?:www\.)?github\.com(?=[/?#]|$)/i;
 const LOGIN = /^[a-z\d][\w-]{0,38}$/i;
@@ -32,26 +35,42 @@ function getCommentId(fragment) {
   return id && Number(id);
 }
 
+function getRefAndPath(segments) {
+  return removeRefNamespace(segments.join('/'));
+}
+
+function getLineNumber(fragment) {
+  const line = fragment.match(/^L([1-9]\d*)(C\d+)?(-L?\d+(C\d+)?)?$/)?.[1];
+  return line && Number(line);
+}
+
+function getRepositoryRoute({fragment}) {
+  return createRoute('Repository', {anchor: fragment || undefined});
+}
+
 function getPathRoute({segments, query, fragment}) {
   if (segments.length === 0 || /(^|&)raw=/.test(query)) {
     return null;
   }
-  const line = fragment.match(/^L([1-9]\d*)(C\d+)?(-L?\d+(C\d+)?)?$/)?.[1];
+  const line = getLineNumber(fragment);
   return createRoute('Path', {
-    refAndPath: segments.join('/'),
-    ...(line ? {line: Number(line)} : fragment && {anchor: fragment}),
+    refAndPath: getRefAndPath(segments),
+    ...(line ? {line} : fragment && {anchor: fragment}),
   });
 }
 
-function getBlameRoute({segments}) {
+function getBlameRoute({segments, fragment}) {
   return segments.length > 1
-    ? createRoute('Blame', {refAndPath: segments.join('/')})
+    ? createRoute('Blame', {
+        refAndPath: getRefAndPath(segments),
+        line: getLineNumber(fragment),
+      })
     : null;
 }
 
 function getCommitListRoute({segments}) {
   return segments.length > 1
-    ? createRoute('FileHistory', {refAndPath: segments.join('/')})
+    ? createRoute('FileHistory', {refAndPath: getRefAndPath(segments)})
     : createRoute('Repository', {tab: 'commits', ref: segments[0]});
 }
 
@@ -115,7 +134,7 @@ function getPullRequestRoute({segments, fragment}) {
 }
 
 const REPOSITORY_PAGES = new Map([
-  [undefined, () => createRoute('Repository', {})],
+  [undefined, getRepositoryRoute],
   ['tree', getPathRoute],
   ['blob', getPathRoute],
   ['blame', getBlameRoute],
@@ -139,15 +158,6 @@ function removeOrigin(url, githubWebUrl) {
   return PUBLIC_ORIGIN.test(url) ? url.replace(PUBLIC_ORIGIN, '') : null;
 }
 
-function decodeComponent(component) {
-  try {
-    return decodeURIComponent(component);
-  } catch {
-    // A `%` that starts no escape sequence is literal, as in a browser.
-    return component;
-  }
-}
-
 /** Returns the `{name, params}` of the screen that shows `url`, or null. */
 export function getRouteForUrl(url, githubWebUrl) {
   const location = removeOrigin(url, githubWebUrl);
@@ -155,7 +165,7 @@ export function getRouteForUrl(url, githubWebUrl) {
     return null;
   }
   const [, path, query, fragment] = location.match(/^([^?#]*)\??([^#]*)#?(.*)/);
-  const allSegments = path.split('/').filter(Boolean).map(decodeComponent);
+  const allSegments = path.split('/').filter(Boolean).map(decodeUrlPart);
   if (allSegments.some(segment => /(^|\/)\.\.?(\/|$)/.test(segment))) {
     return null;
   }
@@ -175,7 +185,7 @@ export function getRouteForUrl(url, githubWebUrl) {
     REPOSITORY_PAGES.get(page)?.({
       segments,
       query,
-      fragment: decodeComponent(fragment),
+      fragment: decodeUrlPart(fragment),
     });
   const repoFullName = `${owner}/${repositoryName}`;
   return route
@@ -185,7 +195,8 @@ export function getRouteForUrl(url, githubWebUrl) {
 
 /**
  * Returns the GitHub URL that typed `text` stands for, or null. It accepts a URL with
- * or without a scheme, an SSH clone address, `owner/name`, `owner/name#12` and `@login`.
+ * or without a scheme, an SSH clone address, `owner/name`, `owner/name#12`,
+ * `owner/name#section` and `@login`.
  */
 export function getUrlForReference(text, githubWebUrl) {
   const url = text
@@ -194,6 +205,7 @@ export function getUrlForReference(text, githubWebUrl) {
     .replace(/^(?=(www\.)?github\.com\/)/i, 'https://')
     .replace(/^@([\w-]+)$/, `${githubWebUrl}/$1`)
     .replace(/^([\w-]+\/[\w.-]+)\/?$/, `${githubWebUrl}/$1`)
-    .replace(/^([\w-]+\/[\w.-]+)#(\d+)$/, `${githubWebUrl}/$1/issues/$2`);
+    .replace(/^([\w-]+\/[\w.-]+)#(\d+)$/, `${githubWebUrl}/$1/issues/$2`)
+    .replace(/^[\w-]+\/[\w.-]+#\S+$/, `${githubWebUrl}/$&`);
   return removeOrigin(url, githubWebUrl) === null ? null : url;
 }

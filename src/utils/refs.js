@@ -11,6 +11,11 @@ export function formatRef(ref) {
   return isCommitSha(ref) ? abbreviateSha(ref) : ref;
 }
 
+/** "refs/heads/main/a.md" → "main/a.md" */
+export function removeRefNamespace(refAndPath) {
+  return refAndPath.replace(/^refs\/(heads|tags)\//, '');
+}
+
 /**
  * Splits the tail of a /blob/ or /tree/ URL after the longest of `refNames` that
  * it starts with. Returns `{ref, path}`, or null if it starts with none.

@@ -3,6 +3,15 @@ export function encodePath(path) {
   return path.split('/').map(encodeURIComponent).join('/');
 }
 
+/** Decodes percent escapes. Text with a stray `%` is returned unchanged. */
+export function decodeUrlPart(text) {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
+}
+
 /** Returns `?name=value&…` without null and undefined values, or an empty string. */
 export function buildQueryString(parameters = {}) {
   const pairs = Object.entries(parameters)

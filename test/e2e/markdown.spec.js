@@ -42,6 +42,42 @@ test('a document opens at the section that its link names', async ({
   await expect(page.getByText('安装')).toBeInViewport();
 });
 
+test('a section stays at the top when an image above it loads', async ({
+  app,
+  github,
+  page,
+}) => {
+  await openDocument(
+    {app, github},
+    `${FILLER}![Page](docs/images/conversion.png)\n\n## Usage\n\n${FILLER}`,
+    {anchor: 'usage'},
+  );
+  await page.getByTestId('bitmap-image').waitFor();
+
+  const listTop = (await page.getByTestId('markdown-document').boundingBox()).y;
+  await expect
+    .poll(async () => (await page.getByText('Usage').boundingBox()).y - listTop)
+    .toBeCloseTo(24, -1);
+});
+
+test("a repository's link opens its README at the section", async ({
+  app,
+  github,
+  page,
+}) => {
+  github.commitFiles('acme/pagefold', {
+    files: {'README.md': `${FILLER}## Usage\n\n${FILLER}`},
+  });
+  await openDocument(
+    {app, github},
+    '[More](https://github.com/acme/pagefold#usage)',
+  );
+
+  await page.getByRole('link', {name: 'More'}).click();
+
+  await expect(page.getByText('Usage')).toBeInViewport();
+});
+
 test('a relative link opens its file inside the app', async ({
   app,
   github,

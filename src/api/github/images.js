@@ -1,8 +1,10 @@
 import {DomUtils, parseDocument} from 'htmlparser2';
+import {imageDimensionsFromData} from 'image-dimensions';
 import {Base64} from 'js-base64';
 import {Image} from 'react-native';
 import {escapeHtml} from '../../utils/markdown/html_text';
 import {prepareSvg} from '../../utils/markdown/svg';
+import {decodeUrlPart} from '../../utils/urls';
 import {ApiError} from '../api_error';
 import {sendHttpRequest} from '../http_client';
 import {createComposedRequest, createGitHubRequest} from '../requests';
@@ -12,14 +14,8 @@ const IMAGE_MAX_AGE_MS = 60 * 60 * 1000;
 const PROXY_MAX_AGE_MS = 7 * 24 * IMAGE_MAX_AGE_MS;
 const MAX_PROXIED_IMAGE_COUNT = 1000;
 const BITMAP_URL =
-  /^data:|\.(png|jpe?g|gif|webp)([?#]|$)|^https:\/\/(avatars\d*\.githubusercontent\.com|github\.com\/(user-attachments|[^/]+\/[^/]+)\/assets)\//i;
-// The base64 form of each format's signature.
-const BITMAP_TYPES = [
-  ['iVBORw', 'png'],
-  ['/9j/', 'jpeg'],
-  ['R0lGOD', 'gif'],
-  ['UklGR', 'webp'],
-];
+  /\.(png|jpe?g|gif|webp)([?#]|$)|^https:\/\/(avatars\d*\.githubusercontent\.com|github\.com\/(user-attachments|[^/]+\/[^/]+)\/assets)\//i;
+const DATA_URL_PREFIX = /^data:[^,]*,/;
 
 function measureBitmap(uri) {
   return new Promise((resolve, reject) =>
@@ -31,11 +27,13 @@ function measureBitmap(uri) {
   );
 }
 
-/** Resolves with `{uri, width, height}` for a bitmap, or `{svg, width, height}`. */
-export async function decodeImage(base64) {
-  const type = BITMAP_TYPES.find(([prefix]) => base64.startsWith(prefix))?.[1];
-  if (type) {
-    return measureBitmap(`data:image/${type};base64,${base64}`);
+/** Returns `{uri, width, height}` for a bitmap, or `{svg, width, height}`. */
+export function decodeImage(base64) {
+  // `Image.getSize` rejects data URIs on Android, so the size is read from the bytes.
+  const bitmap = imageDimensionsFromData(Base64.toUint8Array(base64));
+  if (bitmap) {
+    const {type, width, height} = bitmap;
+    return {uri: `data:image/${type};base64,${base64}`, width, height};
   }
   const image = prepareSvg(Base64.decode(base64));
   if (!image) {
@@ -46,6 +44,9 @@ export async function decodeImage(base64) {
 
 /** Sends no token. The platform streams a known bitmap; anything else is read to learn its format. */
 async function fetchPublicImage(url, isBitmap) {
+  if (DATA_URL_PREFIX.test(url)) {
+    return decodeImage(decodeUrlPart(url.replace(DATA_URL_PREFIX, '')));
+  }
   if (isBitmap) {
     return measureBitmap(url);
   }
@@ -89,12 +90,13 @@ export function createImageRequest({url, file}, proxyUrl = url) {
   );
 }
 
-function readProxyUrls(html) {
+// An image's `alt` is its index in `urls`, because GitHub may encode the URL differently.
+function readProxyUrls(html, urls) {
   const images = DomUtils.getElementsByTagName('img', parseDocument(html));
   return Object.fromEntries(
     images
       .filter(({attribs}) => attribs['data-canonical-src'])
-      .map(({attribs}) => [attribs['data-canonical-src'], attribs.src]),
+      .map(({attribs}) => [urls[attribs.alt], attribs.src]),
   );
 }
 
@@ -102,13 +104,13 @@ function readProxyUrls(html) {
 export function createImageProxyRequest(urls) {
   const text = urls
     .slice(0, MAX_PROXIED_IMAGE_COUNT)
-    .map(url => `<img src="${escapeHtml(url)}">`)
+    .map((url, index) => `<img src="${escapeHtml(url)}" alt="${index}">`)
     .join('\n');
   return createGitHubRequest('/markdown', {
     method: 'POST',
     body: {text},
     responseType: 'text',
-    select: readProxyUrls,
+    select: html => readProxyUrls(html, urls),
     selectKey: 'proxyUrls',
     maxAgeMs: PROXY_MAX_AGE_MS,
   });

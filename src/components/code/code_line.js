@@ -45,7 +45,8 @@ const useStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row'},
   target: {backgroundColor: colors.note},
   number: {textAlign: 'right'},
-  code: {flex: 1, paddingHorizontal: LINE_PADDING},
+  // iOS allocates a bitmap of a Text's whole frame, so it must not grow to the longest line.
+  code: {flexShrink: 1, paddingHorizontal: LINE_PADDING},
 }));
 
 export default memo(CodeLine);

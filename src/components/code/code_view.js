@@ -14,6 +14,7 @@ import {useColumnWidth} from './code_text';
 import {useLineTokens} from './use_line_tokens';
 
 const STAGES = {stepSize: 16, stepCount: 4};
+const JUMP_OPTIONS = {viewPosition: 0.3, animated: false};
 
 function getRowKey({lineIndex, start}) {
   return `${lineIndex}:${start}`;
@@ -86,14 +87,14 @@ export default function CodeView({
   useEffect(() => {
     const index = line ? findRowIndex(rows, {lineIndex: line - 1}) : -1;
     if (canScroll && index >= 0) {
-      listRef.current.scrollToIndex({index, viewPosition: 0.3});
+      listRef.current.scrollToIndex({index, ...JUMP_OPTIONS});
     }
   }, [canScroll, rows, line]);
 
   useEffect(() => {
     const index = currentMatch ? findRowIndex(rows, currentMatch) : -1;
     if (canScroll && index >= 0) {
-      listRef.current.scrollToIndex({index, viewPosition: 0.3});
+      listRef.current.scrollToIndex({index, ...JUMP_OPTIONS});
       const {lineIndex, start} = rows[index];
       const prefix = lines[lineIndex].slice(start, currentMatch.start);
       const matchX = getColumnCount(prefix) * columnWidth;

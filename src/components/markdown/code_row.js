@@ -58,14 +58,11 @@ export default function CodeRow({row: {block, start, end}}) {
         group={block}
         contentContainerStyle={[
           styles.content,
+          {minWidth: block.columnCount * columnWidth + PADDING + TARGET_SIZE},
           isFirst && !block.drawingLabel && styles.contentTop,
           isLast && styles.contentBottom,
         ]}>
-        <CodeText
-          selectable
-          tokens={tokens}
-          style={{minWidth: block.columnCount * columnWidth}}
-        />
+        <CodeText selectable tokens={tokens} />
       </LinkedScrollView>
       {isFirst && !block.drawingLabel && (
         <IconButton

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {TARGET_SIZE} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import Touchable from '../controls/touchable';
@@ -9,7 +9,7 @@ import Text from '../text';
 import CodeRow from './code_row';
 import {getVisibleRows, useDocument} from './document_context';
 import MarkdownImage from './markdown_image';
-import RowFrame, {AlertTitle, getFrameIndent} from './row_frame';
+import RowFrame, {AlertTitle} from './row_frame';
 import TableRow from './table_row';
 import TextRow from './text_row';
 
@@ -51,8 +51,8 @@ function RuleRow() {
   );
 }
 
-function renderCell(rows, width) {
-  return <DocumentRows rows={rows} width={width} isInCell />;
+function renderCell(rows) {
+  return <DocumentRows rows={rows} isInCell />;
 }
 
 const ROW_COMPONENTS = {
@@ -76,20 +76,10 @@ function getSpaceAbove({type, tag, isContinuation, isTight}, isInCell) {
 }
 
 /** One row inside its quotes and list items. The space above it lies inside those that continue. */
-export const DocumentRow = memo(function DocumentRow({
-  row,
-  width,
-  isFirst,
-  isInCell,
-}) {
+export const DocumentRow = memo(function DocumentRow({row, isFirst, isInCell}) {
   const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
   const {type, tag, frames, continuedFrameCount} = row;
   const Content = ROW_COMPONENTS[type];
-  const contentWidth = frames.reduce(
-    (remaining, frame) => remaining - getFrameIndent(frame, fontScale),
-    width,
-  );
   const wrapInFrames = (content, someFrames, isFirstRow) =>
     someFrames.reduceRight(
       (children, frame) => (
@@ -107,12 +97,7 @@ export const DocumentRow = memo(function DocumentRow({
         isUnderlined && styles.underlined,
       ]}>
       {wrapInFrames(
-        <Content
-          row={row}
-          width={contentWidth}
-          isInCell={isInCell}
-          renderCell={renderCell}
-        />,
+        <Content row={row} isInCell={isInCell} renderCell={renderCell} />,
         frames.slice(continuedFrameCount),
         true,
       )}
@@ -123,13 +108,12 @@ export const DocumentRow = memo(function DocumentRow({
 });
 
 /** Rows without virtualization. */
-export function DocumentRows({rows, width, isInCell}) {
+export function DocumentRows({rows, isInCell}) {
   const {isFoldOpen} = useDocument();
   return getVisibleRows(rows, isFoldOpen).map((row, index) => (
     <DocumentRow
       key={index}
       row={row}
-      width={width}
       isFirst={index === 0}
       isInCell={isInCell}
     />

@@ -31,6 +31,7 @@ export default class LoadedImage extends Component {
       <Image
         testID="bitmap-image"
         source={{uri: image.uri}}
+        resizeMethod="resize"
         resizeMode="contain"
         onError={() => this.setState({hasFailed: true})}
         style={styles.bitmap}

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {useStagedItems} from '../../hooks/use_staged_items';
 import MeasuredView from '../charts/measured_view';
+import {WidthContext} from './document_context';
 import DocumentProvider from './document_provider';
 import {DocumentRows} from './document_row';
 import {useDocumentRows, useFolds} from './use_document_rows';
@@ -24,7 +25,11 @@ function Markdown({source, context, style}) {
     <View style={style}>
       <DocumentProvider parsedDocument={parsedDocument} folds={folds}>
         <MeasuredView>
-          {width => <DocumentRows rows={rows} width={width} />}
+          {width => (
+            <WidthContext value={width}>
+              <DocumentRows rows={rows} />
+            </WidthContext>
+          )}
         </MeasuredView>
       </DocumentProvider>
     </View>

@@ -1,19 +1,17 @@
 import {FlashList} from '@shopify/flash-list';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStagedItems} from '../../hooks/use_staged_items';
-import {useStore} from '../../hooks/use_store';
 import {GUTTER} from '../../theme/tokens';
-import {normalizeAnchor} from '../../utils/markdown/links';
 import {LinesSkeleton} from '../states/skeleton';
-import {getVisibleRows} from './document_context';
+import {getVisibleRows, WidthContext} from './document_context';
 import DocumentProvider from './document_provider';
 import {DocumentRow} from './document_row';
+import {useAnchorScroll} from './use_anchor_scroll';
 import {useDocumentRows, useFolds} from './use_document_rows';
 
 const STAGES = {stepSize: 5, stepCount: 4};
-const TOP_ANCHORS = ['', 'top', 'readme'];
 
 function getRowKey(row) {
   return String(row.id);
@@ -21,6 +19,16 @@ function getRowKey(row) {
 
 function getRowType(row) {
   return row.type;
+}
+
+function renderRow({item, index}) {
+  return (
+    <View
+      testID="markdown-row"
+      style={[styles.row, index === 0 && styles.firstRow]}>
+      <DocumentRow row={item} isFirst={index === 0} />
+    </View>
+  );
 }
 
 /**
@@ -41,10 +49,8 @@ export default function MarkdownDocument({
   anchor,
   ...listProps
 }) {
-  const {messages} = useStore();
   const listRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const [pendingAnchor, setPendingAnchor] = useState(anchor ?? null);
   const parsedDocument = useDocumentRows({source, html, context});
   const {rows, isComplete} = parsedDocument;
   const folds = useFolds();
@@ -57,68 +63,41 @@ export default function MarkdownDocument({
   const {left, right} = useSafeAreaInsets();
   const width = useWindowDimensions().width - left - right - 2 * GUTTER;
 
-  // The target may not be parsed yet, or may be inside a closed `details`.
-  useEffect(() => {
-    if (pendingAnchor === null || !canScroll) {
-      return;
-    }
-    const name = normalizeAnchor(pendingAnchor);
-    const target = rows.find(row => row.anchors.includes(name));
-    if (target && !visibleRows.includes(target)) {
-      folds.setFoldsOpen(target.folds, true);
-    } else if (target || isComplete) {
-      setPendingAnchor(null);
-      if (target || TOP_ANCHORS.includes(name)) {
-        const index = target ? visibleRows.indexOf(target) : 0;
-        listRef.current.scrollToIndex({index});
-      } else {
-        messages.showToast({text: 'This document has no such section'});
-      }
-    }
-  }, [
-    pendingAnchor,
+  const scrollToAnchor = useAnchorScroll({
+    listRef,
+    anchor,
     canScroll,
-    rows,
+    parsedDocument,
     visibleRows,
-    isComplete,
     folds,
-    messages,
-  ]);
-
-  function renderRow({item, index}) {
-    return (
-      <View
-        testID="markdown-row"
-        style={[styles.row, index === 0 && styles.firstRow]}>
-        <DocumentRow row={item} width={width} isFirst={index === 0} />
-      </View>
-    );
-  }
+  });
 
   return (
     <DocumentProvider
       parsedDocument={parsedDocument}
       folds={folds}
-      onOpenAnchor={setPendingAnchor}>
-      <FlashList
-        testID="markdown-document"
-        ref={listRef}
-        data={stagedRows}
-        renderItem={renderRow}
-        getItemType={getRowType}
-        ListHeaderComponent={header}
-        ListFooterComponent={
-          isComplete && stagedRows === visibleRows ? (
-            footer
-          ) : (
-            <LinesSkeleton lineCount={4} />
-          )
-        }
-        keyExtractor={getRowKey}
-        contentContainerStyle={styles.content}
-        onLoad={() => setIsLoaded(true)}
-        {...listProps}
-      />
+      onOpenAnchor={scrollToAnchor}>
+      <WidthContext value={width}>
+        <FlashList
+          testID="markdown-document"
+          ref={listRef}
+          data={stagedRows}
+          renderItem={renderRow}
+          getItemType={getRowType}
+          ListHeaderComponent={header}
+          ListFooterComponent={
+            isComplete && stagedRows === visibleRows ? (
+              footer
+            ) : (
+              <LinesSkeleton lineCount={4} />
+            )
+          }
+          keyExtractor={getRowKey}
+          contentContainerStyle={styles.content}
+          onLoad={() => setIsLoaded(true)}
+          {...listProps}
+        />
+      </WidthContext>
     </DocumentProvider>
   );
 }

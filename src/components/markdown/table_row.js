@@ -1,7 +1,10 @@
+import {useContext} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {createThemedStyles} from '../../theme/use_theme';
 import {getColumnWidths} from '../../utils/markdown/tables';
+import {WidthContext} from './document_context';
 import LinkedScrollView from './linked_scroll_view';
+import {getFrameIndent} from './row_frame';
 
 const CELL_PADDING = 10;
 
@@ -12,11 +15,15 @@ function sumWidths(widths) {
 /**
  * Some rows of a table, which scrolls horizontally when it is too wide.
  *
- * @param {{renderCell: (rows: object[], width: number) => import('react').ReactNode}} props
+ * @param {{renderCell: (rows: object[]) => import('react').ReactNode}} props
  */
-export default function TableRow({row, width, renderCell}) {
+export default function TableRow({row, renderCell}) {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
+  const indent = sumWidths(
+    row.frames.map(frame => getFrameIndent(frame, fontScale)),
+  );
+  const width = useContext(WidthContext) - indent;
   const widths = getColumnWidths(row.table.columns, width - 1, fontScale);
   return (
     <LinkedScrollView group={row.table}>
@@ -37,7 +44,9 @@ export default function TableRow({row, width, renderCell}) {
                     isCovered && styles.covered,
                     {width: cellWidth},
                   ]}>
-                  {renderCell(rows, cellWidth - 2 * CELL_PADDING)}
+                  <WidthContext value={cellWidth - 2 * CELL_PADDING}>
+                    {renderCell(rows)}
+                  </WidthContext>
                 </View>
               );
             })}

@@ -1,5 +1,6 @@
 import {RenderHTMLSource} from '@native-html/render';
 import {createContext, useContext, useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {renderPieces} from '../../utils/markdown/html_text';
 import {useDocument} from './document_context';
 import MarkdownImage from './markdown_image';
@@ -24,7 +25,8 @@ function ImageRenderer({tnode}) {
 export const INLINE_RENDERERS = {a: LinkRenderer, img: ImageRenderer};
 
 /** A paragraph or heading. */
-export default function TextRow({row, width, isInCell}) {
+export default function TextRow({row, isInCell}) {
+  const {width} = useWindowDimensions();
   const source = useMemo(() => {
     const {tag, align, frames, pieces} = row;
     const classNames = [

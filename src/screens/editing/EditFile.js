@@ -82,7 +82,7 @@ function EditFile({navigation, route}) {
         createChange={() => ({
           path,
           sha: base.sha,
-          oldText: base.text,
+          oldText: base.sha === null ? '' : base.text,
           text: restoreFileText(base.text, text),
         })}
         reloadLabel="Reload and re-apply"

@@ -8,9 +8,6 @@ import {joinRegions, listConflicts, mergeTexts} from '../../utils/text_merge';
 import {REFUSALS} from './file_refusals';
 import {useFileDraft} from './use_file_draft';
 
-// The base of an edit whose file was deleted: committing creates the file again.
-const DELETED_BASE = {sha: null, text: ''};
-
 /**
  * The state of editing one file. The draft is `{base: {sha, text}, text}`: it holds the
  * version that it started from, so it can be merged with any later one.
@@ -41,7 +38,8 @@ export function useFileEdit(route) {
       return;
     }
     if (latest.refusal === 'missing') {
-      saveEdit(DELETED_BASE, edit.text);
+      // Committing creates the file again, with the BOM and line endings of the old text.
+      saveEdit({...edit.base, sha: null}, edit.text);
       return;
     }
     if (latest.refusal) {

@@ -5,9 +5,10 @@ import {createContentRequest} from '../../api/github/contents';
 import CodeView from '../../components/code/code_view';
 import ScreenHeader from '../../components/header/screen_header';
 import EmptyState from '../../components/states/empty_state';
+import PendingView from '../../components/states/pending_view';
 import ResourceBanner from '../../components/states/resource_banner';
-import ResourceView from '../../components/states/resource_view';
 import {LinesSkeleton} from '../../components/states/skeleton';
+import {useDeferredHasData} from '../../hooks/use_deferred_has_data';
 import {useRefreshControl} from '../../hooks/use_refresh_control';
 import {useResource} from '../../hooks/use_resource';
 import {useStore} from '../../hooks/use_store';
@@ -29,15 +30,16 @@ const BlamedFile = observer(function BlamedFile({location, line}) {
         {maxAgeMs: Infinity},
       ),
   );
+  const hasContent = useDeferredHasData(content);
   const refreshControl = useRefreshControl(blame);
   const rangesByLine = useMemo(
     () => new Map(ranges?.map(range => [range.startingLine, range])),
     [ranges],
   );
 
-  if (blame.data !== null && !content.hasData) {
+  if (blame.data !== null && !hasContent) {
     return (
-      <ResourceView
+      <PendingView
         resource={blame.hasData ? content : blame}
         skeleton={<LinesSkeleton />}
       />

@@ -3,8 +3,9 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createContentRequest} from '../../api/github/contents';
 import ScreenHeader from '../../components/header/screen_header';
-import ResourceView from '../../components/states/resource_view';
+import PendingView from '../../components/states/pending_view';
 import {LinesSkeleton} from '../../components/states/skeleton';
+import {useDeferredHasData} from '../../hooks/use_deferred_has_data';
 import {useResource} from '../../hooks/use_resource';
 import {getBaseName} from '../../utils/file_paths';
 import DirectoryView from './directory_view';
@@ -15,19 +16,20 @@ import {useFullscreen} from './use_fullscreen';
 
 const PathContent = observer(function PathContent({location, params}) {
   const resource = useResource(createContentRequest(location));
+  const hasData = useDeferredHasData(resource);
   const fullscreen = useFullscreen(
     ['text', 'large'].includes(resource.data?.kind),
   );
   const insets = useSafeAreaInsets();
 
   function renderContent() {
-    if (!resource.hasData) {
+    if (!hasData) {
       return (
         <>
           <ScreenHeader
             title={getBaseName(location.path || location.repoFullName)}
           />
-          <ResourceView resource={resource} skeleton={<LinesSkeleton />} />
+          <PendingView resource={resource} skeleton={<LinesSkeleton />} />
         </>
       );
     }

@@ -11,6 +11,7 @@ import SearchField from '../../components/controls/search_field';
 import Banner from '../../components/states/banner';
 import ResourceList from '../../components/states/resource_list';
 import Text from '../../components/text';
+import {useDeferredHasData} from '../../hooks/use_deferred_has_data';
 import {useResource} from '../../hooks/use_resource';
 import {GUTTER} from '../../theme/tokens';
 import {formatBytes, formatNumber} from '../../utils/numbers';
@@ -57,7 +58,8 @@ function DirectoryList({location, resource, header, empty}) {
       ? createTreeEntriesRequest(location.repoFullName, directory.sha)
       : null,
   );
-  const entries = tree.data ?? directory?.entries ?? NO_ENTRIES;
+  const hasTree = useDeferredHasData(tree);
+  const entries = (hasTree ? tree.data : directory?.entries) ?? NO_ENTRIES;
   const term = query.trim().toLowerCase();
   const matches = useMemo(
     () => entries.filter(entry => entry.name.toLowerCase().includes(term)),

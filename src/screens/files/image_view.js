@@ -75,10 +75,13 @@ export const BitmapView = observer(function BitmapView({location, file}) {
 
 const useStyles = createThemedStyles(colors => ({
   page: {gap: 12, padding: GUTTER},
+  // In a column, Yoga would derive the image's height from its width before `maxWidth`.
   canvas: {
     alignItems: 'center',
     backgroundColor: colors.fill,
     borderRadius: RADIUS.control,
+    flexDirection: 'row',
+    justifyContent: 'center',
     padding: 12,
   },
   // A middle grey shows both dark and light artwork on a transparent background.

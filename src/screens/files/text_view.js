@@ -7,13 +7,12 @@ import FindBar from '../../components/code/find_bar';
 import {useCodeFind} from '../../components/code/use_code_find';
 import IconButton from '../../components/controls/icon_button';
 import SegmentedControl from '../../components/controls/segmented_control';
-import MarkdownDocument from '../../components/markdown/markdown_document';
 import Text from '../../components/text';
 import {useCopyText} from '../../hooks/use_copy_text';
 import {useStore} from '../../hooks/use_store';
 import {GUTTER} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
-import {splitLines} from '../../utils/code/lines';
+import {countLines} from '../../utils/code/lines';
 import {isMarkdownPath, isSvgPath} from '../../utils/file_paths';
 import {escapeHtml} from '../../utils/markdown/html_text';
 import {formatBytes, formatCount} from '../../utils/numbers';
@@ -25,6 +24,13 @@ const VIEW_OPTIONS = [
   {value: false, label: 'Preview'},
   {value: true, label: 'Source'},
 ];
+
+// The Markdown renderer is large, and most files do not need it.
+function MarkdownView(props) {
+  const MarkdownDocument =
+    require('../../components/markdown/markdown_document').default;
+  return <MarkdownDocument {...props} />;
+}
 
 /** A text file with its toolbar. Markdown and SVG open rendered, unless `line` points into the source. */
 function TextView({
@@ -45,7 +51,7 @@ function TextView({
   const isMarkdown = isMarkdownPath(file.path);
   const hasPreview = isMarkdown || isSvgPath(file.path);
   const [showsSource, setShowsSource] = useState(!hasPreview || Boolean(line));
-  const lineCount = useMemo(() => splitLines(text).length, [text]);
+  const lineCount = useMemo(() => countLines(text), [text]);
   const context = {...location, path: file.path};
 
   function openFind() {
@@ -76,7 +82,7 @@ function TextView({
       );
     }
     return isMarkdown ? (
-      <MarkdownDocument
+      <MarkdownView
         source={text}
         context={context}
         anchor={anchor}

@@ -5,7 +5,8 @@ import {createRepositoryRequest} from '../../api/github/repositories';
 import ActionMenu from '../../components/controls/action_menu';
 import ScreenHeader from '../../components/header/screen_header';
 import WatchButton from '../../components/header/watch_button';
-import ResourceView from '../../components/states/resource_view';
+import PendingView from '../../components/states/pending_view';
+import {useDeferredHasData} from '../../hooks/use_deferred_has_data';
 import {useLinkActions} from '../../hooks/use_link_actions';
 import {useResource} from '../../hooks/use_resource';
 import {useStore} from '../../hooks/use_store';
@@ -42,6 +43,7 @@ function useRenameTracking(resource) {
 function Repository({navigation, route: {params}}) {
   const {tab = 'readme'} = params;
   const resource = useResource(createRepositoryRequest(params.repoFullName));
+  const hasData = useDeferredHasData(resource);
   const repository = resource.data;
   // The default branch is always asked for without its name, so that it has one cache entry.
   const ref =
@@ -52,11 +54,11 @@ function Repository({navigation, route: {params}}) {
   const linkActions = useLinkActions(repository?.html_url);
   useRenameTracking(resource);
 
-  if (!repository) {
+  if (!hasData) {
     return (
       <>
         <ScreenHeader title={splitRepoFullName(params.repoFullName).name} />
-        <ResourceView resource={resource} />
+        <PendingView resource={resource} />
       </>
     );
   }
@@ -87,6 +89,7 @@ function Repository({navigation, route: {params}}) {
             location={location}
             repository={resource}
             readme={readme}
+            anchor={params.anchor}
           />
         );
     }
@@ -104,7 +107,9 @@ function Repository({navigation, route: {params}}) {
       </ScreenHeader>
       <RepositoryTabs
         value={tab}
-        onChange={value => navigation.setParams({tab: value})}
+        onChange={value =>
+          navigation.setParams({tab: value, anchor: undefined})
+        }
       />
       {renderTab()}
     </>

@@ -5,6 +5,7 @@ import {
   createReadmeHtmlRequest,
   createRootRequest,
 } from '../../api/github/contents';
+import {createLanguagesRequest} from '../../api/github/repositories';
 import Button from '../../components/controls/button';
 import IconButton from '../../components/controls/icon_button';
 import Divider from '../../components/divider';
@@ -45,7 +46,7 @@ const MissingReadme = observer(function MissingReadme({location}) {
 });
 
 /** The repository's header above its README. Formats other than Markdown use GitHub's HTML. */
-function ReadmeTab({location, repository, readme}) {
+function ReadmeTab({location, repository, readme, anchor}) {
   const navigation = useNavigation();
   const file = readme.data;
   const isMarkdown = file?.kind === 'text' && isMarkdownPath(file.path);
@@ -55,6 +56,12 @@ function ReadmeTab({location, repository, readme}) {
   const content = isMarkdown
     ? {source: file.text}
     : html.hasData && {html: html.data};
+  const languages = useResource(
+    repository.data.language && createLanguagesRequest(location.repoFullName),
+  );
+  // The language bar moves the README down, so a scroll to `anchor` waits for it.
+  const isHeaderComplete =
+    !languages.request || languages.hasData || languages.error;
   const context = {...location, path: file?.path};
   const refreshControl = useRefreshControl(repository, readme, html);
   const staleResource = [readme, html].find(each => each.hasData && each.error);
@@ -72,7 +79,10 @@ function ReadmeTab({location, repository, readme}) {
 
   const header = (
     <>
-      <RepositoryHeader repository={repository.data} />
+      <RepositoryHeader
+        repository={repository.data}
+        bytesByLanguage={languages.data}
+      />
       <Divider isFullWidth />
       <RefBar location={location}>
         {content && (
@@ -102,6 +112,7 @@ function ReadmeTab({location, repository, readme}) {
       <MarkdownDocument
         {...(content || {source: ''})}
         context={context}
+        anchor={content && isHeaderComplete ? anchor : undefined}
         header={header}
         footer={content ? null : renderFallback()}
         refreshControl={refreshControl}

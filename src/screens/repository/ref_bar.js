@@ -12,7 +12,7 @@ export default function RefBar({location, children}) {
       <View style={styles.bar}>
         <RefChip
           location={location}
-          onSelect={ref => navigation.setParams({ref})}
+          onSelect={ref => navigation.setParams({ref, anchor: undefined})}
         />
         {children}
       </View>

@@ -1,14 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {View} from 'react-native';
-import {createLanguagesRequest} from '../../api/github/repositories';
 import Avatar from '../../components/avatar';
 import Button from '../../components/controls/button';
 import Touchable from '../../components/controls/touchable';
 import StarButton from '../../components/star_button';
 import Tag from '../../components/tag';
 import Text from '../../components/text';
-import {useResource} from '../../hooks/use_resource';
 import {useStore} from '../../hooks/use_store';
 import {useSummaryIndex} from '../../hooks/use_summary_index';
 import {GUTTER, RADIUS} from '../../theme/tokens';
@@ -29,14 +27,11 @@ function listMarks(repository) {
   ].filter(Boolean);
 }
 
-function RepositoryHeader({repository}) {
+function RepositoryHeader({repository, bytesByLanguage}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const {stars} = useStore();
   const {id: repoId, full_name: repoFullName, owner} = repository;
-  const languages = useResource(
-    repository.language && createLanguagesRequest(repoFullName),
-  );
   // Matched on the device, so that the feed never learns which repository is open.
   const findSummary = useSummaryIndex();
   const summary = !repository.private && findSummary({repoId, repoFullName});
@@ -71,7 +66,7 @@ function RepositoryHeader({repository}) {
         </View>
       )}
       <RepositoryFacts repository={repository} />
-      {languages.hasData && <LanguageBar bytesByLanguage={languages.data} />}
+      {bytesByLanguage && <LanguageBar bytesByLanguage={bytesByLanguage} />}
       <RepositoryLinks repository={repository} />
       <View style={styles.actions}>
         <StarButton

@@ -11,6 +11,11 @@ export function splitLines(text) {
   return text.replace(/\r?\n$/, '').split(/\r?\n/);
 }
 
+/** Returns the length of `splitLines(text)` without creating the lines. */
+export function countLines(text) {
+  return (text.match(/\n(?!$)/g)?.length ?? 0) + 1;
+}
+
 /** Returns the monospace columns that `text` covers. */
 export function getColumnCount(text) {
   return text.replace(WIDE_CHARACTERS, '  ').replace(/\t/g, TAB_SPACES).length;

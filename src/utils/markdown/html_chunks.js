@@ -1,6 +1,8 @@
 import {markdownParser} from './markdown_parser';
 
 const WINDOW_LENGTH = 8000;
+// A block longer than its window is parsed again, so the window grows fast.
+const WINDOW_GROWTH = 8;
 const TOKENS_PER_CHUNK = 100;
 const FRONT_MATTER = /^---\n([\w-]+:[^]*?)\n---(?=\n|$)/;
 const DEFINITION = /^ {0,3}\[[^\]\n]+\]:\s*\S.*$/gm;
@@ -39,7 +41,7 @@ function* generateBlockTokens(text, environment) {
     for (let line = 0; line < lineCount; line += 1) {
       offset = findLineEnd(text, offset);
     }
-    windowLength = lineCount > 0 ? WINDOW_LENGTH : windowLength * 2;
+    windowLength = lineCount > 0 ? WINDOW_LENGTH : windowLength * WINDOW_GROWTH;
   }
 }
 

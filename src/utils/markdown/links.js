@@ -1,4 +1,5 @@
-import {encodePath} from '../urls';
+import {removeRefNamespace} from '../refs';
+import {decodeUrlPart, encodePath} from '../urls';
 
 /**
  * Where a Markdown text comes from.
@@ -17,15 +18,6 @@ const GITHUB_ORIGIN =
   /^https?:\/\/((www\.)?github\.com|[a-z\d-]+\.(githubusercontent|githubassets)\.com)(?=\/)/i;
 const RAW_ORIGIN = 'https://raw.githubusercontent.com';
 const DATA_IMAGE = /^data:image\/(png|gif|jpeg|webp);base64,/i;
-
-/** Decodes percent escapes. Text with a stray `%` is returned unchanged. */
-export function decodeUrlPart(text) {
-  try {
-    return decodeURIComponent(text);
-  } catch {
-    return text;
-  }
-}
 
 /** Returns the form in which a fragment and an element's id are compared. */
 export function normalizeAnchor(anchor) {
@@ -92,10 +84,7 @@ function findRepositoryFile(url, {webUrl, ref: contextRef}) {
   if (!match) {
     return null;
   }
-  const refAndPath = decodeUrlPart(match[2]).replace(
-    /^refs\/(heads|tags)\//,
-    '',
-  );
+  const refAndPath = removeRefNamespace(decodeUrlPart(match[2]));
   const ref = refAndPath.startsWith(`${contextRef}/`)
     ? contextRef
     : refAndPath.split('/')[0];

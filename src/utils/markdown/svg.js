@@ -1,5 +1,6 @@
 import {DomUtils, parseDocument} from 'htmlparser2';
 import {Base64} from 'js-base64';
+import {getPathData, selectDrawableAttributes} from './svg_attributes';
 
 const MAX_SVG_LENGTH = 500000;
 const MAX_ELEMENT_COUNT = 3000;
@@ -12,8 +13,7 @@ const DRAWN_TAGS = new Set(
 );
 const GROUPING_TAGS = new Set(['a', 'switch']);
 const TEXT_TAGS = new Set(['text', 'textPath', 'tspan']);
-const OMITTED_ATTRIBUTE =
-  /^(on|aria-|data-|xmlns|(class|style|role|filter|ref|key|children|href)$)|[^\w-]/i;
+const PATH_TAGS = new Set(['path', 'polygon', 'polyline']);
 const SAFE_REFERENCE = /^(#|data:image\/(png|jpeg|gif|webp);base64,)/;
 const EMBEDDED_SVG_PREFIX = 'data:image/svg+xml;base64,';
 
@@ -66,12 +66,7 @@ function getAttributes({name, attribs}, rules) {
     ...selectors.map(selector => rules.get(selector)),
     parseDeclarations(attribs.style),
   );
-  return Object.fromEntries(
-    Object.entries(attributes).filter(
-      ([key, value]) =>
-        !OMITTED_ATTRIBUTE.test(key) && !/var\(|url\((?!['"]?#)/.test(value),
-    ),
-  );
+  return selectDrawableAttributes(name, attributes);
 }
 
 function getViewBox({viewBox, width, height}) {
@@ -130,6 +125,9 @@ function renderNode(node, sheet) {
     return '';
   }
   const attributes = getAttributes(node, sheet.rules);
+  if (PATH_TAGS.has(name)) {
+    return renderTag('path', {...attributes, d: getPathData(node)}, '');
+  }
   const href = node.attribs.href ?? node.attribs['xlink:href'] ?? '';
   if (name === 'image' && href.startsWith(EMBEDDED_SVG_PREFIX)) {
     return renderEmbeddedSvg(href, attributes);

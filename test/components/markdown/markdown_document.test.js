@@ -155,6 +155,17 @@ describe('images', () => {
     );
   });
 
+  test('an embedded bitmap is measured from its bytes', async () => {
+    await renderDocument('![Dot](data:image/gif;base64,R0lGODlhAwACAAAAADs=)');
+    await screen.findByTestId('bitmap-image');
+    expect(screen.getByRole('img', {name: 'Dot'})).toHaveStyle({width: 3});
+  });
+
+  test('a URL that GitHub rewrites still loads through the proxy', async () => {
+    await renderDocument('<img src="https://badges.example.com/a b-1.svg">');
+    expect(await screen.findByTestId('svg-image')).toBeOnTheScreen();
+  });
+
   test('without the proxy a third-party image loads only after a tap', async () => {
     const getSize = jest.spyOn(Image, 'getSize').mockClear();
     servers.github.injectFault({path: '/markdown', fault: 'server_error'});

@@ -75,6 +75,23 @@ test('a draft outlives the deletion of its file', async () => {
   expect(await findEditor()).toHaveDisplayValue('Edited');
 });
 
+test('a deleted file is created again with its BOM and line endings', async () => {
+  const path = 'build.bat';
+  servers.github.commitFiles(NAME, {files: {[path]: '\uFEFFa\r\nb\r\n'}});
+  const {store} = await openEditor({path});
+  fireEvent.changeText(await findEditor(), 'a\nc\n');
+  servers.github.commitFiles(NAME, {files: {[path]: null}});
+  await act(async () => store.connection.recordWrite());
+  await pressButton('Re-apply your edit');
+  await screen.findByText(/Committing creates it again/);
+
+  await pressButton('Review and commit');
+  await pressButton('Commit');
+
+  await screen.findByText('Committed to main');
+  expect(String(servers.github.readFile(NAME, path))).toBe('\uFEFFa\r\nc\r\n');
+});
+
 test('text typed during a slow commit stays as a draft', async () => {
   const {navigate} = await openCommitSheet();
   const reply = {};

@@ -48,6 +48,14 @@ describe('what a path holds', () => {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
+  test('a bitmap is measured from its bytes', async () => {
+    const gif = Buffer.from('GIF89a\x03\0\x02\0\0\0\0;', 'latin1');
+
+    await openNewFile('dot.gif', gif);
+
+    expect(await screen.findByText(/^3 × 2 /)).toBeOnTheScreen();
+  });
+
   test('a file without bytes says that it is empty', async () => {
     await openNewFile('.keep', '');
 

@@ -1,4 +1,5 @@
 import {
+  countLines,
   createCodeRows,
   findMatches,
   getColumnCount,
@@ -14,6 +15,13 @@ test.each([
 ])('%j has the lines %j', (text, lines) => {
   expect(splitLines(text)).toEqual(lines);
 });
+
+test.each(['', 'a', 'a\n', 'a\r\nb\r\n', 'a\n\n', '\n'])(
+  'the line count of %j matches its lines',
+  text => {
+    expect(countLines(text)).toBe(splitLines(text).length);
+  },
+);
 
 test('tabs and CJK characters cover several columns', () => {
   expect(getColumnCount('\ta中')).toBe(7);

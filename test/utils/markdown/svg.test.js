@@ -50,3 +50,17 @@ test.each([
 ])('%s is refused', (name, text) => {
   expect(prepareSvg(text)).toBeNull();
 });
+
+test.each([
+  ['<text font-size="1.2rem" x="1 2"/>', '<text x="1 2">'],
+  ['<text text-anchor="left" font-weight="600"/>', '<text font-weight="600">'],
+  ['<text alignment-baseline="auto"/>', '<text>'],
+  ['<text style="font-size:medium;font-style:inherit"/>', '<text>'],
+  ['<rect width="auto" height=" 4px" x="1 2"/>', '<rect height="4px">'],
+  ['<marker orient="auto-start-reverse"/>', '<marker>'],
+  ['<path d="M0 0L5 5L NaN 3"/>', '<path d="M0 0L5 5">'],
+  ['<polyline points="0,0 5,5 7"/>', '<path d="M0 0L5 5">'],
+  ['<polygon points="0,0 5,5 5,0"/>', '<path d="M0 0L5 5 5 0z">'],
+])('%s loses the values that native code throws on', (content, expected) => {
+  expect(prepareContent(content)).toContain(expected);
+});
