@@ -1,12 +1,14 @@
 import {DarkTheme, DefaultTheme} from '@react-navigation/native';
-import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+// Paper's Babel plugin does not know MD3DarkTheme; importing it would bundle every component.
+import {DefaultTheme as PaperTheme} from 'react-native-paper';
 import {DARK_COLORS, LIGHT_COLORS} from './tokens';
 
-function createPaperTheme(baseTheme, colors) {
+function createPaperTheme(colors, {isDark}) {
   return {
-    ...baseTheme,
+    ...PaperTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...PaperTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       primaryContainer: colors.accentTint,
@@ -57,13 +59,13 @@ export const THEMES = {
   light: {
     isDark: false,
     colors: LIGHT_COLORS,
-    paper: createPaperTheme(MD3LightTheme, LIGHT_COLORS),
+    paper: createPaperTheme(LIGHT_COLORS, {isDark: false}),
     navigation: createNavigationTheme(DefaultTheme, LIGHT_COLORS),
   },
   dark: {
     isDark: true,
     colors: DARK_COLORS,
-    paper: createPaperTheme(MD3DarkTheme, DARK_COLORS),
+    paper: createPaperTheme(DARK_COLORS, {isDark: true}),
     navigation: createNavigationTheme(DarkTheme, DARK_COLORS),
   },
 };
