@@ -68,7 +68,7 @@ class Repository(SQLModel, table=True):
     stars_gained_30_days: int | None = None
     topics: list[str] = Field(default_factory=list, sa_column=Column(ARRAY(String), nullable=False))
     is_archived: bool = False
-    # True when the API no longer serves the repository: deleted, private or blocked.
+    # True when the API no longer finds the repository, or another one has taken its name.
     is_unavailable: bool = False
     # The day that the columns above describe. Older input never overwrites them.
     recorded_on: dt.date

@@ -8,6 +8,7 @@ from concurrent.futures import ThreadPoolExecutor
 import httpx
 import pytest
 
+from benchmarks.database import create_temporary_database
 from benchmarks.processes import HOST, run_uvicorn
 from tests.builders import add_list, add_repository
 from tests.database_proxy import run_database_proxy
@@ -82,6 +83,21 @@ def test_health_reports_an_unavailable_database(client, proxy):
     response = client.get("/health")
 
     assert (response.status_code, response.json()["database"]) == (503, "unavailable")
+
+
+def test_log_of_a_failed_query_holds_no_repository_name(log_path):
+    with (
+        create_temporary_database("starwake_test") as unmigrated_url,
+        log_path.open("w") as log_file,
+        run_uvicorn(
+            "starwake.main:app", environment={"DATABASE_URL": unmigrated_url}, log_file=log_file
+        ) as server,
+    ):
+        httpx.get(f"{server.url}/insight/acme/widget")
+
+    log = log_path.read_text()
+    assert "UndefinedTable" in log
+    assert "acme/widget" not in log
 
 
 @pytest.mark.parametrize("headers", [{}, WEBSOCKET_HEADERS], ids=["http", "websocket"])

@@ -3,7 +3,7 @@
 import datetime as dt
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from starwake.api_model import ApiModel
 from starwake.models import Period, RankingSource
@@ -12,6 +12,8 @@ HeadlineKind = Literal[
     "leader", "debut", "climber", "streak", "return", "mostStars", "languageLeader", "ranked"
 ]
 
+# PostgreSQL returns a timestamp in the time zone of its own configuration.
+UtcDatetime = Annotated[dt.datetime, AfterValidator(lambda value: value.astimezone(dt.UTC))]
 Score = Annotated[int, Field(ge=0, le=10)]
 TotalScore = Annotated[
     float, Field(ge=0, le=10, description="Mean of the six scores, to one decimal.")
@@ -73,7 +75,7 @@ class Trending(ApiModel):
     period: Period
     language: str | None = Field(description="Display name; null for all languages.")
     date: dt.date | None = Field(description="UTC day; null if the server has no such list.")
-    updated_at: dt.datetime | None = Field(description="Null if the server has no such list.")
+    updated_at: UtcDatetime | None = Field(description="Null if the server has no such list.")
     ranking_source: RankingSource
     available_languages: list[str] = Field(description="Languages with a list in this period.")
     items: list[TrendingItem]
@@ -93,7 +95,7 @@ class RepoInsight(RepositorySummary):
     rank_list_language: RankListLanguage
     current_rank: CurrentRank
     previous_rank: int | None = Field(description="Rank on the previous day of that list.")
-    updated_at: dt.datetime
+    updated_at: UtcDatetime
 
 
 class RankPoint(ApiModel):
@@ -171,5 +173,5 @@ class Summaries(ApiModel):
 
 class Health(ApiModel):
     database: Literal["ok", "unavailable"]
-    last_ingestion_at: dt.datetime | None
+    last_ingestion_at: UtcDatetime | None
     last_ingestion_age_seconds: int | None

@@ -66,7 +66,7 @@ def parse_response(response: httpx.Response, model: type[Model]) -> Model:
 class GitHubApi:
     """Each batch method returns its results by requested name.
 
-    The result is None where GitHub does not serve the repository, and absent where the read failed.
+    The result is None where GitHub does not find the repository, and absent where the read failed.
     """
 
     def __init__(self, client: RetryingClient) -> None:

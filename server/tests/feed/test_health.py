@@ -2,6 +2,7 @@ import datetime as dt
 
 import time_machine
 
+from starwake.feed.schemas import Health
 from starwake.models import RunStatus
 from tests.builders import NOW, add_run
 
@@ -17,6 +18,14 @@ def test_health_gives_the_age_of_the_last_good_ingestion(client, session):
             "lastIngestionAt": "2026-12-15T12:00:00Z",
             "lastIngestionAgeSeconds": 600,
         }
+
+
+def test_timestamp_from_a_database_in_another_time_zone_is_sent_in_utc():
+    local_time = NOW.astimezone(dt.timezone(dt.timedelta(hours=9)))
+
+    health = Health(database="ok", last_ingestion_at=local_time, last_ingestion_age_seconds=0)
+
+    assert health.model_dump(mode="json")["last_ingestion_at"] == "2026-12-15T12:00:00Z"
 
 
 def test_health_is_never_cached(client, session):
