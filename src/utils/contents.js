@@ -53,18 +53,18 @@ function readFile({path, size, encoding, content}) {
   if (encoding === 'none') {
     return isBitmapPath(path) ? {kind: 'image', base64: null} : {kind: 'large'};
   }
-  const base64 = content.replace(/\s/g, '');
-  const text = decodeTextFile(base64);
+  const text = decodeTextFile(content);
   const pointer =
     text && size < MAX_LFS_POINTER_BYTES && LFS_POINTER.exec(text);
   if (pointer?.index === 0) {
     return {kind: 'lfs', size: Number(pointer[1])};
   }
+  if (text !== null && !isBitmapPath(path)) {
+    return {kind: 'text', text: text.replace(/^\uFEFF/, ''), isUtf8: true};
+  }
+  const base64 = content.replace(/\s/g, '');
   if (isBitmapPath(path)) {
     return {kind: 'image', base64};
-  }
-  if (text !== null) {
-    return {kind: 'text', text: text.replace(/^\uFEFF/, ''), isUtf8: true};
   }
   const latin1Text = Base64.atob(base64);
   return isBinary(latin1Text)

@@ -8,13 +8,16 @@ test.beforeEach(async ({app, page}) => {
   await getButton(page, 'Search GitHub').click();
 });
 
-test('a code result opens its file', async ({page}) => {
+test('a code result opens its file at the match', async ({page}) => {
   await page.getByRole('tab', {name: 'Code'}).click();
   await submitSearch(page, 'uploadFile repo:acme/pagefold');
 
   await getButton(page, 'src/upload.js in acme/pagefold').click();
 
-  await expect(getButton(page, 'File actions')).toBeVisible();
+  await expect(
+    page.getByText('uploadFile', {exact: true}).last(),
+  ).toBeInViewport();
+  await expect(page.getByLabel('Find in file')).toHaveValue('uploadFile');
 });
 
 test('a recent search survives a restart', async ({app, page}) => {

@@ -44,6 +44,7 @@ const STATES = [
   ['lfs', {path: 'models/layout.onnx'}, 'Git LFS'],
   ['symlink', {path: 'docs/fixtures'}, 'Follow link'],
   ['submodule', {path: 'vendor/ocr'}, 'at commit'],
+  ['missing', {path: 'docs/removed.md'}, 'Not found'],
   ['large', {repoFullName: LARGE_FILES, path: 'measurements.csv'}, 'Show file'],
 ];
 
@@ -54,3 +55,10 @@ for (const [state, params, text] of STATES) {
     await capture(`path_${state}`);
   });
 }
+
+test('path, loading', async ({app, github, page, capture}) => {
+  github.injectFault({path: /contents/, fault: 'timeout'});
+  await app.navigate('Path', SOURCE);
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await capture('path_loading');
+});

@@ -62,6 +62,13 @@ for (const [state, name, text] of STATES) {
   });
 }
 
+test('repository, offline and never opened', async ({app, page, capture}) => {
+  await app.setOffline(true);
+  await app.navigate('Repository', {repoFullName});
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture('repository_offline');
+});
+
 test('fork with a long name', async ({app, page, github, capture}) => {
   const name = 'newcomer/pagefold-with-experimental-formula-recognition';
   github.renameRepository('newcomer/pagefold', name);

@@ -101,6 +101,7 @@ test('no path makes the parser throw', () => {
 test.each([
   [' a/b ', `${WEB_URL}/a/b`],
   ['a/b#7', `${WEB_URL}/a/b/issues/7`],
+  ['a/b#usage', `${WEB_URL}/a/b#usage`],
   ['@acme', `${WEB_URL}/acme`],
   ['github.com/a/b', 'https://github.com/a/b'],
   ['git@github.com:a/b.git', 'https://github.com/a/b.git'],

@@ -8,7 +8,7 @@ export const REGULAR_FILE_MODE = '100644';
 const SYMLINK_MODE = '120000';
 const LFS_POINTER_PREFIX = 'version https://git-lfs';
 
-function createTreeEntriesRequest(repoFullName, treeish) {
+function createEntryModesRequest(repoFullName, treeish) {
   return createGitHubRequest(
     getRepositoryPath(repoFullName, 'git/trees', treeish),
     {
@@ -38,7 +38,7 @@ export async function fetchTreeEntry(fetchBody, {repoFullName, ref, path}) {
       return {blockingPath: names.slice(0, depth).join('/')};
     }
     const entries = await fetchBody(
-      createTreeEntriesRequest(repoFullName, entry.sha),
+      createEntryModesRequest(repoFullName, entry.sha),
     );
     entry = entries.find(each => each.name === name);
     if (!entry) {

@@ -14,6 +14,8 @@ import {useColumnWidth} from './code_text';
 import {useLineTokens} from './use_line_tokens';
 
 const STAGES = {stepSize: 16, stepCount: 4};
+// FlashList otherwise draws two rows at a time, with a layout pass after each pair.
+const LIST_OVERRIDES = {initialDrawBatchSize: STAGES.stepSize};
 const JUMP_OPTIONS = {viewPosition: 0.3, animated: false};
 
 function getRowKey({lineIndex, start}) {
@@ -140,6 +142,7 @@ export default function CodeView({
           ListHeaderComponent={renderAtViewWidth(header)}
           ListFooterComponent={renderAtViewWidth(footer)}
           keyExtractor={getRowKey}
+          overrideProps={LIST_OVERRIDES}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

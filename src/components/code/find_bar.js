@@ -28,7 +28,7 @@ export default function FindBar({find, onClose}) {
     <View style={styles.bar}>
       <View style={styles.row}>
         <SearchField
-          autoFocus
+          autoFocus={find.query === ''}
           placeholder="Find in file"
           submitBehavior="submit"
           value={find.query}

@@ -2,8 +2,8 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import {findMatches, splitLines} from '../../utils/code/lines';
 
 /** Returns the find state of `text`, to pass as `find` to both FindBar and CodeView. */
-export function useCodeFind(text) {
-  const [query, setQuery] = useState('');
+export function useCodeFind(text, initialQuery = '') {
+  const [query, setQuery] = useState(initialQuery);
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(
     () => (deferredQuery ? findMatches(splitLines(text), deferredQuery) : []),

@@ -14,7 +14,7 @@ import LocationResolver from './location_resolver';
 import PathBar from './path_bar';
 import {useFullscreen} from './use_fullscreen';
 
-const PathContent = observer(function PathContent({location, params}) {
+const PathContent = observer(function PathContent({location}) {
   const resource = useResource(createContentRequest(location));
   const hasData = useDeferredHasData(resource);
   const fullscreen = useFullscreen(
@@ -42,8 +42,6 @@ const PathContent = observer(function PathContent({location, params}) {
         key={resource.data.sha}
         location={location}
         resource={resource}
-        line={params.line}
-        anchor={params.anchor}
         fullscreen={fullscreen}
       />
     );
@@ -65,7 +63,7 @@ const PathContent = observer(function PathContent({location, params}) {
 export default function Path({route: {params}}) {
   return (
     <LocationResolver params={params}>
-      {location => <PathContent location={location} params={params} />}
+      {location => <PathContent location={location} />}
     </LocationResolver>
   );
 }

@@ -15,7 +15,7 @@ import {BitmapView} from './image_view';
 import TextView from './text_view';
 
 /** The Content that `resource` holds, when it is not a directory. */
-function FileView({location, resource, line, anchor, fullscreen}) {
+function FileView({location, resource, fullscreen}) {
   const navigation = useNavigation();
   const refreshControl = useRefreshControl(resource);
   const file = resource.data;
@@ -66,8 +66,6 @@ function FileView({location, resource, line, anchor, fullscreen}) {
           location={location}
           file={file}
           text={text}
-          line={line}
-          anchor={anchor}
           fullscreen={fullscreen}
           refreshControl={refreshControl}
         />

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -32,25 +32,20 @@ function MarkdownView(props) {
   return <MarkdownDocument {...props} />;
 }
 
-/** A text file with its toolbar. Markdown and SVG open rendered, unless `line` points into the source. */
-function TextView({
-  location,
-  file,
-  text,
-  line,
-  anchor,
-  fullscreen,
-  refreshControl,
-}) {
+/** A text file with its toolbar. Markdown and SVG open rendered, unless the route points into the source. */
+function TextView({location, file, text, fullscreen, refreshControl}) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const {line, anchor, findQuery} = useRoute().params;
   const {settings} = useStore();
   const copyText = useCopyText();
-  const find = useCodeFind(text);
-  const [isFindOpen, setIsFindOpen] = useState(false);
+  const find = useCodeFind(text, findQuery);
+  const [isFindOpen, setIsFindOpen] = useState(Boolean(findQuery));
   const isMarkdown = isMarkdownPath(file.path);
   const hasPreview = isMarkdown || isSvgPath(file.path);
-  const [showsSource, setShowsSource] = useState(!hasPreview || Boolean(line));
+  const [showsSource, setShowsSource] = useState(
+    !hasPreview || Boolean(line || findQuery),
+  );
   const lineCount = useMemo(() => countLines(text), [text]);
   const context = {...location, path: file.path};
 

@@ -37,11 +37,12 @@ function CodeResultRow({result}) {
   const fragments = textMatches
     .filter(({property}) => property === 'content')
     .slice(0, MAX_FRAGMENT_COUNT);
+  const findQuery = fragments[0]?.matches[0]?.text;
   return (
     <Touchable
       aria-label={`${path} in ${repoFullName}`}
       accessibilityHint={fragments[0]?.fragment}
-      onPress={() => navigation.push('Path', {repoFullName, path})}
+      onPress={() => navigation.push('Path', {repoFullName, path, findQuery})}
       style={styles.row}>
       <View style={styles.heading}>
         <Icon name="file" size={18} />

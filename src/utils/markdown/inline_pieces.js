@@ -1,3 +1,4 @@
+import {replaceEmojiCodes} from './emoji';
 import {getSourceUrl, resolveImageSource, resolveLink} from './links';
 import {linkReferences, shortenItemUrl} from './references';
 
@@ -52,7 +53,11 @@ export function getInlineStyle({name, attribs}, {marks, href}, context) {
 }
 
 export function createTextPieces(rawText, style, context) {
-  const text = rawText.replace(/[ \t\r\n]+/g, ' ');
+  const isLiteral = rawText === style.href || style.marks.includes('code');
+  const text = (isLiteral ? rawText : replaceEmojiCodes(rawText)).replace(
+    /[ \t\r\n]+/g,
+    ' ',
+  );
   if (context.isComment && text === style.href) {
     return [{...style, text: shortenItemUrl(text, context)}];
   }

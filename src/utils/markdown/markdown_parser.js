@@ -1,5 +1,4 @@
 import MarkdownIt from 'markdown-it';
-import {full as emojiPlugin} from 'markdown-it-emoji';
 import footnotePlugin from 'markdown-it-footnote';
 import {escapeHtml} from './html_text';
 
@@ -67,7 +66,6 @@ function renderFootnoteReference(tokens, index, options, {footnoteLabels}) {
 }
 
 export const markdownParser = new MarkdownIt({html: true, linkify: true})
-  .use(emojiPlugin, {shortcuts: {}})
   .use(footnotePlugin)
   .disable(['footnote_inline', 'footnote_tail']);
 

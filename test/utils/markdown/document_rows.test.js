@@ -23,6 +23,13 @@ describe('text', () => {
   test.each([
     ['a soft line break is a space', 'a\r\nb', 'a b'],
     ['an emoji code is an emoji', ':rocket: :-) :nope:', '🚀 :-) :nope:'],
+    ['an emoji code in HTML is an emoji', '<h1>:rocket:</h1>', '🚀'],
+    ['an emoji code in code is text', '`:rocket:`', ':rocket:'],
+    [
+      'an emoji code in a URL is text',
+      'http://a.io/:x:/b',
+      'http://a.io/:x:/b',
+    ],
     ['an HTML comment is hidden', 'a<!-- b -->c', 'ac'],
     ['a script block is removed', '<script>\nrun()\n</script>\n\na', 'a'],
     ['a frame is removed', '<iframe src="a"></iframe>\n\na', 'a'],
@@ -33,6 +40,10 @@ describe('text', () => {
     ['a byte order mark is ignored', '\uFEFF# a', 'a'],
   ])('%s', (title, source, expectedText) => {
     expect(parseRows(source).map(getText).join('|')).toBe(expectedText);
+  });
+
+  test('the anchor of a heading keeps the name of its emoji code', () => {
+    expect(parseRows('## :rocket: Start')[0].anchors).toEqual(['rocket-start']);
   });
 
   test('a soft line break in a comment is a line break', () => {
