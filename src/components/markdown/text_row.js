@@ -24,6 +24,11 @@ function ImageRenderer({tnode}) {
 
 export const INLINE_RENDERERS = {a: LinkRenderer, img: ImageRenderer};
 
+// The engine has no size relative to the parent's, so code in a heading is `samp`, which sets none.
+function markAsHeadingCode(piece) {
+  return {...piece, marks: piece.marks.map(mark => (mark === 'code' ? 'samp' : mark))};
+}
+
 /** A paragraph or heading. */
 export default function TextRow({row, isInCell}) {
   const {width} = useWindowDimensions();
@@ -34,7 +39,7 @@ export default function TextRow({row, isInCell}) {
       isInCell && tag === 'p' && 'cell',
       frames.some(({kind, alert}) => kind === 'quote' && !alert) && 'quoted',
     ].filter(Boolean);
-    const content = renderPieces(pieces, {showsImages: true});
+    const content = renderPieces(tag === 'p' ? pieces : pieces.map(markAsHeadingCode), {showsImages: true});
     return {
       html: `<${tag} class="${classNames.join(' ')}">${content}</${tag}>`,
     };

@@ -5,6 +5,7 @@ export const BODY_STYLE = {...TYPOGRAPHY.body, lineHeight: 23};
 /** Returns the style props of the HTML engine. */
 export function createHtmlStyles(colors) {
   const minorHeading = {...BODY_STYLE, fontWeight: '700'};
+  const code = {backgroundColor: colors.fill, fontFamily: MONOSPACE_FONT};
   return {
     baseStyle: {...BODY_STYLE, color: colors.text},
     tagsStyles: {
@@ -22,11 +23,8 @@ export function createHtmlStyles(colors) {
       small: {fontSize: 12},
       sup: {fontSize: 12},
       mark: {backgroundColor: colors.note},
-      code: {
-        backgroundColor: colors.fill,
-        fontFamily: MONOSPACE_FONT,
-        fontSize: '0.87em',
-      },
+      code: {...code, fontSize: 13},
+      samp: code,
     },
     classesStyles: {
       center: {textAlign: 'center'},

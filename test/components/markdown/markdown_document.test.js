@@ -60,6 +60,11 @@ describe('content', () => {
     });
   });
 
+  test("code in a heading has the heading's size", async () => {
+    await renderDocument('## Use `convert`');
+    expect(screen.getByText('convert')).toHaveStyle({fontSize: 20});
+  });
+
   test('a task list shows which tasks are done', async () => {
     await renderDocument('- [x] a\n- [ ] b');
     expect(
