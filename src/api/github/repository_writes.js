@@ -2,9 +2,7 @@ import {ApiError} from '../api_error';
 import {createGitHubRequest} from '../requests';
 import {createBranchRequest} from './branches';
 import {getRepositoryPath} from './paths';
-
-// The device's clock and GitHub's can disagree.
-const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
+import {CLOCK_TOLERANCE_MS} from './result_finder';
 
 /** A refusal that is about one input of a form, and belongs beside it. */
 export class InputError extends ApiError {

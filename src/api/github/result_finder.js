@@ -1,5 +1,5 @@
 // The device's clock and GitHub's can disagree.
-const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
+export const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 
 function normalizeValue(value) {
   return String(value ?? '')

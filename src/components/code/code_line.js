@@ -44,7 +44,7 @@ function CodeLine({
 const useStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row'},
   target: {backgroundColor: colors.note},
-  number: {textAlign: 'right'},
+  number: {flexShrink: 0, textAlign: 'right'},
   // iOS allocates a bitmap of a Text's whole frame, so it must not grow to the longest line.
   code: {flexShrink: 1, paddingHorizontal: LINE_PADDING},
 }));

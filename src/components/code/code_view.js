@@ -16,6 +16,8 @@ import {useLineTokens} from './use_line_tokens';
 const STAGES = {stepSize: 16, stepCount: 4};
 // FlashList otherwise draws two rows at a time, with a layout pass after each pair.
 const LIST_OVERRIDES = {initialDrawBatchSize: STAGES.stepSize};
+// Where in the view's width a match ends, once it needs a horizontal scroll.
+const MATCH_END_RATIO = 0.75;
 const JUMP_OPTIONS = {viewPosition: 0.3, animated: false};
 
 function getRowKey({lineIndex, start}) {
@@ -98,11 +100,22 @@ export default function CodeView({
     if (canScroll && index >= 0) {
       listRef.current.scrollToIndex({index, ...JUMP_OPTIONS});
       const {lineIndex, start} = rows[index];
-      const prefix = lines[lineIndex].slice(start, currentMatch.start);
-      const matchX = getColumnCount(prefix) * columnWidth;
-      scrollRef.current.scrollTo({x: Math.max(0, matchX - viewWidth / 2)});
+      const prefix = lines[lineIndex].slice(start, currentMatch.end);
+      const endX = numberWidth + getColumnCount(prefix) * columnWidth;
+      const isOnFirstScreen = endX + 2 * LINE_PADDING <= viewWidth;
+      scrollRef.current.scrollTo({
+        x: isOnFirstScreen ? 0 : endX - viewWidth * MATCH_END_RATIO,
+      });
     }
-  }, [canScroll, rows, lines, currentMatch, columnWidth, viewWidth]);
+  }, [
+    canScroll,
+    rows,
+    lines,
+    currentMatch,
+    columnWidth,
+    numberWidth,
+    viewWidth,
+  ]);
 
   function renderAtViewWidth(content) {
     return content ? <View style={{width: viewWidth}}>{content}</View> : null;

@@ -30,6 +30,7 @@ export default function PathBar({location}) {
   const navigation = useNavigation();
   const scrollRef = useRef(null);
   const {repoFullName, ref, path} = location;
+  const showLastCrumb = () => scrollRef.current?.scrollToEnd({animated: false});
   const separator = (
     <Text aria-hidden variant="summary" color="muted">
       /
@@ -48,9 +49,8 @@ export default function PathBar({location}) {
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() =>
-          scrollRef.current?.scrollToEnd({animated: false})
-        }
+        onContentSizeChange={showLastCrumb}
+        onLayout={showLastCrumb}
         style={styles.scroll}
         contentContainerStyle={styles.crumbs}>
         <Crumb
