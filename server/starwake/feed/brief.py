@@ -3,7 +3,7 @@
 import datetime as dt
 from functools import cache
 
-from sqlalchemy import Date, Executable, bindparam, exists
+from sqlalchemy import Date, Executable, bindparam
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func, select
 
@@ -59,10 +59,15 @@ def build_standings_statement() -> Executable:
 
     previous_rank = select(earlier.rank).where(is_earlier_entry, col(earlier.date) == previous_day)
     last_entry_day = select(func.max(earlier.date)).where(is_earlier_entry).correlate(Repository)
-    has_entry = exists().where(is_earlier_entry, col(earlier.date) == ObservedDay.date)
+    # One index probe a day. NOT EXISTS would become a join over the repository's whole history.
+    rank_on_day = (
+        select(earlier.rank)
+        .where(is_earlier_entry, col(earlier.date) == ObservedDay.date)
+        .correlate(Repository, ObservedDay)
+    )
     last_absent_day = (
         select(col(ObservedDay.date))
-        .where(is_earlier_day, ~has_entry.correlate(Repository, ObservedDay))
+        .where(is_earlier_day, rank_on_day.scalar_subquery().is_(None))
         .order_by(col(ObservedDay.date).desc())
         .limit(1)
         .correlate(Repository)

@@ -16,7 +16,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 # A response is at most TTL_SECONDS plus s-maxage old; the sum must stay under one minute.
 TTL_SECONDS = 20
 PUBLIC_CACHE_CONTROL = "public, max-age=0, s-maxage=30"
-MAX_CACHE_BYTES = 16 * 1024 * 1024
+MAX_CACHE_BYTES = 8 * 1024 * 1024
 ENTRY_OVERHEAD_BYTES = 2048
 MIN_COMPRESSED_BYTES = 1024
 ACCEPTS_GZIP = re.compile(rb"gzip(?!\s*;\s*q=0(?![.0]*[1-9]))")
