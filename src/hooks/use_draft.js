@@ -21,5 +21,11 @@ export function useDraft(key, initialValue) {
     hasDraft: savedValue !== undefined,
     setValue: value => drafts.setDraft(key, value),
     clear: () => drafts.clearDraft(key),
+    /** Clears the draft unless it was edited after this render. */
+    clearIfUnchanged: () => {
+      if (drafts.getDraft(key) === savedValue) {
+        drafts.clearDraft(key);
+      }
+    },
   };
 }

@@ -3,7 +3,8 @@ import {useStore} from './use_store';
 import {useWrite} from './use_write';
 
 /**
- * Returns the write of a form. `draft` is cleared only when `onSubmit` succeeds.
+ * Returns the write of a form. `draft` is cleared only when `onSubmit` succeeds,
+ * and not if it was edited meanwhile, as in a form that was left and reopened.
  * `onDone` navigates, so it gets the result only if the user is still on the form;
  * otherwise a toast reports the outcome.
  */
@@ -18,7 +19,7 @@ export function useDraftSubmission(draft, {onSubmit, onDone}) {
         }
         throw error;
       });
-      draft.clear();
+      draft.clearIfUnchanged();
       if (navigation.isFocused()) {
         onDone(result);
       } else {

@@ -23,3 +23,15 @@ test('a sheet stays at the bottom edge when the window’s height changes', asyn
     })
     .toBe(844);
 });
+
+test('a long picker scrolls to its last option', async ({app, page}) => {
+  await app.open();
+  await page.getByRole('button', {name: /^Language:/}).click();
+  await page.getByRole('button', {name: 'C#', exact: true}).hover();
+
+  await page.mouse.wheel(0, 5000);
+
+  await expect(
+    page.getByRole('button', {name: 'TypeScript', exact: true}),
+  ).toBeInViewport();
+});

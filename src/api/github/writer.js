@@ -12,6 +12,8 @@ export class GitHubWriter {
   #isOnline;
   #onWrite;
   #drafts;
+  // A form that is left and reopened can submit again while its first write is in flight.
+  #pendingWrites = new Map();
 
   /** @param {object} options `drafts` keeps the send time of unconfirmed writes across restarts. */
   constructor({client, session, drafts, isOnline, onWrite}) {
@@ -87,8 +89,21 @@ export class GitHubWriter {
     }
   }
 
-  async #sendOnce(request, findResult) {
-    const key = `unconfirmed-write/${hashText(JSON.stringify(request))}`;
+  #sendOnce(request, findResult) {
+    const hash = hashText(JSON.stringify([this.#session.accountId, request]));
+    const key = `unconfirmed-write/${hash}`;
+    if (!this.#pendingWrites.has(key)) {
+      const pendingWrite = this.#sendUnlessApplied(
+        key,
+        request,
+        findResult,
+      ).finally(() => this.#pendingWrites.delete(key));
+      this.#pendingWrites.set(key, pendingWrite);
+    }
+    return this.#pendingWrites.get(key);
+  }
+
+  async #sendUnlessApplied(key, request, findResult) {
     const earlierSentAt = this.#drafts.getDraft(key);
     const sentAt = earlierSentAt ?? Date.now();
     // Stored before sending, because the app may be killed before the reply.

@@ -1,4 +1,6 @@
+import {useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useFocusedFieldScroll} from '../../hooks/use_focused_field_scroll';
 import {GUTTER} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 
@@ -11,13 +13,18 @@ export function ActionBar({children, style}) {
 /** Scrolling fields, with `footer` (the submit button and its error) always in view. */
 export default function Form({footer, children, scrollRef}) {
   const styles = useStyles();
+  const ownRef = useRef(null);
+  const ref = scrollRef ?? ownRef;
+  const {scrollProps, contentProps} = useFocusedFieldScroll(ref);
   return (
     <>
       <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fields}>
-        {children}
+        {...scrollProps}
+        ref={ref}
+        keyboardShouldPersistTaps="handled">
+        <View {...contentProps} style={styles.fields}>
+          {children}
+        </View>
       </ScrollView>
       {footer && <ActionBar>{footer}</ActionBar>}
     </>

@@ -2,12 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+// A centred title longer than this would run under the buttons.
+const CENTERED_TITLE_LENGTH = 16;
+
 /** Sets the navigation bar's `title`, and puts `children` at its end. */
 export default function ScreenHeader({title, children}) {
   const navigation = useNavigation();
   useLayoutEffect(() => {
     navigation.setOptions({
       ...(title !== undefined && {title}),
+      headerTitleAlign:
+        children && title?.length > CENTERED_TITLE_LENGTH ? 'left' : 'center',
       headerRight: children ? () => renderButtons(children) : undefined,
     });
   }, [navigation, title, children]);

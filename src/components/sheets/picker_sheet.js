@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {FlatList} from 'react-native-actions-sheet';
 import {GUTTER} from '../../theme/tokens';
 import ListRow from '../cells/list_row';
 import SearchField from '../controls/search_field';
@@ -10,6 +9,7 @@ import Icon from '../icon';
 import ResourceBanner from '../states/resource_banner';
 import ResourceFallback from '../states/resource_fallback';
 import Text from '../text';
+import {SheetFlatList} from './scrollables';
 import Sheet from './sheet';
 
 const SEARCHABLE_OPTION_COUNT = 8;
@@ -58,13 +58,12 @@ const OptionList = observer(function OptionList({
         />
       )}
       {resource && <ResourceBanner resource={resource} />}
-      <FlatList
+      <SheetFlatList
         data={matches}
         extraData={selectedValues}
         keyExtractor={option => String(option.value)}
         renderItem={renderOption}
         ItemSeparatorComponent={Divider}
-        keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
         ListEmptyComponent={
           resource && !resource.hasData ? (

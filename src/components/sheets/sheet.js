@@ -1,30 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useLayoutEffect, useReducer, useRef} from 'react';
+import {useEffect, useLayoutEffect, useReducer, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import ActionSheet from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, RADIUS} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import IconButton from '../controls/icon_button';
 import Text from '../text';
+import {SheetScrollView} from './scrollables';
 
-/**
- * A bottom sheet. `children` are mounted only while it is open. It covers toasts
- * and dialogs, so show its errors inline. It closes when its screen loses focus.
- *
- * @param {object} props
- * @param {Function} props.onClose Called once the sheet has gone, whoever closed it.
- * @param {boolean} [props.hasOwnList] `children` scroll by themselves and get no padding.
- * @param {*} [props.footer] Stays in view below the scrolling content.
- */
-export default function Sheet({
-  isOpen,
-  onClose,
-  title,
-  hasOwnList,
-  footer,
-  children,
-}) {
+function MountedSheet({isOpen, onClose, title, hasOwnList, footer, children}) {
   const styles = useStyles();
   const sheetRef = useRef(null);
   const navigation = useNavigation();
@@ -65,14 +50,16 @@ export default function Sheet({
       }
       containerStyle={[
         styles.sheet,
-        {paddingTop, paddingLeft: insets.left, paddingRight: insets.right},
+        {paddingLeft: insets.left, paddingRight: insets.right},
       ]}
       indicatorStyle={styles.indicator}>
       <View
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={() => sheetRef.current.hide()}
-        style={styles.body}>
+        // A Form around the sheet must not scroll to the sheet's fields.
+        onFocus={event => event.stopPropagation()}
+        style={[styles.body, {paddingTop}]}>
         <View style={styles.header}>
           <Text variant="section" role="heading" style={styles.title}>
             {title}
@@ -87,17 +74,34 @@ export default function Sheet({
         {hasOwnList ? (
           children
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <SheetScrollView
             style={styles.body}
             contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </SheetScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </ActionSheet>
   );
+}
+
+/**
+ * A bottom sheet. `children` are mounted only while it is open. It covers toasts
+ * and dialogs, so show its errors inline. It closes when its screen loses focus.
+ *
+ * @param {object} props
+ * @param {Function} props.onClose Called once the sheet has gone, whoever closed it.
+ * @param {boolean} [props.hasOwnList] `children` scroll through `scrollables.js` and get no padding.
+ * @param {*} [props.footer] Stays in view below the scrolling content.
+ */
+export default function Sheet(props) {
+  // ActionSheet sets up its animations and keyboard listeners even while closed.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isOpen && !hasOpened) {
+    setHasOpened(true);
+  }
+  return hasOpened ? <MountedSheet {...props} /> : null;
 }
 
 const useStyles = createThemedStyles(colors => ({

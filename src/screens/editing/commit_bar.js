@@ -106,7 +106,6 @@ function CommitBar({
         commit={commit}
         reloadLabel={reloadLabel}
         onReload={() => dismissSheet().then(onReload)}
-        onLeave={dismissSheet}
       />
     </>
   );

@@ -1,11 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {useMemo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {ScrollView} from 'react-native-actions-sheet';
 import {isWorkflowChange} from '../../api/github/file_writes';
 import Button from '../../components/controls/button';
 import SubmitButton from '../../components/controls/submit_button';
 import DiffList from '../../components/diff/diff_list';
+import {SheetScrollView} from '../../components/sheets/scrollables';
 import Sheet from '../../components/sheets/sheet';
 import WriteError from '../../components/states/write_error';
 import Text from '../../components/text';
@@ -24,13 +24,13 @@ function ChangePreview({change, header}) {
       <DiffList
         files={files}
         header={header}
-        renderScrollComponent={ScrollView}
+        renderScrollComponent={SheetScrollView}
       />
     </View>
   );
 }
 
-function CommitActions({change, commit, reloadLabel, onReload, onLeave}) {
+function CommitActions({change, commit, reloadLabel, onReload}) {
   const {write, fieldProps} = commit;
   const {error} = write;
   if (error?.isStaleFile) {
@@ -64,11 +64,7 @@ function CommitActions({change, commit, reloadLabel, onReload, onLeave}) {
           onPress={() => fieldProps.onChange({usesNewBranch: true})}
         />
       )}
-      <SubmitButton
-        label="Commit"
-        write={omitFieldError(write)}
-        onLeave={onLeave}
-      />
+      <SubmitButton label="Commit" write={omitFieldError(write)} />
     </>
   );
 }

@@ -64,10 +64,10 @@ export function useCommit({
     }
   }
 
-  const write = useDraftSubmission(
-    {clear: draft.clearIfUnchanged},
-    {onSubmit: submitCommit, onDone: () => onDone({newBranch})},
-  );
+  const write = useDraftSubmission(draft, {
+    onSubmit: submitCommit,
+    onDone: () => onDone({newBranch}),
+  });
 
   return {
     write,

@@ -27,6 +27,10 @@ function LineComment({navigation, route}) {
   const draft = {
     hasDraft: Boolean(savedComment),
     clear: () => unsent.removeComments([comment]),
+    clearIfUnchanged: () =>
+      unsent.removeComments(
+        unsent.comments.filter(each => each.id === id && each.body === body),
+      ),
   };
   const write = useDraftSubmission(draft, {
     onSubmit: () => {

@@ -84,3 +84,12 @@ test('a retry after a restart is not sent when the first attempt was applied', a
 
   expect(countWrites()).toBe(1);
 });
+
+test('a write that is repeated while in flight is sent once', async () => {
+  const {api} = await createStore();
+  const write = {...STAR, findResult: async () => null};
+
+  await Promise.all([api.write(write), api.write(write)]);
+
+  expect(countWrites()).toBe(1);
+});

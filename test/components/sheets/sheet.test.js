@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {useState} from 'react';
 import ActionSheet from 'react-native-actions-sheet';
+import {NativeViewGestureHandler} from 'react-native-gesture-handler';
 import Button from '../../../src/components/controls/button';
 import Sheet from '../../../src/components/sheets/sheet';
 import {renderApp, renderComponent} from '../../support/render_app';
@@ -40,4 +41,23 @@ test('a sheet closes when a link opens another screen', async () => {
       screen.queryByText('50 MB', {includeHiddenElements: true}),
     ).not.toBeOnTheScreen(),
   );
+});
+
+test('a sheet that has never opened mounts no ActionSheet', async () => {
+  await renderComponent(servers, <Sheet isOpen={false} title="Closed" />);
+
+  expect(screen.UNSAFE_queryByType(ActionSheet)).toBeNull();
+});
+
+test('the content scrolls simultaneously with the sheet’s pan gesture', async () => {
+  await renderComponent(servers, <CounterSheet onClose={jest.fn()} />);
+  await screen.findByText('Increment');
+
+  const {simultaneousHandlers} = screen.UNSAFE_getByType(
+    NativeViewGestureHandler,
+  ).props;
+
+  expect(simultaneousHandlers).toMatchObject([
+    {current: {handlerName: 'PanGestureHandler'}},
+  ]);
 });
