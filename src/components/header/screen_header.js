@@ -4,6 +4,11 @@ import {StyleSheet, View} from 'react-native';
 
 // A centred title longer than this would run under the buttons.
 const CENTERED_TITLE_LENGTH = 16;
+const LONG_TITLE_OPTIONS = {
+  headerTitleAlign: 'left',
+  headerTitleContainerStyle: {flexShrink: 1},
+  headerRightContainerStyle: {flexBasis: 'auto'},
+};
 
 /** Sets the navigation bar's `title`, and puts `children` at its end. */
 export default function ScreenHeader({title, children}) {
@@ -11,8 +16,9 @@ export default function ScreenHeader({title, children}) {
   useLayoutEffect(() => {
     navigation.setOptions({
       ...(title !== undefined && {title}),
-      headerTitleAlign:
-        children && title?.length > CENTERED_TITLE_LENGTH ? 'left' : 'center',
+      ...(children &&
+        title?.length > CENTERED_TITLE_LENGTH &&
+        LONG_TITLE_OPTIONS),
       headerRight: children ? () => renderButtons(children) : undefined,
     });
   }, [navigation, title, children]);

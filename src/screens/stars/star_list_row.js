@@ -17,7 +17,10 @@ function StarListRow({row, summary, listing, onOpenSheet}) {
 
   async function removeStar() {
     await stars.removeStar(row);
-    listing.updateBodies(page => page.filter(star => star.repoId !== repoId));
+    // The other pages keep their ETags.
+    listing.updateBodies(page =>
+      page.some(star => star.repoId === repoId) ? page.filter(star => star.repoId !== repoId) : page,
+    );
   }
 
   const starredActions = [

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {useState} from 'react';
 import ActionSheet from 'react-native-actions-sheet';
-import {NativeViewGestureHandler} from 'react-native-gesture-handler';
+import {LegacyScrollView} from 'react-native-gesture-handler';
 import Button from '../../../src/components/controls/button';
 import Sheet from '../../../src/components/sheets/sheet';
 import {renderApp, renderComponent} from '../../support/render_app';
@@ -54,7 +54,7 @@ test('the content scrolls simultaneously with the sheet’s pan gesture', async 
   await screen.findByText('Increment');
 
   const {simultaneousHandlers} = screen.UNSAFE_getByType(
-    NativeViewGestureHandler,
+    LegacyScrollView,
   ).props;
 
   expect(simultaneousHandlers).toMatchObject([
