@@ -12,6 +12,12 @@ import {createTestServices} from './test_services';
 // The screens wait for real HTTP and git, which a loaded machine slows down.
 configure({asyncUtilTimeout: 20000});
 
+// Replies arrive over real sockets at any moment, so no act() scope can hold
+// every update. Tests wait for what they assert instead.
+beforeAll(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 const Stack = createNativeStackNavigator();
 
 /**

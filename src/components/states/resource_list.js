@@ -14,6 +14,8 @@ import ResourceFallback from './resource_fallback';
 const MINIMUM_ITEM_COUNT = 10;
 // FlashList would otherwise keep the old first row in place and hide new rows above it.
 const KEEP_SCROLL_OFFSET = {disabled: true};
+// By default FlashList fills its first screen two rows at a time, with a layout pass for each pair.
+const FIRST_DRAW = {initialDrawBatchSize: 16};
 
 const PagingFooter = observer(function PagingFooter({resource}) {
   const {colors} = useTheme();
@@ -88,6 +90,7 @@ function ResourceList({
         onEndReached={canLoadMore ? resource.loadMore : undefined}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        overrideProps={FIRST_DRAW}
         keyboardShouldPersistTaps="handled"
         {...listProps}
       />

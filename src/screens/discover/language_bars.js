@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Button from '../../components/controls/button';
 import Touchable from '../../components/controls/touchable';
 import RankChange, {describeChange} from '../../components/rank_change';
@@ -13,6 +13,7 @@ import {useTheme} from '../../theme/use_theme';
 import {formatCount} from '../../utils/numbers';
 
 const COLLAPSED_ROW_COUNT = 5;
+const NAME_WIDTH = 88;
 
 function LanguageBar({
   trend: {language, count, change, hasList},
@@ -20,6 +21,7 @@ function LanguageBar({
 }) {
   const navigation = useNavigation();
   const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
   const {settings, messages} = useStore();
   const comparison =
     change === null ? '' : `, ${describeChange(change)} on the week before`;
@@ -38,7 +40,9 @@ function LanguageBar({
       aria-label={`${language}, ${formatCount(count, 'appearance')}${comparison}`}
       onPress={showTrending}
       style={styles.row}>
-      <Text variant="summary" style={styles.name}>
+      <Text
+        variant="summary"
+        style={[styles.name, {width: NAME_WIDTH * fontScale}]}>
         {language}
       </Text>
       <View style={styles.track}>
@@ -101,7 +105,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE,
     paddingHorizontal: GUTTER,
   },
-  name: {width: '26%'},
+  name: {maxWidth: '50%'},
   track: {alignItems: 'center', flex: 1, flexDirection: 'row', gap: 8},
   bar: {
     borderRadius: 5,

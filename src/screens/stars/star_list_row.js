@@ -19,7 +19,9 @@ function StarListRow({row, summary, listing, onOpenSheet}) {
     await stars.removeStar(row);
     // The other pages keep their ETags.
     listing.updateBodies(page =>
-      page.some(star => star.repoId === repoId) ? page.filter(star => star.repoId !== repoId) : page,
+      page.some(star => star.repoId === repoId)
+        ? page.filter(star => star.repoId !== repoId)
+        : page,
     );
   }
 

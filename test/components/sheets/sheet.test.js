@@ -53,9 +53,8 @@ test('the content scrolls simultaneously with the sheet’s pan gesture', async 
   await renderComponent(servers, <CounterSheet onClose={jest.fn()} />);
   await screen.findByText('Increment');
 
-  const {simultaneousHandlers} = screen.UNSAFE_getByType(
-    LegacyScrollView,
-  ).props;
+  const {simultaneousHandlers} =
+    screen.UNSAFE_getByType(LegacyScrollView).props;
 
   expect(simultaneousHandlers).toMatchObject([
     {current: {handlerName: 'PanGestureHandler'}},
