@@ -44,7 +44,7 @@ const STATES = [
   ['lfs', {path: 'models/layout.onnx'}, 'Git LFS'],
   ['symlink', {path: 'docs/fixtures'}, 'Follow link'],
   ['submodule', {path: 'vendor/ocr'}, 'at commit'],
-  ['missing', {path: 'docs/removed.md'}, 'Not found'],
+  ['missing', {path: 'docs/removed.md'}, 'Nothing at this path'],
   ['large', {repoFullName: LARGE_FILES, path: 'measurements.csv'}, 'Show file'],
 ];
 

@@ -11,6 +11,7 @@ import {getBaseName} from '../../utils/file_paths';
 import DirectoryView from './directory_view';
 import FileView from './file_view';
 import LocationResolver from './location_resolver';
+import MissingPath from './missing_path';
 import PathBar from './path_bar';
 import {useFullscreen} from './use_fullscreen';
 
@@ -29,7 +30,11 @@ const PathContent = observer(function PathContent({location}) {
           <ScreenHeader
             title={getBaseName(location.path || location.repoFullName)}
           />
-          <PendingView resource={resource} skeleton={<LinesSkeleton />} />
+          {resource.error?.kind === 'notFound' ? (
+            <MissingPath location={location} />
+          ) : (
+            <PendingView resource={resource} skeleton={<LinesSkeleton />} />
+          )}
         </>
       );
     }

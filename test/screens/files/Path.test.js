@@ -41,11 +41,17 @@ describe('what a path holds', () => {
     ['docs/fixtures', 'Symbolic link'],
     ['vendor/ocr', 'Submodule'],
     ['docs/images/logo-light.svg', / × /],
-    ['missing.txt', 'Not found'],
+    ['missing.txt', /^main has no missing.txt/],
   ])('%s shows %s', async (path, text) => {
     await openPath({path});
 
     expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
+  test('a hidden repository is not reported as a missing path', async () => {
+    await openPath({repoFullName: 'sample-dev/private-notes', path: 'a.md'});
+
+    expect(await screen.findByText('Not found')).toBeOnTheScreen();
   });
 
   test('a bitmap is measured from its bytes', async () => {
