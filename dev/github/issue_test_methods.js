@@ -36,6 +36,14 @@ function createIssueTestMethods(github) {
       createRange(count).map(index =>
         addIssue(fullName, {title: `Generated issue ${index + 1}`}),
       ),
+    transferIssue(fullName, number, newFullName) {
+      const issue = getIssue(fullName, number);
+      const {repository, title, body, author} = issue;
+      const newIssue = addIssue(newFullName, {title, body, author});
+      repository.issues.splice(repository.issues.indexOf(issue), 1);
+      repository.transferredIssues.set(number, newIssue);
+      return newIssue;
+    },
     addComment: (fullName, number, fields) =>
       issues.addComment(github.state, getIssue(fullName, number), fields),
     addEvent: (fullName, number, fields) =>

@@ -1,3 +1,4 @@
+import {fenceCode} from './issue_text';
 import {buildQueryString, encodePath} from './urls';
 
 const EMPTY_ANSWER = '_No response_';
@@ -42,16 +43,6 @@ export function getFieldErrors(fields, answers) {
       ])
       .filter(([, error]) => error !== null),
   );
-}
-
-/** The fence is longer than any run of backticks in `code`, which would otherwise end it. */
-function fenceCode(code, language) {
-  const longestRunLength = (code.match(/`+/g) ?? []).reduce(
-    (length, run) => Math.max(length, run.length),
-    2,
-  );
-  const fence = '`'.repeat(longestRunLength + 1);
-  return `${fence}${language}\n${code}\n${fence}`;
 }
 
 function formatAnswer(field, answer) {

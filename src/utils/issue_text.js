@@ -36,3 +36,13 @@ export function quoteText(text) {
 export function getLogin(user) {
   return user?.login ?? 'ghost';
 }
+
+/** The fence is longer than any run of backticks in `code`, which would otherwise end it. */
+export function fenceCode(code, language) {
+  const fenceLength = (code.match(/`+/g) ?? []).reduce(
+    (length, run) => Math.max(length, run.length + 1),
+    3,
+  );
+  const fence = '`'.repeat(fenceLength);
+  return `${fence}${language}\n${code}\n${fence}`;
+}

@@ -1,5 +1,6 @@
 import {getIssueRoute, getIssueState} from './issue_states';
 import {getLogin} from './issue_text';
+import {abbreviateSha} from './refs';
 
 const REVIEW_VERDICTS = {
   approved: {icon: 'check', color: 'success', text: 'approved these changes'},
@@ -8,13 +9,14 @@ const REVIEW_VERDICTS = {
     color: 'danger',
     text: 'requested changes',
   },
-  commented: {icon: 'eye', text: 'reviewed'},
+  commented: {
+    icon: 'eye',
+    text: 'reviewed',
+    subject: 'the changes',
+    tab: 'files',
+  },
   dismissed: {icon: 'x', text: 'left a review that was dismissed'},
 };
-
-function shortenSha(sha) {
-  return sha?.slice(0, 7);
-}
 
 function getCommitRoute(sha, repoFullName) {
   return sha ? {name: 'Commit', params: {repoFullName, sha}} : undefined;
@@ -68,12 +70,12 @@ function describeCommitReference(event) {
   return {
     icon: 'git-commit',
     text: 'referenced this in commit',
-    subject: shortenSha(event.commit_id),
+    subject: event.commit_id && abbreviateSha(event.commit_id),
     route: repoFullName && getCommitRoute(event.commit_id, repoFullName),
   };
 }
 
-/** Each returns `{icon, text, color?, subject?, labels?, body?, route?}`, or null to hide the event. */
+/** Each returns `{icon, text, color?, subject?, labels?, body?, route?, tab?}`, or null to hide the event. */
 const EVENT_DESCRIBERS = {
   assigned: event =>
     describeAssignment(event, 'assigned', 'self-assigned this'),
@@ -157,13 +159,13 @@ const EVENT_DESCRIBERS = {
     icon: 'git-merge',
     color: 'merged',
     text: event.commit_id ? 'merged commit' : 'merged this',
-    subject: shortenSha(event.commit_id),
+    subject: event.commit_id && abbreviateSha(event.commit_id),
     route: getCommitRoute(event.commit_id, repoFullName),
   }),
   head_ref_force_pushed: event => ({
     icon: 'repo-push',
     text: event.commit_id ? 'force-pushed to' : 'force-pushed the branch',
-    subject: shortenSha(event.commit_id),
+    subject: event.commit_id && abbreviateSha(event.commit_id),
   }),
   head_ref_deleted: () => ({icon: 'git-branch', text: 'deleted the branch'}),
   head_ref_restored: () => ({icon: 'git-branch', text: 'restored the branch'}),

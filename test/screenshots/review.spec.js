@@ -53,7 +53,7 @@ test('Writing a review', async ({app, page, capture}) => {
   await page.getByText(/^Pending/).scrollIntoViewIfNeeded();
   await capture('review_pending_comment');
 
-  await app.navigate('SubmitReview', {repoFullName: REPOSITORY, number: 482});
+  await page.getByRole('button', {name: /^Review/}).click();
   await page.getByRole('radio', {name: 'Approve'}).click();
   await capture('review_submit');
 });

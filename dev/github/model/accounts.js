@@ -23,6 +23,7 @@ function addAccount(state, fields) {
     following: [],
     members: [],
     teams: [],
+    issueTypes: [],
     stars: new Map(),
     notifications: [],
     ...fields,

@@ -204,6 +204,18 @@ function refuseDisabledIssues(repository) {
   }
 }
 
+/** Without push access the type is dropped. With it, an unknown name is refused. */
+function findIssueType(context, repository, name) {
+  if (!name || !hasRole(context, repository, 'write')) {
+    return undefined;
+  }
+  const type = repository.owner.issueTypes.find(each => each.name === name);
+  if (!type) {
+    throw createValidationError('Issue', 'type', 'invalid');
+  }
+  return type;
+}
+
 /** Opens an issue as the viewer, from the fields of the REST route. */
 function createIssue(context, repository, fields) {
   requireWrite(context, repository, 'issues');
@@ -217,6 +229,7 @@ function createIssue(context, repository, fields) {
   requireFields(fields, ['title']);
   checkIssueFields(context, repository, fields);
   const issue = addIssue(context.state, repository, {
+    type: findIssueType(context, repository, fields.type),
     title: fields.title,
     body: fields.body || null,
     author: context.viewer.login,

@@ -57,6 +57,7 @@ function addRepository(state, {fullName, files, createHistory, ...fields}) {
     milestones: [],
     releases: [],
     issues: [],
+    transferredIssues: new Map(),
     outgoingPulls: [],
     checks: [],
     downloadToken: randomUUID(),

@@ -82,6 +82,10 @@ function presentMilestone(context, milestone) {
   };
 }
 
+function presentIssueType(type) {
+  return {...type, node_id: `IT_${type.id}`, description: null};
+}
+
 function getIssueUrls(context, {repository, number, isPull}) {
   const {url, htmlUrl} = getRepositoryUrls(context, repository);
   return {
@@ -133,6 +137,7 @@ function presentIssue(context, issue) {
     timeline_url: `${issueUrl}/timeline`,
     comments: issue.comments.length,
     state_reason: issue.stateReason,
+    type: issue.type && presentIssueType(issue.type),
     closed_by: presentUser(context, issue.closedBy),
     reactions: presentReactionCounts(issueUrl, issue),
     pull_request: issue.isPull
@@ -173,6 +178,7 @@ module.exports = {
   presentComment,
   presentIssue,
   presentIssueFields,
+  presentIssueType,
   presentLabel,
   presentMilestone,
   presentReactionCounts,

@@ -1,6 +1,6 @@
 const {Router} = require('express');
 const {sortBy} = require('../collections');
-const {requireFound} = require('../errors');
+const {HttpError, requireFound} = require('../errors');
 const {
   applyMetadata,
   createIssue,
@@ -17,6 +17,7 @@ const {findLabel} = require('../model/issues');
 const {listCollaborators} = require('../model/permissions');
 const {sendPage} = require('../pagination');
 const {
+  getIssueUrls,
   presentIssue,
   presentLabel,
   presentMilestone,
@@ -54,9 +55,21 @@ router
     response.status(201).json(presentIssue(context, issue));
   });
 
+function redirectTransferredIssue({context, repository, params}) {
+  const issue = repository.transferredIssues.get(Number(params.number));
+  if (issue) {
+    const url = getIssueUrls(context, issue).issueUrl;
+    throw new HttpError(301, 'Moved Permanently', {
+      url,
+      headers: {Location: url},
+    });
+  }
+}
+
 router
   .route('/repos/:owner/:repo/issues/:number')
   .get((request, response) => {
+    redirectTransferredIssue(request);
     response.json(presentIssue(request.context, requireIssue(request)));
   })
   .patch((request, response) => {

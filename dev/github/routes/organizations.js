@@ -8,6 +8,7 @@ const {
   presentTeam,
   presentUser,
 } = require('../presenters/accounts');
+const {presentIssueType} = require('../presenters/issues');
 const {requireAccount, requireOrganization} = require('../requests');
 
 const router = Router();
@@ -44,6 +45,10 @@ router.get('/orgs/:login', (request, response) => {
 
 router.get(['/orgs/:login/members', '/orgs/:login/public_members'], request => {
   sendPage(request, requireOrganization(request).members, presentUser);
+});
+
+router.get('/orgs/:login/issue-types', (request, response) => {
+  response.json(requireOrganization(request).issueTypes.map(presentIssueType));
 });
 
 router.get('/orgs/:login/teams', request => {

@@ -7,6 +7,23 @@ function normalizeValue(value) {
     .trim();
 }
 
+/** Returns an ISO 8601 time before which nothing sent at `sentAt` can have been created. */
+export function getEarliestTime(sentAt) {
+  return new Date(sentAt - CLOCK_TOLERANCE_MS).toISOString();
+}
+
+/** True when `login` created the REST `item` with the values in `fields`, at `sentAt` or later. */
+export function isWriteResult(item, {login, fields, sentAt}) {
+  return (
+    item.user?.login === login &&
+    Date.parse(item.created_at ?? item.submitted_at) >=
+      sentAt - CLOCK_TOLERANCE_MS &&
+    Object.entries(fields).every(
+      ([name, value]) => normalizeValue(item[name]) === normalizeValue(value),
+    )
+  );
+}
+
 /**
  * Builds the `findResult` of a write that creates an issue, a comment or a review.
  *
@@ -18,17 +35,9 @@ function normalizeValue(value) {
  */
 export function createResultFinder(api, {login, fields, createListRequest}) {
   return async sentAt => {
-    const earliestTime = sentAt - CLOCK_TOLERANCE_MS;
-    const since = new Date(earliestTime).toISOString();
-    const items = await api.fetchBody(createListRequest(since));
-    return items.find(
-      item =>
-        item.user?.login === login &&
-        Date.parse(item.created_at ?? item.submitted_at) >= earliestTime &&
-        Object.entries(fields).every(
-          ([name, value]) =>
-            normalizeValue(item[name]) === normalizeValue(value),
-        ),
+    const items = await api.fetchBody(
+      createListRequest(getEarliestTime(sentAt)),
     );
+    return items.find(item => isWriteResult(item, {login, fields, sentAt}));
   };
 }

@@ -1,6 +1,10 @@
 import {createGitHubRequest} from '../requests';
 import {getRepositoryPath} from './paths';
-import {createResultFinder} from './result_finder';
+import {
+  createResultFinder,
+  getEarliestTime,
+  isWriteResult,
+} from './result_finder';
 
 function getCommentsPath(repoFullName, number, ...parts) {
   return getRepositoryPath(repoFullName, 'pulls', number, 'comments', ...parts);
@@ -22,13 +26,41 @@ function createCommentFinder(api, {repoFullName, number, login}, fields) {
   });
 }
 
-/** Returns the `findResult` of a write that starts a thread with `body` at `anchor`. */
-export function createThreadFinder(api, pull, {anchor, body}) {
-  return createCommentFinder(api, pull, {
+/** The commit is left out, because a pending comment can move to a later one. */
+function getThreadFields({anchor, body}) {
+  return {
     body,
     path: anchor.path,
-    original_commit_id: anchor.commitSha,
-    ...(anchor.line && {original_line: anchor.line}),
+    in_reply_to_id: undefined,
+    ...(anchor.line && {original_line: anchor.line, side: anchor.side}),
+  };
+}
+
+/** Returns the `findResult` of a write that starts a thread with the unsent `comment`. */
+export function createThreadFinder(api, pull, comment) {
+  return createCommentFinder(api, pull, getThreadFields(comment));
+}
+
+/**
+ * Resolves with those of the unsent `comments` that are on GitHub already. An unconfirmed
+ * write may have carried them in another request than the one that is about to be sent.
+ */
+export async function fetchPostedComments(api, pull, comments) {
+  if (comments.length === 0) {
+    return [];
+  }
+  const {repoFullName, number, login} = pull;
+  const since = getEarliestTime(
+    Math.min(...comments.map(each => each.startedAt)),
+  );
+  const items = await api.fetchBody(
+    createReviewCommentsRequest(repoFullName, number, since),
+  );
+  return comments.filter(comment => {
+    const fields = getThreadFields(comment);
+    return items.some(item =>
+      isWriteResult(item, {login, fields, sentAt: comment.startedAt}),
+    );
   });
 }
 
@@ -48,11 +80,15 @@ export function getCommentFields({anchor, body}) {
  * Starts a thread at once, outside a review.
  *
  * @param {{repoFullName: string, number: number, login: string}} pull
- * @param {{anchor: import('../../utils/review/anchors').Anchor, body: string}} comment
+ * @param {{anchor: import('../../utils/review/anchors').Anchor, body: string, startedAt: number}} comment
  */
-export function createReviewComment(api, pull, comment) {
+export async function createReviewComment(api, pull, comment) {
+  api.assertWritable(['public_repo']);
+  if ((await fetchPostedComments(api, pull, [comment])).length > 0) {
+    return;
+  }
   const {commitSha, line} = comment.anchor;
-  return api.write({
+  await api.write({
     method: 'POST',
     path: getCommentsPath(pull.repoFullName, pull.number),
     body: {

@@ -3,7 +3,11 @@ import {createGitHubRequest} from '../requests';
 import {getRepositoryPath} from './paths';
 import {createPullFilesRequest} from './pull_files';
 import {createResultFinder} from './result_finder';
-import {createThreadFinder, getCommentFields} from './review_comments';
+import {
+  createThreadFinder,
+  fetchPostedComments,
+  getCommentFields,
+} from './review_comments';
 
 const STATES_BY_EVENT = {
   APPROVE: 'APPROVED',
@@ -11,18 +15,27 @@ const STATES_BY_EVENT = {
   REQUEST_CHANGES: 'CHANGES_REQUESTED',
 };
 
-function createReview(api, pull, {event, body, commitSha, comments}) {
-  const {repoFullName, number, login} = pull;
-  const path = getRepositoryPath(repoFullName, 'pulls', number, 'reviews');
-  const findReview = createResultFinder(api, {
-    login,
+function getReviewsPath({repoFullName, number}) {
+  return getRepositoryPath(repoFullName, 'pulls', number, 'reviews');
+}
+
+function createReviewFinder(api, pull, {event, body, commitSha}) {
+  return createResultFinder(api, {
+    login: pull.login,
     fields: {body, state: STATES_BY_EVENT[event], commit_id: commitSha},
     createListRequest: () =>
-      createGitHubRequest(path, {query: {per_page: 100}, loadsAllPages: true}),
+      createGitHubRequest(getReviewsPath(pull), {
+        query: {per_page: 100},
+        loadsAllPages: true,
+      }),
   });
+}
+
+function createReview(api, pull, review) {
+  const {event, body, commitSha, comments} = review;
   return api.write({
     method: 'POST',
-    path,
+    path: getReviewsPath(pull),
     body: {
       event,
       body,
@@ -33,7 +46,7 @@ function createReview(api, pull, {event, body, commitSha, comments}) {
     findResult:
       comments.length > 0
         ? createThreadFinder(api, pull, comments[0])
-        : findReview,
+        : createReviewFinder(api, pull, review),
   });
 }
 
@@ -44,10 +57,12 @@ async function moveComments(api, {repoFullName, number}, comments, commitSha) {
   const files = await api.fetchBody(
     createPullFilesRequest(repoFullName, number),
   );
+  if (files.some(file => file.commitSha && file.commitSha !== commitSha)) {
+    return comments;
+  }
   return comments.map(comment => {
     const file = files.find(each => each.filename === comment.anchor.path);
-    const canMove = file && (file.commitSha ?? commitSha) === commitSha;
-    return canMove
+    return file
       ? {...comment, anchor: moveAnchor(comment.anchor, file, commitSha)}
       : comment;
   });
@@ -65,17 +80,33 @@ async function moveComments(api, {repoFullName, number}, comments, commitSha) {
 export async function submitReview(
   api,
   pull,
-  {event, body, commitSha, comments, onCommentsSent},
+  {comments, onCommentsSent, ...verdict},
 ) {
+  const {event, body, commitSha} = verdict;
   api.assertWritable(['public_repo']);
-  const movedComments = await moveComments(api, pull, comments, commitSha);
+  const postedComments = await fetchPostedComments(api, pull, comments);
+  const postedVerdict =
+    postedComments.length > 0 &&
+    (await createReviewFinder(api, pull, verdict)(postedComments[0].startedAt));
+  onCommentsSent(postedComments);
+
+  const unsentComments = comments.filter(
+    each => !postedComments.includes(each),
+  );
+  const movedComments = await moveComments(
+    api,
+    pull,
+    unsentComments,
+    commitSha,
+  );
   const shas = new Set(movedComments.map(({anchor}) => anchor.commitSha));
-  const hasVerdict = event !== 'COMMENT' || body.trim() !== '';
+  const hasVerdict =
+    !postedVerdict && (event !== 'COMMENT' || body.trim() !== '');
   const reviews = [...shas]
-    .filter(sha => sha !== commitSha)
+    .filter(sha => !hasVerdict || sha !== commitSha)
     .map(sha => ({event: 'COMMENT', body: '', commitSha: sha}));
-  if (hasVerdict || shas.has(commitSha)) {
-    reviews.push({event, body, commitSha});
+  if (hasVerdict) {
+    reviews.push(verdict);
   }
   for (const review of reviews) {
     const reviewComments = movedComments.filter(

@@ -10,6 +10,7 @@ import CodeSpans from '../code_spans';
 import Touchable from '../controls/touchable';
 import LabelTag from '../conversation/label_tag';
 import Icon from '../icon';
+import IconLabel from '../icon_label';
 import Text from '../text';
 
 const MAX_LABEL_COUNT = 4;
@@ -65,10 +66,9 @@ function IssueRow({repoFullName, issue, showsRepository}) {
       </View>
       {commentCount > 0 && (
         <View style={styles.comments}>
-          <Icon name="comment" size={13} />
-          <Text variant="meta" color="muted">
+          <IconLabel icon="comment">
             {formatCompactNumber(commentCount)}
-          </Text>
+          </IconLabel>
         </View>
       )}
     </Touchable>
@@ -91,13 +91,7 @@ const styles = StyleSheet.create({
     gap: 4,
     marginTop: 4,
   },
-  comments: {
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    gap: 4,
-    marginTop: 2,
-  },
+  comments: {alignSelf: 'flex-start', marginTop: 2},
 });
 
 export default memo(IssueRow);

@@ -3,8 +3,7 @@ import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import {TARGET_SIZE} from '../../theme/tokens';
 import Button from '../controls/button';
-import Icon from '../icon';
-import Text from '../text';
+import IconLabel from '../icon_label';
 import {useCommentComposer} from './use_comment_composer';
 
 function getRestriction({repository, issue, permissions}) {
@@ -25,10 +24,7 @@ function CommentButton({conversation, variant = 'primary', style}) {
   if (restriction) {
     return (
       <View style={[styles.restriction, style]}>
-        <Icon name={restriction.icon} />
-        <Text variant="summary" color="muted" style={styles.text}>
-          {restriction.text}
-        </Text>
+        <IconLabel icon={restriction.icon}>{restriction.text}</IconLabel>
       </View>
     );
   }
@@ -57,11 +53,10 @@ const styles = StyleSheet.create({
   restriction: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: 8,
+
     justifyContent: 'center',
     minHeight: TARGET_SIZE,
   },
-  text: {flexShrink: 1},
 });
 
 export default observer(CommentButton);

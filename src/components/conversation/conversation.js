@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react-lite';
-import {useMemo} from 'react';
+import {Fragment, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useStagedItems} from '../../hooks/use_staged_items';
 import {useStore} from '../../hooks/use_store';
 import {buildTimelineItems} from '../../utils/timeline_items';
 import GroupHeader from '../cells/group_header';
@@ -11,6 +12,9 @@ import ConversationComment from './conversation_comment';
 import TimelineEvent from './timeline_event';
 import {useTimelineScroll} from './use_timeline_scroll';
 
+const NO_ITEMS = [];
+// Comments are slow to mount, so fewer than usual are drawn ahead.
+const DRAW_DISTANCE = 150;
 const EMPTY_STATE = {isCompact: true, title: 'No comments yet'};
 
 /**
@@ -20,14 +24,13 @@ const EMPTY_STATE = {isCompact: true, title: 'No comments yet'};
  * @param {object} props
  * @param {object} props.conversation From `useConversation`, with its `issue` loaded.
  * @param {*} [props.header] Drawn above the description.
- * @param {*} [props.summary] Drawn between the description and the timeline.
+ * @param {Array} [props.summary] Keyed sections, drawn between the description and the timeline.
  * @param {object[]} [props.relatedResources] Also reloaded by pull to refresh.
  */
 function Conversation({
   conversation,
   header,
-  summary,
-  footer,
+  summary = [],
   relatedResources = [],
 }) {
   const {connection} = useStore();
@@ -38,7 +41,24 @@ function Conversation({
     () => buildTimelineItems(events, {repoFullName, issue}),
     [events, repoFullName, issue],
   );
-  const {listRef, highlightedId, onLoad} = useTimelineScroll(items, timeline);
+  // Each section, and then the rows, mount in a task of their own.
+  const sections = [
+    <Fragment key="header">{header}</Fragment>,
+    <ConversationComment
+      key="description"
+      conversation={conversation}
+      comment={issue}
+    />,
+    ...summary,
+    <GroupHeader key="activity" title="Activity" />,
+  ];
+  const shownSections = useStagedItems(sections, {stepSize: 1});
+  const hasAllSections = shownSections.length === sections.length;
+  const {listRef, highlightedId, onLoad} = useTimelineScroll(
+    items,
+    timeline,
+    hasAllSections,
+  );
 
   function renderItem({item}) {
     return item.type === 'comment' ? (
@@ -69,17 +89,12 @@ function Conversation({
           conversation.reactions,
           ...relatedResources,
         ]}
-        header={
-          <View style={styles.header}>
-            {header}
-            <ConversationComment conversation={conversation} comment={issue} />
-            {summary}
-            <GroupHeader title="Activity" />
-          </View>
-        }
-        footer={<View style={styles.footer}>{footer}</View>}
-        empty={EMPTY_STATE}
-        skeleton={<RowsSkeleton rowCount={2} />}
+        data={hasAllSections ? items : NO_ITEMS}
+        header={<View style={styles.header}>{shownSections}</View>}
+        footer={<View style={styles.footer} />}
+        drawDistance={DRAW_DISTANCE}
+        empty={hasAllSections ? EMPTY_STATE : null}
+        skeleton={hasAllSections ? <RowsSkeleton rowCount={2} /> : null}
         ItemSeparatorComponent={null}
         keyExtractor={item => item.key}
         getItemType={item => item.type}

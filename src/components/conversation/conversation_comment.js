@@ -3,14 +3,13 @@ import {observer} from 'mobx-react-lite';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {deleteComment} from '../../api/github/issue_comments';
-import {useCopyText} from '../../hooks/use_copy_text';
 import {useStore} from '../../hooks/use_store';
-import {useWrite} from '../../hooks/use_write';
 import {GUTTER, RADIUS} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import CommentCard from './comment_card';
 import ReactionBar from './reaction_bar';
 import {useCommentComposer} from './use_comment_composer';
+import {useCommentMenu} from './use_comment_menu';
 
 const ASSOCIATION_BADGES = {
   OWNER: 'Owner',
@@ -24,74 +23,48 @@ function getBadge(comment, issue) {
   return isByAuthor ? 'Author' : ASSOCIATION_BADGES[comment.author_association];
 }
 
-function useCommentDeletion({repoFullName, timeline}) {
-  const {api, messages} = useStore();
-  return useWrite(async commentId => {
-    const isConfirmed = await messages.confirm({
-      title: 'Delete this comment?',
-      message: 'This cannot be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+function useCommentActions(conversation, comment) {
+  const navigation = useNavigation();
+  const {api} = useStore();
+  const composer = useCommentComposer(conversation);
+  const {repoFullName, number, issue, login, permissions, timeline} =
+    conversation;
+  const isDescription = comment === issue;
+  const canDelete =
+    !isDescription && permissions.canComment && comment.user?.login === login;
+  const canEdit = isDescription ? permissions.canEdit : canDelete;
+  const getActions = useCommentMenu({
+    repoFullName,
+    onEdit: isDescription
+      ? () => navigation.push('EditIssue', {repoFullName, number})
+      : composer.openEditor,
+    onDelete: async ({id: commentId}) => {
       await deleteComment(api, {repoFullName, commentId});
       timeline.updateBodies(events =>
         events.filter(
           ({event, id}) => event !== 'commented' || id !== commentId,
         ),
       );
-    }
+    },
   });
+  return [
+    comment.body &&
+      permissions.canComment && {
+        title: 'Quote reply',
+        onPress: () => composer.openQuoteReply(comment.body),
+      },
+    ...getActions(comment, {canEdit, canDelete}),
+  ];
 }
 
 /** A comment of `conversation` with its menu and reactions. `comment` may be the issue itself. */
 function ConversationComment({conversation, comment, isHighlighted}) {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const copyText = useCopyText();
-  const composer = useCommentComposer(conversation);
-  const deletion = useCommentDeletion(conversation);
-  const {repoFullName, number, issue, login, permissions, reactions} =
-    conversation;
+  const actions = useCommentActions(conversation, comment);
+  const {repoFullName, issue, permissions, reactions} = conversation;
   const url = comment.html_url;
   const context = useMemo(() => ({repoFullName, url}), [repoFullName, url]);
   const isDescription = comment === issue;
-  const hasBody = Boolean(comment.body);
-  const canChangeComment =
-    !isDescription && permissions.canComment && comment.user?.login === login;
-  const actions = [
-    hasBody &&
-      permissions.canComment && {
-        title: 'Quote reply',
-        onPress: () => composer.openQuoteReply(comment.body),
-      },
-    hasBody && {
-      title: 'Select text',
-      onPress: () =>
-        navigation.push('SelectText', {
-          source: comment.body,
-          context,
-          isComment: true,
-        }),
-    },
-    hasBody && {title: 'Copy Markdown', onPress: () => copyText(comment.body)},
-    {title: 'Copy link', onPress: () => copyText(url)},
-    isDescription &&
-      permissions.canEdit && {
-        title: 'Edit',
-        onPress: () => navigation.push('EditIssue', {repoFullName, number}),
-      },
-    canChangeComment && {
-      title: 'Edit',
-      onPress: () => composer.openEditor(comment),
-    },
-    canChangeComment && {
-      title: 'Delete',
-      isDestructive: true,
-      isDisabled: deletion.isDisabled,
-      onPress: () => deletion.run(comment.id),
-    },
-  ];
   const subjectId = comment.node_id;
 
   function showReactions(reactionGroups) {

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {View} from 'react-native';
-import {RADIUS} from '../../theme/tokens';
+import {ScrollView, View} from 'react-native';
+import {RADIUS, TARGET_SIZE} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import FieldError from '../controls/field_error';
 import SegmentedControl from '../controls/segmented_control';
@@ -18,7 +18,8 @@ const MODES = [
  *
  * @param {object} props
  * @param {boolean} [props.hidesLabel] The caller draws its own heading.
- * @param {boolean} [props.isTall] For the main field of a screen.
+ * @param {'short' | 'tall' | 'fill'} [props.size] `fill` takes the remaining height of a screen that does not scroll.
+ * @param {*} [props.action] A button that replaces the label.
  * @param {*} [props.preview] Replaces the Markdown in the Preview tab.
  */
 export default function MarkdownField({
@@ -26,20 +27,27 @@ export default function MarkdownField({
   hidesLabel,
   value,
   context,
-  isTall,
+  size = 'short',
+  action,
   preview,
   error,
   ...inputProps
 }) {
   const styles = useStyles();
   const [mode, setMode] = useState('write');
+  const fillStyle = size === 'fill' && styles.flexible;
+  const Preview = size === 'fill' ? ScrollView : View;
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, fillStyle]}>
       <View style={styles.toolbar}>
         {!hidesLabel && (
-          <Text variant="meta" weight="semibold" style={styles.label}>
-            {label}
-          </Text>
+          <View style={styles.label}>
+            {action || (
+              <Text variant="meta" weight="semibold">
+                {label}
+              </Text>
+            )}
+          </View>
         )}
         <SegmentedControl
           options={MODES}
@@ -55,18 +63,21 @@ export default function MarkdownField({
           label={label}
           value={value}
           error={error}
-          inputStyle={isTall && styles.tall}
+          style={fillStyle}
+          inputStyle={styles[size]}
           {...inputProps}
         />
       ) : (
         <>
-          <View style={[styles.preview, isTall && styles.tall]}>
-            {value.trim() === '' ? (
-              <Text color="muted">Nothing to preview</Text>
-            ) : (
-              (preview ?? <Markdown source={value} context={context} />)
-            )}
-          </View>
+          <Preview style={[styles.preview, styles[size]]}>
+            <View style={styles.previewContent}>
+              {value.trim() === '' ? (
+                <Text color="muted">Nothing to preview</Text>
+              ) : (
+                (preview ?? <Markdown source={value} context={context} />)
+              )}
+            </View>
+          </Preview>
           <FieldError error={error} />
         </>
       )}
@@ -77,15 +88,16 @@ export default function MarkdownField({
 const useStyles = createThemedStyles(colors => ({
   field: {gap: 2},
   toolbar: {alignItems: 'center', flexDirection: 'row', gap: 12},
-  label: {flex: 1},
+  label: {alignItems: 'flex-start', flex: 1},
   modes: {width: 156},
   preview: {
     borderColor: colors.border,
     borderRadius: RADIUS.control,
     borderWidth: 1,
-    minHeight: 96,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
   },
+  previewContent: {paddingHorizontal: 12, paddingVertical: 10},
+  short: {minHeight: 96},
   tall: {minHeight: 220},
+  fill: {flex: 1, maxHeight: '100%', minHeight: TARGET_SIZE},
+  flexible: {flex: 1},
 }));

@@ -17,6 +17,11 @@ export default function TimelineEvent({item, context}) {
   const navigation = useNavigation();
   const {icon, color, actorName, text, subject, labels, body, time, route} =
     item;
+  const isLink = Boolean(route ?? item.tab);
+  const openLink = () =>
+    route
+      ? navigation.push(route.name, route.params)
+      : navigation.setParams({tab: item.tab});
   const age = time ? `· ${formatAge(time)}` : '';
   const summary = (
     <>
@@ -33,7 +38,7 @@ export default function TimelineEvent({item, context}) {
             <Text
               variant="inherit"
               weight="medium"
-              color={route ? 'accentText' : 'text'}>
+              color={isLink ? 'accentText' : 'text'}>
               {` ${subject}`}
             </Text>
           )}
@@ -52,10 +57,10 @@ export default function TimelineEvent({item, context}) {
   );
   return (
     <>
-      {route ? (
+      {isLink ? (
         <Touchable
           role="link"
-          onPress={() => navigation.push(route.name, route.params)}
+          onPress={openLink}
           style={[styles.row, styles.link]}>
           {summary}
         </Touchable>

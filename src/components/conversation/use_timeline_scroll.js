@@ -15,12 +15,13 @@ function findTargetIndex(commentId, items, timeline) {
  * Loads pages until the route's `commentId` is among `items`, scrolls to it, and
  * clears the param. The calling component must be an `observer`.
  */
-export function useTimelineScroll(items, timeline) {
+export function useTimelineScroll(items, timeline, showsItems) {
   const navigation = useNavigation();
   const commentId = useRoute().params?.commentId;
   const listRef = useRef(null);
   const [highlightedId, setHighlightedId] = useState(null);
   const [isListReady, setIsListReady] = useState(false);
+  const canScroll = isListReady && showsItems;
   const index = commentId ? findTargetIndex(commentId, items, timeline) : -1;
   const needsNextPage =
     Boolean(commentId) &&
@@ -36,12 +37,12 @@ export function useTimelineScroll(items, timeline) {
   }, [timeline, needsNextPage, items]);
 
   useEffect(() => {
-    if (index >= 0 && isListReady) {
-      listRef.current.scrollToIndex({index, viewOffset: -12});
+    if (index >= 0 && canScroll) {
+      listRef.current.scrollToIndex({index, animated: false, viewOffset: -12});
       setHighlightedId(commentId);
       navigation.setParams({commentId: undefined});
     }
-  }, [navigation, commentId, index, isListReady]);
+  }, [navigation, commentId, index, canScroll]);
 
   return {listRef, highlightedId, onLoad: () => setIsListReady(true)};
 }

@@ -60,13 +60,16 @@ export default function DiffList({
   const {rows, headerIndices} = useMemo(
     () =>
       createDiffRows(stagedFiles, {
-        annotations,
+        annotations:
+          stagedFiles.length < files.length
+            ? annotations.filter(each => each.path)
+            : annotations,
         isCollapsed: (file, annotationCount) =>
           collapsedByPath.get(file.filename) ??
           (Boolean(viewedPaths?.has(file.filename)) ||
             (annotationCount === 0 && isGeneratedFile(file))),
       }),
-    [stagedFiles, annotations, collapsedByPath, viewedPaths],
+    [stagedFiles, files, annotations, collapsedByPath, viewedPaths],
   );
 
   const targetIndex =
@@ -162,7 +165,7 @@ export default function DiffList({
             )}
           </>
         }
-        ListEmptyComponent={rows.length === 0 ? empty : null}
+        ListEmptyComponent={files.length === 0 ? empty : null}
         ListFooterComponent={footer}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardShouldPersistTaps="handled"
@@ -172,6 +175,7 @@ export default function DiffList({
         isOpen={isJumpListOpen}
         onClose={() => setIsJumpListOpen(false)}
         files={files}
+        annotations={annotations}
         viewedPaths={viewedPaths}
         onSelect={file => setCollapsed(file, false, true)}
       />

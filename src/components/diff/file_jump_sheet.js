@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import {splitFilePath} from '../../utils/diff/changed_files';
+import {formatCount} from '../../utils/numbers';
 import PickerSheet from '../sheets/picker_sheet';
 
 const STATUS_ICONS = {
@@ -9,14 +10,23 @@ const STATUS_ICONS = {
 };
 const MODIFIED_ICON = {icon: 'diff-modified', iconColor: 'accentText'};
 
-function createOption(file, fileIndex) {
+function createOption(file, fileIndex, annotations) {
+  const conversationCount = annotations.filter(
+    ({path}) => path === file.filename,
+  ).length;
   const {directory, name} = splitFilePath(file.filename);
   const changes = `+${file.additions} −${file.deletions}`;
   return {
     ...(STATUS_ICONS[file.status] ?? MODIFIED_ICON),
     value: fileIndex,
     label: name,
-    subtitle: [directory, changes].filter(Boolean).join(' · '),
+    subtitle: [
+      directory,
+      changes,
+      conversationCount > 0 && formatCount(conversationCount, 'conversation'),
+    ]
+      .filter(Boolean)
+      .join(' · '),
     'aria-label': `${file.filename}, ${file.status}`,
   };
 }
@@ -29,11 +39,18 @@ export default function FileJumpSheet({
   isOpen,
   onClose,
   files,
+  annotations,
   viewedPaths,
   onSelect,
 }) {
   const selectedFile = useRef(null);
-  const options = isOpen ? files.map(createOption) : [];
+  // Built only while the sheet is open, and kept while it slides away.
+  const options = useRef([]);
+  if (isOpen) {
+    options.current = files.map((file, index) =>
+      createOption(file, index, annotations),
+    );
+  }
 
   function selectFile(fileIndex) {
     selectedFile.current = files[fileIndex];
@@ -56,10 +73,10 @@ export default function FileJumpSheet({
       title="Jump to file"
       searchPlaceholder="Search file names"
       emptyText=""
-      options={options}
-      selectedValues={options
+      options={options.current}
+      selectedValues={options.current
         .map(option => option.value)
-        .filter(fileIndex => viewedPaths?.has(files[fileIndex].filename))}
+        .filter(fileIndex => viewedPaths?.has(files[fileIndex]?.filename))}
     />
   );
 }

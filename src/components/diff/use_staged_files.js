@@ -1,7 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 
 const FIRST_STAGE_LENGTH = 10000;
-const STAGE_LENGTH = 400000;
+const STAGE_LENGTH = 200000;
 
 function findStageEnd(files, startIndex, maxLength) {
   let endIndex = startIndex;
@@ -12,23 +12,21 @@ function findStageEnd(files, startIndex, maxLength) {
   return endIndex;
 }
 
-/** Returns a growing start of `files`, so that no one task parses and lays out every patch. */
+/**
+ * Returns a growing start of `files`, so that no one task parses and lays out every patch.
+ * It starts empty, because the first task mounts the screen around the diff.
+ */
 export function useStagedFiles(files) {
   const [stagedCount, setStagedCount] = useState(0);
-  const fileCount = Math.max(
-    stagedCount,
-    findStageEnd(files, 0, FIRST_STAGE_LENGTH),
-  );
   useEffect(() => {
-    if (fileCount >= files.length) {
-      // Remembered, so that a reload with longer patches does not shorten the list.
-      setStagedCount(fileCount);
+    if (stagedCount >= files.length) {
       return undefined;
     }
+    const length = stagedCount === 0 ? FIRST_STAGE_LENGTH : STAGE_LENGTH;
     const frame = requestAnimationFrame(() =>
-      setStagedCount(findStageEnd(files, fileCount, STAGE_LENGTH)),
+      setStagedCount(findStageEnd(files, stagedCount, length)),
     );
     return () => cancelAnimationFrame(frame);
-  }, [files, fileCount]);
-  return useMemo(() => files.slice(0, fileCount), [files, fileCount]);
+  }, [files, stagedCount]);
+  return useMemo(() => files.slice(0, stagedCount), [files, stagedCount]);
 }

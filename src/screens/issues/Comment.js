@@ -2,8 +2,8 @@ import {CommonActions} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {createComment, updateComment} from '../../api/github/issue_comments';
 import ComposerForm from '../../components/conversation/composer_form';
+import NumberedTitle from '../../components/conversation/numbered_title';
 import {getCommentDraftKey} from '../../components/conversation/use_comment_composer';
-import Text from '../../components/text';
 import {useStore} from '../../hooks/use_store';
 
 /** Writes a comment, or edits the comment `commentId`. `originKey` is the route that then shows it. */
@@ -30,17 +30,12 @@ function Comment({navigation, route}) {
     <ComposerForm
       draftKey={getCommentDraftKey({repoFullName, number, commentId})}
       initialText={route.params.body}
-      label="Your comment"
+
       submitLabel={commentId ? 'Save comment' : 'Post comment'}
       context={{repoFullName}}
       onSubmit={saveComment}
       onDone={showComment}>
-      <Text variant="rowTitle" weight="semibold" numberOfLines={2}>
-        {title}
-        <Text variant="inherit" weight="regular" color="muted">
-          {` #${number}`}
-        </Text>
-      </Text>
+      <NumberedTitle title={title} number={number} />
     </ComposerForm>
   );
 }

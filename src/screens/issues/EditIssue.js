@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {ApiError} from '../../api/api_error';
 import {createIssueRequest, updateIssue} from '../../api/github/issues';
 import SubmitButton from '../../components/controls/submit_button';
 import Form from '../../components/controls/form';
@@ -10,10 +11,17 @@ import {useDraft} from '../../hooks/use_draft';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
 import {useResource} from '../../hooks/use_resource';
 import {useStore} from '../../hooks/use_store';
+import {rebaseDescription} from '../../utils/description_edits';
 import {getBodyError, getTitleError} from '../../utils/issue_text';
 import {normalizeRepoFullName} from '../../utils/repository_names';
 
-/** Edits an issue or pull request. The draft holds only the changed fields, and only they are sent. */
+const CONFLICT_MESSAGE =
+  'Someone changed the same lines on GitHub since you started. Save again to replace their description with yours.';
+
+/**
+ * Edits an issue or pull request. The draft holds only the changed fields, and only they
+ * are sent. Its `baseBody` is the description that the edit started from.
+ */
 function EditIssue({navigation, route}) {
   const {api} = useStore();
   const {repoFullName, number} = route.params;
@@ -22,9 +30,22 @@ function EditIssue({navigation, route}) {
     `issue/${normalizeRepoFullName(repoFullName)}/${number}`,
     {},
   );
+
+  async function fetchRebasedBody() {
+    const {baseBody, body: editedBody} = draft.value;
+    const currentBody = (await api.fetchBody(resource.request)).body ?? '';
+    const body = rebaseDescription({baseBody, editedBody, currentBody});
+    if (body === null) {
+      draft.setValue({...draft.value, baseBody: currentBody});
+      throw new ApiError('conflict', {message: CONFLICT_MESSAGE});
+    }
+    return body;
+  }
+
   const write = useDraftSubmission(draft, {
     onSubmit: async () => {
-      const {title, body} = draft.value;
+      const {title} = draft.value;
+      const body = 'body' in draft.value ? await fetchRebasedBody() : undefined;
       const storedIssue = await updateIssue(api, {
         repoFullName,
         number,
@@ -52,13 +73,17 @@ function EditIssue({navigation, route}) {
           label="Title"
           value={title}
           onChangeText={text => draft.setValue({...draft.value, title: text})}
+          editable={!write.isPending}
           error={titleError}
         />
         <MarkdownField
-          isTall
+          size="tall"
           label="Description"
           value={body}
-          onChangeText={text => draft.setValue({...draft.value, body: text})}
+          onChangeText={text =>
+            draft.setValue({baseBody: body, ...draft.value, body: text})
+          }
+          editable={!write.isPending}
           error={bodyError}
           context={{repoFullName}}
         />

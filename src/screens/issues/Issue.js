@@ -66,7 +66,7 @@ function Issue({navigation, route}) {
       <Conversation
         conversation={conversation}
         header={<IssueHeading repoFullName={repoFullName} issue={issue} />}
-        summary={<IssueMetadata conversation={conversation} />}
+        summary={[<IssueMetadata key="metadata" conversation={conversation} />]}
       />
       <ActionBar style={styles.actions}>
         <IssueStateButton conversation={conversation} />
@@ -77,8 +77,8 @@ function Issue({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row'},
-  comment: {flex: 1},
+  actions: {flexDirection: 'row', flexWrap: 'wrap'},
+  comment: {flexGrow: 1},
 });
 
 export default observer(Issue);

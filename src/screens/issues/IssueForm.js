@@ -38,7 +38,7 @@ const BODY_FIELD = {
   key: 'body',
   label: 'Description',
   placeholder: 'Describe it. Markdown works.',
-  isTall: true,
+  size: 'tall',
 };
 
 /** Opens the issue in place of the form and its chooser, so that Back skips both. */

@@ -50,9 +50,7 @@ function TextInputField({field, answer, error, context, onChange}) {
       />
     );
   }
-  return (
-    <MarkdownField {...inputProps} isTall={field.isTall} context={context} />
-  );
+  return <MarkdownField {...inputProps} size={field.size} context={context} />;
 }
 
 /** GitHub's API takes no attachments, so this takes links or hands the form to the website. */

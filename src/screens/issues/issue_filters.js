@@ -3,21 +3,15 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/controls/button';
 import Chip from '../../components/controls/chip';
-import SegmentedControl from '../../components/controls/segmented_control';
 import {
   ASSIGNEES_FIELD,
   LABELS_FIELD,
 } from '../../components/conversation/metadata_fields';
+import StateFilter from '../../components/conversation/state_filter';
 import PickerSheet from '../../components/sheets/picker_sheet';
-import {useResource} from '../../hooks/use_resource';
+import {useSheetResource} from '../../hooks/use_sheet_resource';
 import {GUTTER} from '../../theme/tokens';
 import {toggleValue} from '../../utils/selections';
-
-const STATES = [
-  {value: 'open', label: 'Open'},
-  {value: 'closed', label: 'Closed'},
-  {value: 'all', label: 'All'},
-];
 
 const UNASSIGNED = 'none';
 
@@ -32,8 +26,9 @@ const LabelFilter = observer(function LabelFilter({
   onChange,
 }) {
   const [isOpen, setIsOpen] = useState(false);
-  const resource = useResource(
-    isOpen && LABELS_FIELD.createRequest(repoFullName),
+  const resource = useSheetResource(
+    LABELS_FIELD.createRequest(repoFullName),
+    isOpen,
   );
   return (
     <>
@@ -65,8 +60,9 @@ const AssigneeFilter = observer(function AssigneeFilter({
   onChange,
 }) {
   const [isOpen, setIsOpen] = useState(false);
-  const resource = useResource(
-    isOpen && ASSIGNEES_FIELD.createRequest(repoFullName),
+  const resource = useSheetResource(
+    ASSIGNEES_FIELD.createRequest(repoFullName),
+    isOpen,
   );
   const name = assignee === UNASSIGNED ? 'Unassigned' : assignee;
   const userOptions = resource.items.map(ASSIGNEES_FIELD.getOption);
@@ -97,24 +93,19 @@ const AssigneeFilter = observer(function AssigneeFilter({
   );
 });
 
-/** `action` is drawn beside the state tabs. */
 export default function IssueFilters({
   repoFullName,
   filters,
   onChange,
-  action,
+  newAction,
 }) {
   return (
-    <View style={styles.filters}>
-      <View style={styles.row}>
-        <SegmentedControl
-          options={STATES}
-          value={filters.state}
-          onChange={state => onChange({...filters, state})}
-          style={styles.states}
-        />
-        {action}
-      </View>
+    <>
+      <StateFilter
+        state={filters.state}
+        onChange={state => onChange({...filters, state})}
+        newAction={newAction}
+      />
       <View style={styles.row}>
         <LabelFilter
           repoFullName={repoFullName}
@@ -127,12 +118,10 @@ export default function IssueFilters({
           onChange={assignee => onChange({...filters, assignee})}
         />
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  filters: {paddingHorizontal: GUTTER, paddingTop: 8},
-  row: {flexDirection: 'row', gap: 8},
-  states: {flex: 1},
+  row: {flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER},
 });

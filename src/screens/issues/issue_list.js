@@ -3,7 +3,7 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {createIssuesRequest} from '../../api/github/issues';
 import IssueRow from '../../components/cells/issue_row';
-import Chip from '../../components/controls/chip';
+import {getEmptyTitle} from '../../components/conversation/state_filter';
 import EmptyState from '../../components/states/empty_state';
 import ResourceList from '../../components/states/resource_list';
 import {useResource} from '../../hooks/use_resource';
@@ -26,8 +26,7 @@ function getEmptyState({filters, setFilters, newIssueAction}) {
   }
   return {
     icon: 'issue-opened',
-    title:
-      filters.state === 'all' ? 'No issues yet' : `No ${filters.state} issues`,
+    title: getEmptyTitle(filters.state, 'issues'),
     message: 'Bug reports, questions and ideas appear here.',
     action: newIssueAction,
   };
@@ -52,15 +51,7 @@ const EnabledIssueList = observer(function EnabledIssueList({repository}) {
           repoFullName={repoFullName}
           filters={filters}
           onChange={setFilters}
-          action={
-            newIssueAction && (
-              <Chip
-                {...newIssueAction}
-                label="New"
-                accessibilityLabel={newIssueAction.label}
-              />
-            )
-          }
+          newAction={newIssueAction}
         />
       }
       empty={getEmptyState({filters, setFilters, newIssueAction})}

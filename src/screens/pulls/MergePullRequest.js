@@ -5,7 +5,7 @@ import {createRepositoryRequest} from '../../api/github/repositories';
 import Button from '../../components/controls/button';
 import Form from '../../components/controls/form';
 import SubmitButton from '../../components/controls/submit_button';
-import ScreenHeader from '../../components/header/screen_header';
+import NumberedTitle from '../../components/conversation/numbered_title';
 import Banner from '../../components/states/banner';
 import EmptyState from '../../components/states/empty_state';
 import ResourceView from '../../components/states/resource_view';
@@ -23,6 +23,7 @@ import {abbreviateSha} from '../../utils/refs';
 import {normalizeRepoFullName} from '../../utils/repository_names';
 import MergeFields from './merge_fields';
 import MergeStatusCard from './merge_status_card';
+import {showNewCommits} from './seen_head';
 import {usePullRequest} from './use_pull_request';
 
 const RESULT_MESSAGES = {
@@ -94,7 +95,7 @@ const MergeForm = observer(function MergeForm({
           )
         }>
         <View>
-          <Text variant="section">{pullRequest.title}</Text>
+          <NumberedTitle title={pullRequest.title} number={number} />
           <Text variant="summary" color="muted">
             {formatCount(pullRequest.commits, 'commit')} into{' '}
             {pullRequest.base.ref}, up to {abbreviateSha(headSha)}
@@ -145,12 +146,6 @@ function MergePullRequest({navigation, route}) {
         />
       );
     }
-    const params = {
-      repoFullName,
-      number,
-      tab: 'commits',
-      seenHeadSha: head.sha,
-    };
     return (
       <ScrollView>
         <EmptyState
@@ -160,7 +155,7 @@ function MergePullRequest({navigation, route}) {
           action={{
             label: 'View commits',
             variant: 'primary',
-            onPress: () => navigation.popTo('PullRequest', params),
+            onPress: () => showNewCommits(navigation, head.sha),
           }}
         />
       </ScrollView>
@@ -168,14 +163,9 @@ function MergePullRequest({navigation, route}) {
   }
 
   return (
-    <>
-      <ScreenHeader title={`Merge #${number}`} />
-      <ResourceView
-        resource={missingResource ?? pull.pullResource}
-        layout="fill">
-        {renderContent}
-      </ResourceView>
-    </>
+    <ResourceView resource={missingResource ?? pull.pullResource} layout="fill">
+      {renderContent}
+    </ResourceView>
   );
 }
 

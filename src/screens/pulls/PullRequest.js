@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {ScrollView} from 'react-native';
+import {createPullFilesRequest} from '../../api/github/pull_files';
 import ConversationMenu from '../../components/conversation/conversation_menu';
 import ScreenHeader from '../../components/header/screen_header';
 import Banner from '../../components/states/banner';
@@ -8,6 +9,7 @@ import ErrorState from '../../components/states/error_state';
 import ResourceBanner from '../../components/states/resource_banner';
 import {DetailSkeleton} from '../../components/states/skeleton';
 import {useConversation} from '../../hooks/use_conversation';
+import {useResource} from '../../hooks/use_resource';
 import {useStore} from '../../hooks/use_store';
 import {getPullPermissions} from '../../utils/pulls/permissions';
 import PullRequestFiles from '../review/pull_request_files';
@@ -15,6 +17,8 @@ import PullActionBar from './pull_action_bar';
 import PullCommits from './pull_commits';
 import PullHeading from './pull_heading';
 import PullSummary from './pull_summary';
+import {showNewCommits, useSeenHeadSha} from './seen_head';
+import {useHeadRevalidation} from './use_head_revalidation';
 import {usePullRequest} from './use_pull_request';
 import {useStateActions} from './use_state_actions';
 
@@ -23,23 +27,19 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
   route,
   pull,
   conversation,
+  filesResource,
 }) {
   const {repoFullName, pullRequest, pullResource, resources} = pull;
   const {connection} = useStore();
   const headSha = pullRequest.head.sha;
-  const {tab = 'summary', seenHeadSha} = route.params;
+  const {tab = 'summary'} = route.params;
+  const seenHeadSha = useSeenHeadSha(pullResource);
   const permissions = getPullPermissions({...conversation, pullRequest});
   const stateActions = useStateActions(pull, permissions);
 
-  // A background reload must not add commits to a merge unnoticed, so the first current head is kept.
-  const isCurrent = pullResource.isComplete;
-  useEffect(() => {
-    if (isCurrent && !seenHeadSha) {
-      navigation.setParams({seenHeadSha: headSha});
-    }
-  }, [navigation, isCurrent, seenHeadSha, headSha]);
-  const hasNewCommits =
-    permissions.canMerge && Boolean(seenHeadSha) && seenHeadSha !== headSha;
+  useHeadRevalidation(filesResource, headSha);
+
+  const hasNewCommits = permissions.canReview && seenHeadSha !== headSha;
   // A failure that is not limited to this request is reported by the tab's own banner.
   const {issueResource} = conversation;
   const showsOwnBanner =
@@ -53,7 +53,7 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
       permissions={permissions}
       stateActions={stateActions}
       showsComment={tab === 'summary'}
-      seenHeadSha={seenHeadSha ?? headSha}
+      seenHeadSha={seenHeadSha}
     />
   );
 
@@ -71,6 +71,7 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
           <PullRequestFiles
             repoFullName={repoFullName}
             pullRequest={pullRequest}
+            filesResource={filesResource}
             header={header}
             relatedResources={resources}
             actionBar={actionBar}
@@ -82,6 +83,7 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
         return (
           <PullSummary
             pull={pull}
+            filesResource={filesResource}
             conversation={conversation}
             permissions={permissions}
             header={header}
@@ -105,8 +107,7 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
           action={{
             label: 'View',
             accessibilityLabel: 'View commits',
-            onPress: () =>
-              navigation.setParams({tab: 'commits', seenHeadSha: headSha}),
+            onPress: () => showNewCommits(navigation, headSha),
           }}
         />
       )}
@@ -122,6 +123,9 @@ function PullRequest({navigation, route}) {
   const number = Number(route.params.number);
   const pull = usePullRequest(repoFullName, number);
   const conversation = useConversation(repoFullName, number);
+  const filesResource = useResource(
+    createPullFilesRequest(repoFullName, number),
+  );
   const {issue, issueResource, repositoryResource, timeline} = conversation;
   const isIssue = Boolean(issue) && !issue.pull_request;
 
@@ -137,6 +141,7 @@ function PullRequest({navigation, route}) {
         navigation={navigation}
         route={route}
         pull={pull}
+        filesResource={filesResource}
         conversation={conversation}
       />
     );
@@ -146,9 +151,13 @@ function PullRequest({navigation, route}) {
     ? !isIssue && pull.pullResource.error
     : issueResource.error;
   const reloadResources = () =>
-    [issueResource, repositoryResource, timeline, ...pull.resources].forEach(
-      resource => resource.refresh(),
-    );
+    [
+      issueResource,
+      repositoryResource,
+      timeline,
+      filesResource,
+      ...pull.resources,
+    ].forEach(resource => resource.refresh());
   return (
     <>
       <ScreenHeader title={`#${number}`} />

@@ -1,36 +1,16 @@
-import {StyleSheet, View} from 'react-native';
-import ListRow from '../../components/cells/list_row';
+import RadioGroup from '../../components/controls/radio_group';
 import TextField from '../../components/controls/text_field';
-import Icon from '../../components/icon';
-import {GUTTER} from '../../theme/tokens';
 
 /** The choice among `methods`, and the commit text unless `commit.title` is undefined. */
 export default function MergeFields({methods, commit, titleError, onChange}) {
   return (
     <>
-      <View role="radiogroup" aria-label="Merge method" style={styles.methods}>
-        {methods.map(({value, title, description}) => {
-          const isSelected = value === commit.method;
-          return (
-            <ListRow
-              key={value}
-              role="radio"
-              aria-checked={isSelected}
-              leading={
-                <Icon
-                  name={isSelected ? 'check-circle-fill' : 'circle'}
-                  size={20}
-                  color={isSelected ? 'accentText' : 'muted'}
-                />
-              }
-              title={title}
-              subtitle={description}
-              trailing={null}
-              onPress={() => onChange({method: value})}
-            />
-          );
-        })}
-      </View>
+      <RadioGroup
+        label="Merge method"
+        options={methods}
+        value={commit.method}
+        onChange={method => onChange({method})}
+      />
       {commit.title !== undefined && (
         <>
           <TextField
@@ -51,7 +31,3 @@ export default function MergeFields({methods, commit, titleError, onChange}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  methods: {marginHorizontal: -GUTTER},
-});

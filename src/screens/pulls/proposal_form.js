@@ -21,6 +21,7 @@ import {getProposedText} from '../../utils/pulls/proposals';
 import CommitList from './commit_list';
 
 const MAX_FILE_COUNT = 300;
+const NO_FILES = [];
 
 /** The text of a new pull request, beside the commits and the diff of the loaded `comparison`. */
 function ProposalForm({
@@ -35,7 +36,11 @@ function ProposalForm({
   const navigation = useNavigation();
   const {api, session} = useStore();
   const [tab, setTab] = useState('details');
-  const {commits, files, total_commits: commitCount} = comparison.data;
+  const {
+    commits,
+    files = NO_FILES,
+    total_commits: commitCount,
+  } = comparison.data;
   const proposedText = getProposedText({
     commits,
     branch: headBranch,
@@ -99,7 +104,7 @@ function ProposalForm({
               onChangeText={text => updateDraft({title: text})}
             />
             <MarkdownField
-              isTall
+              size="tall"
               label="Description"
               context={{repoFullName}}
               value={body}

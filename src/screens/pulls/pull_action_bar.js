@@ -48,6 +48,7 @@ function PullActionBar({
       </ActionBar>
     );
   }
+  const formParams = {repoFullName, number, headSha: seenHeadSha};
   const hasCommentDraft = composer.getDraft() !== '';
   const isQueued = mergeStatus.kind === 'queued';
   return (
@@ -63,7 +64,7 @@ function PullActionBar({
       )}
       <Button
         label={pendingCount > 0 ? `Review · ${pendingCount}` : 'Review'}
-        onPress={() => navigation.push('SubmitReview', {repoFullName, number})}
+        onPress={() => navigation.push('SubmitReview', formParams)}
         style={styles.action}
       />
       {pullRequest.draft && permissions.canChangeDraft && (
@@ -80,13 +81,7 @@ function PullActionBar({
           icon={isQueued ? 'git-merge-queue' : 'git-merge'}
           label={isQueued ? 'Queued' : 'Merge'}
           isDisabled={isQueued}
-          onPress={() =>
-            navigation.push('MergePullRequest', {
-              repoFullName,
-              number,
-              headSha: seenHeadSha,
-            })
-          }
+          onPress={() => navigation.push('MergePullRequest', formParams)}
           style={styles.action}
         />
       )}
@@ -95,8 +90,8 @@ function PullActionBar({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bar: {alignItems: 'center', flexDirection: 'row'},
-  action: {flex: 1},
+  bar: {alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap'},
+  action: {flexGrow: 1},
   comment: {backgroundColor: colors.fill, borderRadius: RADIUS.control},
 }));
 

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import CodeSpans from '../../components/code_spans';
 import SegmentedControl from '../../components/controls/segmented_control';
 import StateTag from '../../components/conversation/state_tag';
 import ChangeCounts from '../../components/diff/change_counts';
@@ -20,7 +21,7 @@ export default function PullHeading({pull, tab, onChangeTab}) {
   return (
     <View style={styles.heading}>
       <Text selectable variant="title" role="heading">
-        {pullRequest.title}
+        <CodeSpans text={pullRequest.title} />
       </Text>
       <View style={styles.facts}>
         <StateTag issue={pullRequest} />

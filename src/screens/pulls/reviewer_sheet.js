@@ -1,19 +1,13 @@
-import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
 import {createAssigneesRequest} from '../../api/github/issue_metadata';
 import {removeReviewers, requestReviewers} from '../../api/github/reviewers';
-import SubmitButton from '../../components/controls/submit_button';
-import PickerSheet from '../../components/sheets/picker_sheet';
-import {useResource} from '../../hooks/use_resource';
+import SelectionSheet from '../../components/conversation/selection_sheet';
 import {useStore} from '../../hooks/use_store';
-import {useWrite} from '../../hooks/use_write';
 import {
   VERDICTS,
   listRequestedReviewers,
   readUserReviewer,
   splitReviewerKeys,
 } from '../../utils/pulls/reviewers';
-import {haveSameValues, toggleValue} from '../../utils/selections';
 import ReviewerAvatar from './reviewer_avatar';
 
 /** Outstanding requests come first. GitHub refuses a request to the author. */
@@ -23,24 +17,19 @@ function listOptions({pullRequest, reviewers}, users) {
     ...users.map(readUserReviewer),
   ].filter(({key}) => key !== pullRequest.user?.login);
   const verdicts = new Map(reviewers.map(({key, verdict}) => [key, verdict]));
-  return [...new Map(candidates.map(each => [each.key, each])).values()].map(
-    reviewer => ({
-      value: reviewer.key,
-      label: reviewer.name,
-      subtitle: VERDICTS[verdicts.get(reviewer.key)]?.label,
-      leading: <ReviewerAvatar reviewer={reviewer} />,
-    }),
-  );
+  return candidates.map(reviewer => ({
+    value: reviewer.key,
+    label: reviewer.name,
+    subtitle: VERDICTS[verdicts.get(reviewer.key)]?.label,
+    leading: <ReviewerAvatar reviewer={reviewer} />,
+  }));
 }
 
 /** Sends only the user's own additions and removals, so requests made meanwhile are kept. */
-function ReviewerSheet({pull, isOpen, onClose}) {
+export default function ReviewerSheet({pull, isOpen, onClose}) {
   const {api} = useStore();
   const {repoFullName, number, pullRequest} = pull;
-  const users = useResource(isOpen && createAssigneesRequest(repoFullName));
-  const [edit, setEdit] = useState(null);
   const storedKeys = listRequestedReviewers(pullRequest).map(({key}) => key);
-  const {before, after} = edit ?? {before: storedKeys, after: storedKeys};
 
   async function sendChange(writeReviewers, keys) {
     if (keys.length > 0) {
@@ -52,44 +41,27 @@ function ReviewerSheet({pull, isOpen, onClose}) {
     }
   }
 
-  const write = useWrite(
-    async () => {
-      await sendChange(
-        removeReviewers,
-        before.filter(key => !after.includes(key)),
-      );
-      await sendChange(
-        requestReviewers,
-        after.filter(key => !before.includes(key) && !storedKeys.includes(key)),
-      );
-      onClose();
-    },
-    {showsErrorInline: true},
-  );
+  async function saveReviewers({before, after}) {
+    await sendChange(
+      removeReviewers,
+      before.filter(key => !after.includes(key)),
+    );
+    await sendChange(
+      requestReviewers,
+      after.filter(key => !before.includes(key) && !storedKeys.includes(key)),
+    );
+  }
 
   return (
-    <PickerSheet
+    <SelectionSheet
       isOpen={isOpen}
+      onClose={onClose}
       title="Request reviewers"
       emptyText="Nobody else can be asked for a review"
-      resource={users}
-      options={users.hasData ? listOptions(pull, users.items) : []}
-      selectedValues={after}
-      onSelect={key => setEdit({before, after: toggleValue(after, key)})}
-      onClose={() => {
-        setEdit(null);
-        write.clearError();
-        onClose();
-      }}
-      footer={
-        <SubmitButton
-          write={write}
-          label="Save"
-          isDisabled={haveSameValues(before, after)}
-        />
-      }
+      request={createAssigneesRequest(repoFullName)}
+      getOptions={users => listOptions(pull, users)}
+      storedValues={storedKeys}
+      onSave={saveReviewers}
     />
   );
 }
-
-export default observer(ReviewerSheet);

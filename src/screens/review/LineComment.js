@@ -2,11 +2,9 @@ import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import {createReviewComment} from '../../api/github/review_comments';
 import Button from '../../components/controls/button';
-import Form from '../../components/controls/form';
 import {VERBATIM_INPUT_PROPS} from '../../components/controls/text_field';
-import MarkdownField from '../../components/conversation/markdown_field';
+import Composer from '../../components/conversation/composer';
 import DiffExcerpt from '../../components/diff/diff_excerpt';
-import DiscardDraftButton from '../../components/header/discard_draft_button';
 import WriteError from '../../components/states/write_error';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
 import {useStore} from '../../hooks/use_store';
@@ -16,13 +14,20 @@ import {appendSuggestion} from '../../utils/review/suggestions';
 import CommentBody from './comment_body';
 import {useReviewDrafts} from './use_review_drafts';
 
-/** Writes the unsent comment `id` on `anchor`, and sends it at once or keeps it for the review. */
+/** Writes the unsent comment of `startedAt` on `anchor`, and sends it at once or keeps it for the review. */
 function LineComment({navigation, route}) {
   const {api, session, drafts} = useStore();
-  const {repoFullName, number, id, anchor} = route.params;
+  const {repoFullName, number, startedAt, anchor} = route.params;
   const unsent = useReviewDrafts(repoFullName, number);
-  const savedComment = unsent.comments.find(each => each.id === id);
-  const comment = savedComment ?? {id, anchor, body: '', isPending: false};
+  const savedComment = unsent.comments.find(
+    each => each.startedAt === startedAt,
+  );
+  const comment = savedComment ?? {
+    startedAt,
+    anchor,
+    body: '',
+    isPending: false,
+  };
   const {body, isPending} = comment;
   const draft = {
     hasDraft: Boolean(savedComment),
@@ -60,7 +65,36 @@ function LineComment({navigation, route}) {
   }
 
   return (
-    <Form
+    <Composer
+      {...(body.includes('```suggestion') && VERBATIM_INPUT_PROPS)}
+      draft={draft}
+      write={write}
+      value={body}
+      onChangeText={setBody}
+      error={error}
+      preview={
+        <CommentBody
+          body={body}
+          repoFullName={repoFullName}
+          path={anchor.path}
+          oldLines={getAnchorOldLines(anchor)}
+        />
+      }
+      action={
+        anchor.suggestibleText !== undefined && (
+          <Button
+            variant="link"
+            icon="file-diff"
+            label="Suggest"
+            accessibilityLabel="Suggest a change"
+            isDisabled={write.isPending}
+            onPress={() =>
+              setBody(appendSuggestion(body, anchor.suggestibleText))
+            }
+            style={styles.suggest}
+          />
+        )
+      }
       footer={
         <>
           <WriteError write={write} />
@@ -85,51 +119,19 @@ function LineComment({navigation, route}) {
           </View>
         </>
       }>
-      <DiscardDraftButton draft={draft} />
       <DiffExcerpt
         title={`${anchor.path} · ${describePosition(anchor)}`}
         path={anchor.path}
         lines={anchor.excerpt}
       />
-      <MarkdownField
-        {...(body.includes('```suggestion') && VERBATIM_INPUT_PROPS)}
-        isTall
-        autoFocus
-        label="Your comment"
-        placeholder="Leave a comment. Markdown works."
-        value={body}
-        onChangeText={setBody}
-        editable={!write.isPending}
-        error={error}
-        context={{repoFullName}}
-        preview={
-          <CommentBody
-            body={body}
-            repoFullName={repoFullName}
-            path={anchor.path}
-            oldLines={getAnchorOldLines(anchor)}
-          />
-        }
-      />
-      {anchor.suggestibleText !== undefined && (
-        <Button
-          icon="file-diff"
-          label="Suggest a change"
-          isDisabled={write.isPending}
-          onPress={() =>
-            setBody(appendSuggestion(body, anchor.suggestibleText))
-          }
-          style={styles.suggest}
-        />
-      )}
-    </Form>
+    </Composer>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', gap: 8},
-  action: {flex: 1},
-  suggest: {alignSelf: 'flex-start'},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  action: {flexGrow: 1},
+  suggest: {marginLeft: -8},
 });
 
 export default observer(LineComment);

@@ -7,7 +7,7 @@ import {useStore} from '../../hooks/use_store';
 import ReviewForm from './review_form';
 
 function SubmitReview({route}) {
-  const {repoFullName, number} = route.params;
+  const {repoFullName, number, headSha} = route.params;
   const {session} = useStore();
   const resource = useResource(createPullRequestRequest(repoFullName, number));
   if (!session.account) {
@@ -22,7 +22,11 @@ function SubmitReview({route}) {
   return (
     <ResourceView resource={resource} layout="fill">
       {pullRequest => (
-        <ReviewForm repoFullName={repoFullName} pullRequest={pullRequest} />
+        <ReviewForm
+          repoFullName={repoFullName}
+          pullRequest={pullRequest}
+          commitSha={headSha}
+        />
       )}
     </ResourceView>
   );

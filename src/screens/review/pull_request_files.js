@@ -70,19 +70,25 @@ const FilesFooter = observer(function FilesFooter({resource, fileCount}) {
  * @param {object} props
  * @param {object} props.pullRequest The REST object.
  * @param {*} [props.actionBar] Drawn below the diff while no line is selected.
- * @param {object[]} [props.relatedResources] Reloaded with the diff; include the pull request's.
+ * @param {object[]} props.relatedResources Reloaded with the diff; include the pull request's.
  */
 function PullRequestFiles({
   repoFullName,
   pullRequest,
+  filesResource,
   header,
   actionBar,
-  relatedResources = [],
+  relatedResources,
 }) {
   const navigation = useNavigation();
   const {viewedFiles} = useStore();
-  const review = useReview(repoFullName, pullRequest, relatedResources);
-  const {files, filesResource, headSha, unsent, canComment, login} = review;
+  const review = useReview({
+    repoFullName,
+    pullRequest,
+    filesResource,
+    relatedResources,
+  });
+  const {files, headSha, unsent, canComment, login} = review;
   const refreshControl = useRefreshControl(...review.resources);
   const viewedRecord = viewedFiles.getRecord(pullRequest.id);
   const viewedPaths = useMemo(

@@ -4,8 +4,10 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {submitReview} from '../../api/github/review_submission';
 import Form from '../../components/controls/form';
+import RadioGroup from '../../components/controls/radio_group';
 import SubmitButton from '../../components/controls/submit_button';
 import MarkdownField from '../../components/conversation/markdown_field';
+import NumberedTitle from '../../components/conversation/numbered_title';
 import DiscardDraftButton from '../../components/header/discard_draft_button';
 import Banner from '../../components/states/banner';
 import Text from '../../components/text';
@@ -14,9 +16,36 @@ import {useDraftSubmission} from '../../hooks/use_draft_submission';
 import {useStore} from '../../hooks/use_store';
 import {getBodyError} from '../../utils/issue_text';
 import {formatCount} from '../../utils/numbers';
+import {showNewCommits} from '../pulls/seen_head';
 import UnsentCommentCard from './unsent_comment_card';
 import {getReviewDraftKey, useReviewDrafts} from './use_review_drafts';
-import VerdictOptions, {VERDICTS} from './verdict_options';
+
+const VERDICTS = [
+  {
+    value: 'COMMENT',
+    icon: 'comment',
+    iconColor: 'muted',
+    title: 'Comment',
+    description: 'Give feedback without a verdict',
+    confirmation: 'Review submitted',
+  },
+  {
+    value: 'APPROVE',
+    icon: 'check-circle',
+    iconColor: 'success',
+    title: 'Approve',
+    description: 'These changes can be merged',
+    confirmation: 'Approved',
+  },
+  {
+    value: 'REQUEST_CHANGES',
+    icon: 'file-diff',
+    iconColor: 'danger',
+    title: 'Request changes',
+    description: 'Must be addressed before merging',
+    confirmation: 'Changes requested',
+  },
+];
 
 const EMPTY_REVIEW = {event: 'COMMENT', body: ''};
 
@@ -40,13 +69,12 @@ function getMissingBodyError({event, body}, commentCount) {
   return commentCount === 0 ? 'Write a summary, or comment on a line' : null;
 }
 
-function ReviewForm({repoFullName, pullRequest}) {
+/** The verdict is for `commitSha`, the head that the user has seen. */
+function ReviewForm({repoFullName, pullRequest, commitSha}) {
   const navigation = useNavigation();
   const {api, session, messages} = useStore();
   const {login} = session.account;
   const {number, title, head} = pullRequest;
-  // The verdict is for the head that the user has seen, not for one pushed meanwhile.
-  const [commitSha] = useState(head.sha);
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
   const unsent = useReviewDrafts(repoFullName, number);
   const comments = unsent.pendingComments;
@@ -74,7 +102,7 @@ function ReviewForm({repoFullName, pullRequest}) {
         },
       ),
     onDone: () => {
-      const {confirmation} = VERDICTS.find(each => each.event === event);
+      const {confirmation} = VERDICTS.find(each => each.value === event);
       messages.showToast({text: confirmation});
       navigation.goBack();
     },
@@ -93,7 +121,11 @@ function ReviewForm({repoFullName, pullRequest}) {
         <Banner
           icon="git-commit"
           text="New commits were pushed. This review covers the earlier ones."
-          action={{label: 'See them', onPress: navigation.goBack}}
+          action={{
+            label: 'View',
+            accessibilityLabel: 'View commits',
+            onPress: () => showNewCommits(navigation, head.sha),
+          }}
         />
       )}
       <Form
@@ -101,12 +133,7 @@ function ReviewForm({repoFullName, pullRequest}) {
           <SubmitButton write={write} label="Submit review" onPress={submit} />
         }>
         <DiscardDraftButton draft={draft} />
-        <Text variant="rowTitle" weight="semibold" numberOfLines={2}>
-          {title}
-          <Text variant="inherit" weight="regular" color="muted">
-            {` #${number}`}
-          </Text>
-        </Text>
+        <NumberedTitle title={title} number={number} />
         <MarkdownField
           label="Summary"
           placeholder="Sum up your review. Markdown works."
@@ -121,9 +148,11 @@ function ReviewForm({repoFullName, pullRequest}) {
             {restriction}
           </Text>
         ) : (
-          <VerdictOptions
-            selectedEvent={event}
-            onSelect={selected => draft.setValue({event: selected, body})}
+          <RadioGroup
+            label="Verdict"
+            options={VERDICTS}
+            value={event}
+            onChange={value => draft.setValue({event: value, body})}
           />
         )}
         {comments.length > 0 && (
@@ -133,7 +162,7 @@ function ReviewForm({repoFullName, pullRequest}) {
             </Text>
             {comments.map(comment => (
               <UnsentCommentCard
-                key={comment.id}
+                key={comment.startedAt}
                 comment={comment}
                 repoFullName={repoFullName}
                 unsent={unsent}

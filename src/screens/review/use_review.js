@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo, useRef} from 'react';
-import {createPullFilesRequest} from '../../api/github/pull_files';
 import {createRepositoryRequest} from '../../api/github/repositories';
 import {createReviewCommentsRequest} from '../../api/github/review_comments';
 import {createThreadStatesRequest} from '../../api/github/review_threads';
@@ -36,18 +35,20 @@ function useCommentsWhileFocused(unsent) {
 }
 
 /**
- * Loads the files and threads of a REST pull request, in parallel. The calling
+ * Loads the threads of a REST pull request and places them in its files. The calling
  * component must be an `observer`.
  *
- * @param {object[]} relatedResources Those that `pullRequest` comes from.
+ * @param {{relatedResources: object[]}} options `relatedResources` are those that `pullRequest` comes from.
  */
-export function useReview(repoFullName, pullRequest, relatedResources) {
+export function useReview({
+  repoFullName,
+  pullRequest,
+  filesResource,
+  relatedResources,
+}) {
   const {number} = pullRequest;
   const headSha = pullRequest.head.sha;
   const login = useStore().session.account?.login;
-  const filesResource = useResource(
-    createPullFilesRequest(repoFullName, number),
-  );
   const commentsResource = useResource(
     createReviewCommentsRequest(repoFullName, number),
   );

@@ -10,7 +10,8 @@ export function getReviewDraftKey(repoFullName, number, name) {
 }
 
 /**
- * The unsent line comments of a pull request, each `{id, anchor, body, isPending}`.
+ * The unsent line comments of a pull request, each `{startedAt, anchor, body, isPending}`
+ * and identified by `startedAt`, the time at which its composer first opened.
  * A pending one is sent with the review; any other is a draft that the user left.
  * The calling component must be an `observer`.
  */
@@ -21,8 +22,10 @@ export function useReviewDrafts(repoFullName, number) {
   const getComments = () => drafts.getDraft(key) ?? NO_COMMENTS;
 
   function removeComments(removedComments) {
-    const removedIds = removedComments.map(comment => comment.id);
-    const comments = getComments().filter(({id}) => !removedIds.includes(id));
+    const removedTimes = removedComments.map(comment => comment.startedAt);
+    const comments = getComments().filter(
+      ({startedAt}) => !removedTimes.includes(startedAt),
+    );
     if (comments.length > 0) {
       drafts.setDraft(key, comments);
       drafts.flush();
@@ -33,13 +36,15 @@ export function useReviewDrafts(repoFullName, number) {
 
   function saveComment(comment) {
     const comments = [...getComments()];
-    const index = comments.findIndex(({id}) => id === comment.id);
+    const index = comments.findIndex(
+      ({startedAt}) => startedAt === comment.startedAt,
+    );
     comments[index < 0 ? comments.length : index] = comment;
     drafts.setDraft(key, comments);
   }
 
-  function openComposer({id, anchor}) {
-    navigation.push('LineComment', {repoFullName, number, id, anchor});
+  function openComposer({startedAt, anchor}) {
+    navigation.push('LineComment', {repoFullName, number, startedAt, anchor});
   }
 
   /** Continues the draft on the same lines if there is one. */
@@ -49,7 +54,7 @@ export function useReviewDrafts(repoFullName, number) {
         !comment.isPending &&
         JSON.stringify(comment.anchor) === JSON.stringify(anchor),
     );
-    openComposer(draft ?? {id: Date.now(), anchor});
+    openComposer(draft ?? {startedAt: Date.now(), anchor});
   }
 
   return {

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {deleteReviewComment} from '../../api/github/review_comments';
 import {setThreadResolved} from '../../api/github/review_threads';
-import {useCopyText} from '../../hooks/use_copy_text';
+import {useCommentMenu} from '../../components/conversation/use_comment_menu';
 import {useStore} from '../../hooks/use_store';
 import {useWrite} from '../../hooks/use_write';
 import {getLogin} from '../../utils/issue_text';
@@ -15,8 +15,8 @@ import {getReviewDraftKey} from './use_review_drafts';
  */
 export function useThreadActions(review, thread, state) {
   const navigation = useNavigation();
-  const copyText = useCopyText();
-  const {api, drafts, messages} = useStore();
+
+  const {api, drafts} = useStore();
   const {repoFullName, number, login, canComment} = review;
   const firstCommentId = thread.comments[0].id;
   const replyDraftKey = getReviewDraftKey(
@@ -28,18 +28,6 @@ export function useThreadActions(review, thread, state) {
   const resolution = useWrite(async isResolved => {
     await setThreadResolved(api, state.id, isResolved);
     await review.statesResource.load();
-  });
-
-  const deletion = useWrite(async commentId => {
-    const isConfirmed = await messages.confirm({
-      title: 'Delete this comment?',
-      message: 'This cannot be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteReviewComment(api, {repoFullName, commentId});
-    }
   });
 
   function openReply() {
@@ -65,19 +53,15 @@ export function useThreadActions(review, thread, state) {
     });
   }
 
+  const getActions = useCommentMenu({
+    repoFullName,
+    onEdit: openEditor,
+    onDelete: ({id}) => deleteReviewComment(api, {repoFullName, commentId: id}),
+  });
+
   function getCommentActions(comment) {
     const canChange = canComment && comment.user?.login === login;
-    return [
-      {title: 'Copy text', onPress: () => copyText(comment.body)},
-      {title: 'Copy link', onPress: () => copyText(comment.html_url)},
-      canChange && {title: 'Edit', onPress: () => openEditor(comment)},
-      canChange && {
-        title: 'Delete',
-        isDestructive: true,
-        isDisabled: deletion.isDisabled,
-        onPress: () => deletion.run(comment.id),
-      },
-    ];
+    return getActions(comment, {canEdit: canChange, canDelete: canChange});
   }
 
   return {

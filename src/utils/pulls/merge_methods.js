@@ -1,6 +1,7 @@
 const MERGE_METHODS = [
   {
     value: 'merge',
+    icon: 'git-merge',
     setting: 'allow_merge_commit',
     title: 'Merge commit',
     description: 'Keeps every commit, joined by a merge commit',
@@ -11,6 +12,7 @@ const MERGE_METHODS = [
   },
   {
     value: 'squash',
+    icon: 'git-commit',
     setting: 'allow_squash_merge',
     title: 'Squash',
     description: 'Combines the commits into one',
@@ -19,6 +21,7 @@ const MERGE_METHODS = [
   },
   {
     value: 'rebase',
+    icon: 'stack',
     setting: 'allow_rebase_merge',
     title: 'Rebase',
     description: 'Replays each commit on the base branch',

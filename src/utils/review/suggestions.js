@@ -1,3 +1,4 @@
+import {fenceCode} from '../issue_text';
 import {markdownParser} from '../markdown/markdown_parser';
 
 const BOM = '\uFEFF';
@@ -37,12 +38,7 @@ export function splitSuggestions(body) {
 
 /** Returns `body` followed by a suggestion of `text`, in a fence that `text` cannot close. */
 export function appendSuggestion(body, text) {
-  const fenceLength = (text.match(/`+/g) ?? []).reduce(
-    (length, run) => Math.max(length, run.length + 1),
-    3,
-  );
-  const fence = '`'.repeat(fenceLength);
-  const block = `${fence}suggestion\n${removeBom(text)}\n${fence}`;
+  const block = fenceCode(removeBom(text), 'suggestion');
   return body.trim() ? `${body.trimEnd()}\n\n${block}` : block;
 }
 

@@ -100,7 +100,7 @@ export function createAnnotations({
     ),
     ...drafts.map(draft =>
       createAnnotation(
-        {key: `draft ${draft.id}`, draft},
+        {key: `draft ${draft.startedAt}`, draft},
         draft.anchor.path,
         file => findAnchorLines(draft.anchor, file),
       ),

@@ -1,8 +1,12 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {TEST_TOKENS} from '../../../dev/test_logins';
 import {renderApp} from '../../support/render_app';
+import {
+  pressControl,
+  typeInto,
+  waitForRoute,
+} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
-import {pressControl, typeInto, waitForRoute} from './issue_actions';
 
 const servers = setUpTestServers();
 const REPOSITORY = 'acme/pagefold';
@@ -65,6 +69,23 @@ describe('reading', () => {
     await openIssue();
 
     expect(await screen.findByText('acme/folder')).toBeOnTheScreen();
+  });
+
+  test('a transferred issue opens at its new address', async () => {
+    const repoFullName = 'acme/queuelite';
+    const {number} = servers.github.transferIssue(
+      REPOSITORY,
+      477,
+      repoFullName,
+    );
+
+    const {navigation} = await openIssue();
+
+    await screen.findByRole('heading', {name: 'Tables lose their header row'});
+    expect(navigation.getCurrentRoute().params).toMatchObject({
+      repoFullName,
+      number,
+    });
   });
 
   test('a cached issue that cannot be revalidated says so', async () => {
@@ -252,11 +273,47 @@ describe('reacting', () => {
 });
 
 describe('editing', () => {
-  test('a new title leaves a concurrent edit of the body alone', async () => {
+  async function openEditor() {
     await openIssue();
     await screen.findByLabelText('Close issue');
     await pressControl('More actions');
     await pressControl('Edit title and description', 'menuitem');
+  }
+
+  async function saveOverConcurrentEdit(concurrentBody) {
+    getIssue().body = 'One\n\nTwo\n\nThree';
+    await openEditor();
+    await typeInto('Description', 'First\n\nTwo\n\nThree');
+    getIssue().body = concurrentBody;
+    await pressControl('Save changes');
+  }
+
+  test('a description keeps the lines that were edited elsewhere meanwhile', async () => {
+    await saveOverConcurrentEdit('One\r\n\r\nTwo\r\n\r\nThird');
+
+    await screen.findByText('First');
+    expect(getIssue().body).toBe('First\n\nTwo\n\nThird');
+  });
+
+  test('a description that conflicts with another edit is not saved', async () => {
+    await saveOverConcurrentEdit('Theirs');
+
+    await screen.findByText(/Someone changed the same lines/);
+    expect(getIssue().body).toBe('Theirs');
+  });
+
+  test('saving again after a conflict replaces the description', async () => {
+    await saveOverConcurrentEdit('Theirs');
+    await screen.findByText(/Someone changed the same lines/);
+
+    await pressControl('Save changes');
+
+    await screen.findByText('First');
+    expect(getIssue().body).toBe('First\n\nTwo\n\nThree');
+  });
+
+  test('a new title leaves a concurrent edit of the body alone', async () => {
+    await openEditor();
     await typeInto('Title', ' Header rows are lost ');
     getIssue().body = 'Edited elsewhere';
 

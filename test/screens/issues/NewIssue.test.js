@@ -1,8 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 import {TEST_TOKENS} from '../../../dev/test_logins';
 import {renderApp} from '../../support/render_app';
+import {
+  pressControl,
+  typeInto,
+  waitForRoute,
+} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
-import {pressControl, typeInto, waitForRoute} from './issue_actions';
 
 const servers = setUpTestServers();
 const REPOSITORY = 'acme/pagefold';
@@ -105,6 +109,27 @@ test('a template’s unknown label and assignee are ignored', async () => {
     assignees: [],
   });
 });
+
+test.each([
+  ['bug', 'Bug'],
+  ['Retired', undefined],
+])(
+  'a template of the type %s creates an issue of the type %s',
+  async (type, expectedType) => {
+    servers.github.getAccount('acme').issueTypes = [{id: 1, name: 'Bug'}];
+    addTemplate(
+      REPOSITORY,
+      'typed.md',
+      `---\nname: Typed\ntitle: Crash\ntype: ${type}\n---\n`,
+    );
+    const {navigation} = await openChooser();
+    await pressControl('Typed');
+
+    await createIssue(navigation);
+
+    expect(getLastIssue().type?.name).toBe(expectedType);
+  },
+);
 
 test('Back from the created issue skips the form and the chooser', async () => {
   const {navigation} = await openChooser();

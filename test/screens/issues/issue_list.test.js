@@ -2,8 +2,8 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {TEST_TOKENS} from '../../../dev/test_logins';
 import IssueList from '../../../src/screens/issues/issue_list';
 import {renderComponent} from '../../support/render_app';
+import {pressControl} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
-import {pressControl} from './issue_actions';
 
 const servers = setUpTestServers();
 const TABLE_ISSUE = 'Tables lose their header row';

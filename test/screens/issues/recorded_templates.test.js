@@ -4,8 +4,12 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {parse} from 'yaml';
 import {TEST_TOKENS} from '../../../dev/test_logins';
 import {renderApp} from '../../support/render_app';
+import {
+  pressControl,
+  typeInto,
+  waitForRoute,
+} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
-import {pressControl, typeInto, waitForRoute} from './issue_actions';
 
 const servers = setUpTestServers();
 const REPOSITORY = 'sample-dev/templates';

@@ -1,9 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {
-  PAGEFOLD,
-  openPullRequest,
-  pressButton,
-} from '../../support/pull_helpers';
+import {PAGEFOLD, openPullRequest} from '../../support/pull_helpers';
+import {pressControl} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
 
 const servers = setUpTestServers();
@@ -11,7 +8,7 @@ const NUMBER = 474;
 
 async function openMergeForm(number = NUMBER, options) {
   const app = await openPullRequest(servers, number, options);
-  await pressButton('Merge');
+  await pressControl('Merge');
   await screen.findByText(/, up to /);
   return app;
 }
@@ -35,7 +32,7 @@ test('a squash merge uses the edited commit title', async () => {
     ' Show progress ',
   );
 
-  await pressButton('Squash and merge');
+  await pressControl('Squash and merge');
 
   await screen.findByText('Pull request merged');
   const [commit] = servers.github.listCommits(PAGEFOLD);
@@ -58,7 +55,7 @@ test('the summary shows a merge that finished after several polls', async () => 
   servers.github.state.pendingMergePollCount = 2;
   await openMergeForm();
 
-  await pressButton('Confirm merge');
+  await pressControl('Confirm merge');
 
   expect(await screen.findByText('By sample-dev, just now.')).toBeOnTheScreen();
 });
@@ -67,7 +64,7 @@ test('a head that moved while the form was open is not merged', async () => {
   await openMergeForm();
   pushCommit();
 
-  await pressButton('Confirm merge');
+  await pressControl('Confirm merge');
 
   expect(await screen.findByText('The branch has changed')).toBeOnTheScreen();
   expect(getPull().mergedAt).toBeNull();
@@ -80,23 +77,41 @@ test('a commit that arrived in a background reload is merged only after the user
   act(() => store.connection.recordResume());
   await screen.findByText('The branch has new commits');
 
-  await pressButton('Merge');
+  await pressControl('Merge');
   await screen.findByText('The branch has changed');
-  await pressButton('View commits');
-  await pressButton('Merge');
-  await pressButton('Confirm merge');
+  await pressControl('View commits');
+  await pressControl('Merge');
+  await pressControl('Confirm merge');
 
   await screen.findByText('Pull request merged');
   expect(servers.github.listFiles(PAGEFOLD)).toContain('late.py');
 });
 
+test('a commit pushed while the user read the cached pull request offline is not merged', async () => {
+  const {navigation, navigate, services} = await openPullRequest(
+    servers,
+    NUMBER,
+  );
+  await screen.findByText('2 checks passed');
+  act(() => navigation.goBack());
+  act(() => services.network.setOnline(false));
+  await navigate('PullRequest', {repoFullName: PAGEFOLD, number: NUMBER});
+  await screen.findByText(/^Offline/);
+  pushCommit();
+  act(() => services.network.setOnline(true));
+
+  await pressControl('Merge');
+
+  expect(await screen.findByText('The branch has changed')).toBeOnTheScreen();
+});
+
 test('a retry after a lost reply follows the first merge', async () => {
   servers.github.injectFault({method: 'PUT', fault: 'apply_then_drop'});
   await openMergeForm();
-  await pressButton('Confirm merge');
+  await pressControl('Confirm merge');
   await screen.findByText(/GitHub did not confirm this/);
 
-  await pressButton('Confirm merge');
+  await pressControl('Confirm merge');
 
   await screen.findByText('Pull request merged');
   expect(getPull().asyncMerges).toHaveLength(1);
@@ -106,7 +121,7 @@ test('a failed poll does not claim that the merge failed', async () => {
   servers.github.injectFault({path: /merge-async\/.+/, fault: 'server_error'});
   await openMergeForm();
 
-  await pressButton('Confirm merge');
+  await pressControl('Confirm merge');
 
   expect(
     await screen.findByText(/GitHub accepted the merge/),
@@ -118,7 +133,7 @@ test('GitHub’s refusal is shown, and the typed title is kept', async () => {
   fireEvent.changeText(screen.getByLabelText('Commit title'), 'Show progress');
   getPull().isDraft = true;
 
-  await pressButton('Confirm merge');
+  await pressControl('Confirm merge');
 
   expect(
     await screen.findByText('The pull request is a draft.'),
@@ -137,7 +152,7 @@ test('a blocked merge cannot be submitted', async () => {
 test('a branch with a merge queue reports the pull request as queued', async () => {
   await openMergeForm(31, {repoFullName: 'acme/queuelite'});
 
-  await pressButton('Add to merge queue');
+  await pressControl('Add to merge queue');
 
   expect(await screen.findByText('Queued')).toBeOnTheScreen();
   expect(servers.github.getPullRequest('acme/queuelite', 31)).toMatchObject({

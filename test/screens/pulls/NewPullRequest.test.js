@@ -1,7 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {MAIN_LOGIN, TEST_TOKENS} from '../../../dev/test_logins';
-import {PAGEFOLD, pressButton} from '../../support/pull_helpers';
+import {PAGEFOLD} from '../../support/pull_helpers';
 import {renderApp} from '../../support/render_app';
+import {pressControl} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
 
 const servers = setUpTestServers();
@@ -29,7 +30,7 @@ async function submitForm(
   label = 'Create pull request',
   repoFullName = PAGEFOLD,
 ) {
-  await pressButton(label);
+  await pressControl(label);
   await screen.findByRole('tab', {name: 'Summary'});
   return servers.github
     .listPullRequests(repoFullName)
@@ -40,8 +41,8 @@ beforeEach(() => commitToBranch(PAGEFOLD));
 
 test('a chosen branch is proposed with its commit’s title and the template', async () => {
   await openForm();
-  await pressButton('From branch: none');
-  await pressButton(BRANCH);
+  await pressControl('From branch: none');
+  await pressControl(BRANCH);
 
   const pulls = await submitForm();
 
@@ -95,8 +96,8 @@ test('a reader proposes a branch of the reader’s fork', async () => {
   servers.github.forkRepository(repoFullName, MAIN_LOGIN);
   commitToBranch(`${MAIN_LOGIN}/ledgerline`);
   await openForm({repoFullName});
-  await pressButton('From branch: none');
-  await pressButton(BRANCH);
+  await pressControl('From branch: none');
+  await pressControl(BRANCH);
 
   const [pull] = await submitForm('Create pull request', repoFullName);
 
@@ -141,7 +142,7 @@ test('a failure keeps the form usable when the template cannot load either', asy
   });
   await openForm({head: BRANCH});
 
-  await pressButton('Create pull request');
+  await pressControl('Create pull request');
 
   expect(await screen.findByText('Drafts are off')).toBeOnTheScreen();
 });

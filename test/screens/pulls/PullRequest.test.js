@@ -1,11 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {TEST_TOKENS} from '../../../dev/test_logins';
-import {
-  PAGEFOLD,
-  openPullRequest,
-  pressButton,
-} from '../../support/pull_helpers';
+import {PAGEFOLD, openPullRequest} from '../../support/pull_helpers';
 import {renderApp} from '../../support/render_app';
+import {pressControl} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
 
 const servers = setUpTestServers();
@@ -94,12 +91,12 @@ test('the number of an issue opens the issue', async () => {
 
 test('saving reviewers adds and removes requests, and keeps one made meanwhile', async () => {
   await openPullRequest(servers, 479);
-  await pressButton('Request reviewers');
-  await pressButton('maintainer');
-  await pressButton(/^sample-dev/);
+  await pressControl('Request reviewers');
+  await pressControl('maintainer');
+  await pressControl(/^sample-dev/);
   getPull(479).requestedReviewers.push('reviewer');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   await waitFor(() =>
     expect(getPull(479).requestedReviewers).toEqual(['reviewer', 'maintainer']),
@@ -112,7 +109,7 @@ test('closing asks first, then offers Reopen', async () => {
   fireEvent.press(screen.getByLabelText('More actions'));
   fireEvent.press(screen.getByRole('menuitem', {name: 'Close pull request'}));
 
-  await pressButton('Close pull request');
+  await pressControl('Close pull request');
 
   expect(await screen.findByText('Reopen')).toBeOnTheScreen();
   expect(getPull(474).state).toBe('closed');
@@ -121,7 +118,7 @@ test('closing asks first, then offers Reopen', async () => {
 test('a closed pull request is reopened', async () => {
   await openPullRequest(servers, 472);
 
-  await pressButton('Reopen');
+  await pressControl('Reopen');
 
   expect(await screen.findByText('Merge')).toBeOnTheScreen();
   expect(getPull(472).state).toBe('open');
@@ -137,7 +134,7 @@ test('a merged pull request cannot be reopened', async () => {
 test('a draft is marked ready for review', async () => {
   await openPullRequest(servers, 478);
 
-  await pressButton('Mark ready');
+  await pressControl('Mark ready');
 
   expect(await screen.findByText('Merge')).toBeOnTheScreen();
   expect(getPull(478).isDraft).toBe(false);
@@ -150,7 +147,7 @@ test('a branch that is behind is updated from its base', async () => {
   };
   await openPullRequest(servers, 474);
 
-  await pressButton('Update branch');
+  await pressControl('Update branch');
 
   expect(await screen.findByText('Ready to merge')).toBeOnTheScreen();
   expect(servers.github.listFiles(PAGEFOLD, 'progress-bar')).toContain(
@@ -165,7 +162,7 @@ test('one Retry recovers from an outage', async () => {
   await screen.findByText('GitHub is unavailable');
   servers.github.clearFaults();
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Approved')).toBeOnTheScreen();
 });
@@ -179,4 +176,20 @@ test('a merge status that could not be reloaded is marked as stale', async () =>
   expect(
     await screen.findByText(/GitHub is unavailable · updated/),
   ).toBeOnTheScreen();
+});
+
+test('a review in the timeline leads to its comments in the diff', async () => {
+  const {number} = servers.github.addPullRequest(PAGEFOLD, {
+    files: {'a.txt': 'one\n'},
+  });
+  servers.github.addReviewThread(PAGEFOLD, number, {
+    path: 'a.txt',
+    line: 1,
+    body: 'Why one?',
+  });
+  await openPullRequest(servers, number);
+
+  await pressControl(/reviewed the changes/, 'link');
+
+  expect(await screen.findByText('Why one?')).toBeOnTheScreen();
 });

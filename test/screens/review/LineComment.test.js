@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {pressButton} from '../../support/pull_helpers';
+import {pressControl} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
 import {
   PATH,
@@ -23,7 +23,7 @@ function listThreads() {
 }
 
 async function sendComment() {
-  await pressButton('Comment now');
+  await pressControl('Comment now');
   await waitUntilClosed('Your comment');
 }
 
@@ -81,7 +81,7 @@ test('a refused comment keeps its text and shows GitHub’s message', async () =
     message: 'Line is locked',
   });
 
-  await pressButton('Comment now');
+  await pressControl('Comment now');
 
   expect(await screen.findByText(/Line is locked/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Your comment')).toHaveDisplayValue('Why?');
@@ -94,7 +94,7 @@ test('an unsent comment shows in the diff after a restart', async () => {
   screen.unmount();
   await openFiles(servers, pull, {services, token: undefined});
 
-  await pressButton('Edit draft comment, Line 3');
+  await pressControl('Edit draft comment, Line 3');
 
   expect(screen.getByLabelText('Your comment')).toHaveDisplayValue(
     'Half a thought',
@@ -105,7 +105,7 @@ test('a suggestion starts from the selected lines', async () => {
   await openFiles(servers, pull);
   await writeComment([/^Line 1/, /^Added line 2/], 'Try:');
 
-  await pressButton('Suggest a change');
+  await pressControl('Suggest a change');
 
   expect(screen.getByLabelText('Your comment')).toHaveDisplayValue(
     'Try:\n\n```suggestion\none\nsecond\n```',

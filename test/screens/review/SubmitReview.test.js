@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {MAIN_LOGIN} from '../../../dev/test_logins';
-import {pressButton} from '../../support/pull_helpers';
+import {pressControl, typeInto} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
 import {
   PATH,
@@ -8,7 +8,6 @@ import {
   addPullRequest,
   openFiles,
   pushFiles,
-  typeInto,
   waitUntilClosed,
   writeComment,
 } from './helpers';
@@ -17,26 +16,30 @@ const servers = setUpTestServers();
 
 async function openReviewablePull(fields) {
   const pull = addPullRequest(servers.github, fields);
-  const {navigate, store} = await openFiles(servers, pull);
-  async function openReview() {
-    await navigate('SubmitReview', {
-      repoFullName: REPOSITORY,
-      number: pull.number,
-    });
-    await screen.findByLabelText('Summary', {exact: true});
-  }
-  return {pull, store, openReview};
+  const {store, navigation} = await openFiles(servers, pull);
+  return {pull, store, navigation};
+}
+
+async function openReview() {
+  await pressControl(/^Review/);
+  await screen.findByLabelText('Summary', {exact: true});
+}
+
+async function loadPush(store, files) {
+  pushFiles(servers.github, files);
+  act(() => store.connection.recordWrite());
+  await screen.findByText('The branch has new commits');
 }
 
 async function addPendingComment(lineLabel, body) {
   await writeComment([lineLabel], body);
-  await pressButton('Add to review');
+  await pressControl('Add to review');
   await waitUntilClosed('Your comment');
 }
 
 async function submit(verdict) {
   fireEvent.press(screen.getByRole('radio', {name: verdict}));
-  await pressButton('Submit review');
+  await pressControl('Submit review');
   await waitUntilClosed('Submit review');
 }
 
@@ -50,7 +53,7 @@ test('pending comments stay on the device until the review is submitted', async 
 });
 
 test('one review carries the verdict and every pending comment', async () => {
-  const {pull, openReview} = await openReviewablePull();
+  const {pull} = await openReviewablePull();
   await addPendingComment(/^Added line 3/, 'Why?');
   await addPendingComment(/^Removed line 2/, 'Good riddance');
   await openReview();
@@ -69,7 +72,7 @@ test('one review carries the verdict and every pending comment', async () => {
 });
 
 test('a review whose reply is lost is submitted once', async () => {
-  const {pull, openReview} = await openReviewablePull();
+  const {pull} = await openReviewablePull();
   await openReview();
   servers.github.injectFault({path: /reviews$/, fault: 'apply_then_drop'});
 
@@ -79,17 +82,17 @@ test('a review whose reply is lost is submitted once', async () => {
 });
 
 test('requesting changes needs a summary', async () => {
-  const {openReview} = await openReviewablePull();
+  await openReviewablePull();
   await openReview();
   fireEvent.press(screen.getByRole('radio', {name: 'Request changes'}));
 
-  await pressButton('Submit review');
+  await pressControl('Submit review');
 
   expect(screen.getByText('Say what should change')).toBeOnTheScreen();
 });
 
 test('one’s own pull request offers no verdict', async () => {
-  const {openReview} = await openReviewablePull({author: MAIN_LOGIN});
+  await openReviewablePull({author: MAIN_LOGIN});
 
   await openReview();
 
@@ -97,7 +100,7 @@ test('one’s own pull request offers no verdict', async () => {
 });
 
 test('an approval covers the head that was on screen, not a later push', async () => {
-  const {pull, openReview} = await openReviewablePull();
+  const {pull} = await openReviewablePull();
   const seenSha = pull.headSha;
   pushFiles(servers.github, {'unseen.txt': 'unseen\n'});
   await openReview();
@@ -108,13 +111,75 @@ test('an approval covers the head that was on screen, not a later push', async (
   expect(pull.reviews.map(review => review.commitSha)).toEqual([seenSha]);
 });
 
-describe('after a push that the screen has loaded', () => {
+test('an approval does not cover a push that a background reload brought in', async () => {
+  const {pull, store} = await openReviewablePull();
+  const seenSha = pull.headSha;
+  await loadPush(store, {'unseen.txt': 'unseen\n'});
+  await openReview();
+
+  await submit('Approve');
+
+  expect(pull.reviews.map(review => review.commitSha)).toEqual([seenSha]);
+});
+
+describe('after an approval that GitHub took but did not confirm', () => {
+  async function loseApproval() {
+    const app = await openReviewablePull();
+    await addPendingComment(/^Added line 3/, 'Why?');
+    await openReview();
+    const {github} = servers;
+    github.injectFault({
+      method: 'POST',
+      path: /reviews$/,
+      fault: 'apply_then_drop',
+    });
+    github.injectFault({
+      path: /comments\?.*since=/,
+      skip: 1,
+      fault: 'server_error',
+    });
+    await pressControl('Approve', 'radio');
+    await pressControl('Submit review');
+    await screen.findByText(/GitHub did not confirm this/);
+    return app;
+  }
+
+  test('a retry adds no second review', async () => {
+    const {pull} = await loseApproval();
+
+    await submit('Approve');
+
+    expect(pull.reviews).toHaveLength(1);
+  });
+
+  test('a retry with another summary does not repeat the comments', async () => {
+    const {pull} = await loseApproval();
+    await typeInto('Summary', 'Looks good');
+
+    await submit('Approve');
+
+    expect(pull.threads).toHaveLength(1);
+  });
+
+  test('Comment now does not repeat a comment', async () => {
+    const {pull, navigation} = await loseApproval();
+    act(() => navigation.goBack());
+    await pressControl(/^Edit pending comment/);
+
+    await pressControl('Comment now');
+
+    await waitUntilClosed('Your comment');
+    expect(pull.threads).toHaveLength(1);
+  });
+});
+
+describe('after a push that the user has viewed', () => {
   async function approveAfterPush(files, lineLabel) {
-    const {pull, store, openReview} = await openReviewablePull();
+    const {pull, store} = await openReviewablePull();
     await addPendingComment(/^Added line 3: third/, 'Why?');
-    pushFiles(servers.github, files);
-    act(() => store.connection.recordWrite());
+    await loadPush(store, files);
     await screen.findByLabelText(lineLabel);
+    await pressControl('View commits');
     await openReview();
     await submit('Approve');
     return pull;

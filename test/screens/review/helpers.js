@@ -1,7 +1,7 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {TEST_TOKENS} from '../../../dev/test_logins';
-import {pressButton} from '../../support/pull_helpers';
 import {renderApp} from '../../support/render_app';
+import {pressControl, typeInto} from '../../support/screen_actions';
 
 export const REPOSITORY = 'acme/pagefold';
 export const BRANCH = 'review-target';
@@ -40,16 +40,12 @@ export async function openFiles(servers, {number}, options) {
   return app;
 }
 
-export async function typeInto(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 /** Selects the lines with `lineLabels` and types `body` into the composer. */
 export async function writeComment(lineLabels, body) {
   for (const label of lineLabels) {
-    await pressButton(label);
+    await pressControl(label);
   }
-  await pressButton('Comment');
+  await pressControl('Comment');
   await typeInto('Your comment', body);
 }
 

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {MAIN_LOGIN, TEST_TOKENS} from '../../../dev/test_logins';
-import {pressButton} from '../../support/pull_helpers';
+import {pressControl, typeInto} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
 import {
   PATH,
@@ -8,7 +8,6 @@ import {
   addPullRequest,
   openFiles,
   pushFiles,
-  typeInto,
   waitUntilClosed,
 } from './helpers';
 
@@ -113,10 +112,10 @@ describe('threads', () => {
   test('take a reply after earlier replies', async () => {
     const thread = addThread({replies: [{body: 'I think so'}]});
     await openFiles(servers, pull);
-    await pressButton('Reply');
+    await pressControl('Reply');
     await typeInto('Your reply', 'It is');
 
-    await pressButton('Post reply');
+    await pressControl('Post reply');
     await waitUntilClosed('Your reply');
 
     expect(thread.comments.at(-1).body).toBe('It is');
@@ -127,7 +126,7 @@ describe('threads', () => {
     addThread();
     await openFiles(servers, pull);
 
-    await pressButton('Resolve');
+    await pressControl('Resolve');
 
     expect(await screen.findByText('Resolved by sample-dev')).toBeOnTheScreen();
     expect(screen.queryByText('Reply')).toBeNull();
@@ -136,9 +135,9 @@ describe('threads', () => {
   test('can be unresolved', async () => {
     const thread = addThread({resolvedBy: 'maintainer'});
     await openFiles(servers, pull);
-    await pressButton('Resolved by maintainer');
+    await pressControl('Resolved by maintainer');
 
-    await pressButton('Unresolve');
+    await pressControl('Unresolve');
     await screen.findByRole('button', {name: 'Resolve'});
 
     expect(thread.resolvedBy).toBeNull();
@@ -165,11 +164,11 @@ describe('threads', () => {
     const thread = addThread({author: MAIN_LOGIN});
     await openFiles(servers, pull);
     await screen.findByRole('button', {name: 'Reply'});
-    await pressButton('Actions for the comment by sample-dev');
+    await pressControl('Actions for the comment by sample-dev');
     fireEvent.press(screen.getByText('Edit'));
     await typeInto('Your comment', 'Never mind');
 
-    await pressButton('Save comment');
+    await pressControl('Save comment');
     await waitUntilClosed('Your comment');
 
     expect(thread.comments[0].body).toBe('Never mind');

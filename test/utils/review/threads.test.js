@@ -100,7 +100,7 @@ test.each([
   ['leaves its line when its file changes', {sha: 'newer blob'}, null],
 ])('an unsent comment %s', (_, fileFields, expectedTexts) => {
   const anchor = createLineAnchor(FILE, [getPatchLines(FILE)[3]], 'head');
-  const storedDraft = JSON.parse(JSON.stringify({id: 1, anchor}));
+  const storedDraft = JSON.parse(JSON.stringify({startedAt: 1, anchor}));
 
   const [annotation] = annotate({
     files: [{...FILE, ...fileFields}],
