@@ -11,6 +11,8 @@ import {useStagedFiles} from './use_staged_files';
 
 const NO_ANNOTATIONS = [];
 const SCROLL_SETTLE_MS = 50;
+// By default FlashList measures its first screen two rows at a time.
+const FIRST_DRAW = {initialDrawBatchSize: 12};
 const KEEP_SCROLL_OFFSET = {disabled: true};
 
 function getRowType(row) {
@@ -56,6 +58,7 @@ export default function DiffList({
   const [collapsedByPath, setCollapsedByPath] = useState(new Map());
   const [isJumpListOpen, setIsJumpListOpen] = useState(false);
   const [targetPath, setTargetPath] = useState(null);
+  const [contentWidth, setContentWidth] = useState(0);
   const stagedFiles = useStagedFiles(files);
   const {rows, headerIndices} = useMemo(
     () =>
@@ -70,6 +73,12 @@ export default function DiffList({
             (annotationCount === 0 && isGeneratedFile(file))),
       }),
     [stagedFiles, files, annotations, collapsedByPath, viewedPaths],
+  );
+
+  // FlashList looks for the stuck header only on a scroll or on new indices, but rows also rewrap.
+  const stickyHeaderIndices = useMemo(
+    () => (contentWidth > 0 ? [...headerIndices] : headerIndices),
+    [headerIndices, contentWidth],
   );
 
   const targetIndex =
@@ -152,7 +161,9 @@ export default function DiffList({
         renderItem={renderRow}
         keyExtractor={getDiffRowKey}
         getItemType={getRowType}
-        stickyHeaderIndices={headerIndices}
+        stickyHeaderIndices={stickyHeaderIndices}
+        onContentSizeChange={width => setContentWidth(width)}
+        overrideProps={FIRST_DRAW}
         ListHeaderComponent={
           <>
             {header}

@@ -16,8 +16,10 @@ function buildFile(fields) {
   };
 }
 
-function renderFile(fields) {
-  return renderComponent(servers, <DiffList files={[buildFile(fields)]} />);
+async function renderFile(fields) {
+  const file = buildFile(fields);
+  await renderComponent(servers, <DiffList files={[file]} />);
+  await screen.findAllByLabelText(`Actions for ${file.filename}`);
 }
 
 function pressFileHeader(name) {

@@ -23,7 +23,7 @@ test('a commit shows its message above its diff', async () => {
   await openCommit({'notes.txt': 'milk\n'});
 
   expect(await screen.findByText('They were on paper.')).toBeOnTheScreen();
-  expect(screen.getByText('milk')).toBeOnTheScreen();
+  expect(await screen.findByText('milk')).toBeOnTheScreen();
 });
 
 test('files beyond the first page load', async () => {

@@ -173,6 +173,19 @@ describe('threads', () => {
 
     expect(thread.comments[0].body).toBe('Never mind');
   });
+
+  test('let an author delete their comment after confirming', async () => {
+    addThread({author: MAIN_LOGIN});
+    await openFiles(servers, pull);
+    await screen.findByRole('button', {name: 'Reply'});
+    await pressControl('Actions for the comment by sample-dev');
+    await pressControl('Delete', 'menuitem');
+
+    await pressControl('Delete');
+
+    await waitUntilClosed('Actions for the comment by sample-dev');
+    expect(pull.threads).toEqual([]);
+  });
 });
 
 describe('a viewed mark', () => {
