@@ -47,4 +47,5 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/support/mock_native_modules.js',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/unmount_after_each.js'],
 };

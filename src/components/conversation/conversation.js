@@ -15,6 +15,7 @@ import {useTimelineScroll} from './use_timeline_scroll';
 const NO_ITEMS = [];
 // Comments are slow to mount, so fewer than usual are drawn ahead.
 const DRAW_DISTANCE = 150;
+const FIRST_DRAW = {initialDrawBatchSize: 2};
 const EMPTY_STATE = {isCompact: true, title: 'No comments yet'};
 
 /**
@@ -93,6 +94,7 @@ function Conversation({
         header={<View style={styles.header}>{shownSections}</View>}
         footer={<View style={styles.footer} />}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         empty={hasAllSections ? EMPTY_STATE : null}
         skeleton={hasAllSections ? <RowsSkeleton rowCount={2} /> : null}
         ItemSeparatorComponent={null}

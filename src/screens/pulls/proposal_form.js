@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {createPullRequest} from '../../api/github/pulls';
 import SwitchRow from '../../components/cells/switch_row';
@@ -13,6 +13,7 @@ import DiffList from '../../components/diff/diff_list';
 import Banner from '../../components/states/banner';
 import EmptyState from '../../components/states/empty_state';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
+import {useFocusedFieldScroll} from '../../hooks/use_focused_field_scroll';
 import {useStore} from '../../hooks/use_store';
 import {GUTTER} from '../../theme/tokens';
 import {getBodyError, getTitleError} from '../../utils/issue_text';
@@ -36,6 +37,8 @@ function ProposalForm({
   const navigation = useNavigation();
   const {api, session} = useStore();
   const [tab, setTab] = useState('details');
+  const scrollRef = useRef(null);
+  const {scrollProps, contentProps} = useFocusedFieldScroll(scrollRef);
   const {
     commits,
     files = NO_FILES,
@@ -87,37 +90,42 @@ function ProposalForm({
   return (
     <>
       {tab === 'details' && (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          {tabbedHeader}
-          {!template.hasData && draft.value.body === undefined && (
-            <Banner
-              icon="alert"
-              text="The template could not be loaded"
-              action={{label: 'Retry', onPress: template.refresh}}
-            />
-          )}
-          <View style={styles.fields}>
-            <TextField
-              label="Title"
-              value={title}
-              error={titleError}
-              onChangeText={text => updateDraft({title: text})}
-            />
-            <MarkdownField
-              size="tall"
-              label="Description"
-              context={{repoFullName}}
-              value={body}
-              error={bodyError}
-              onChangeText={text => updateDraft({body: text})}
+        <ScrollView
+          {...scrollProps}
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled">
+          <View {...contentProps}>
+            {tabbedHeader}
+            {!template.hasData && draft.value.body === undefined && (
+              <Banner
+                icon="alert"
+                text="The template could not be loaded"
+                action={{label: 'Retry', onPress: template.refresh}}
+              />
+            )}
+            <View style={styles.fields}>
+              <TextField
+                label="Title"
+                value={title}
+                error={titleError}
+                onChangeText={text => updateDraft({title: text})}
+              />
+              <MarkdownField
+                size="tall"
+                label="Description"
+                context={{repoFullName}}
+                value={body}
+                error={bodyError}
+                onChangeText={text => updateDraft({body: text})}
+              />
+            </View>
+            <SwitchRow
+              title="Create as draft"
+              subtitle="It cannot be merged until you mark it ready"
+              value={isDraft}
+              onChange={value => updateDraft({isDraft: value})}
             />
           </View>
-          <SwitchRow
-            title="Create as draft"
-            subtitle="It cannot be merged until you mark it ready"
-            value={isDraft}
-            onChange={value => updateDraft({isDraft: value})}
-          />
         </ScrollView>
       )}
       {tab === 'commits' && (

@@ -34,7 +34,9 @@ function LineComment({navigation, route}) {
     clear: () => unsent.removeComments([comment]),
     clearIfUnchanged: () =>
       unsent.removeComments(
-        unsent.comments.filter(each => each.id === id && each.body === body),
+        unsent.comments.filter(
+          each => each.startedAt === startedAt && each.body === body,
+        ),
       ),
   };
   const write = useDraftSubmission(draft, {
