@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import {FREE_ENTITLEMENT, PLANS, findPlan} from '../utils/pro_rules';
+import {fetchIsOnline} from './network';
 import NativeStoreBilling from './specs/NativeStoreBilling';
 
 const PRODUCT_IDS = PLANS.map(plan => plan.id);
@@ -19,11 +20,23 @@ function toEntitlement(purchases) {
 }
 
 /**
- * Both stores list purchases from a local cache, even offline. Loading the
- * products proves that the store is reachable, and so that the list is current.
+ * Both stores list purchases from a local cache, even offline, and may cache the
+ * products too. The list counts as current only if the products load while online.
  */
 async function assertStoreReachable() {
+  if (!(await fetchIsOnline())) {
+    throw new Error('The device is offline');
+  }
   await NativeStoreBilling.getProducts(PRODUCT_IDS);
+}
+
+/** Google Play treats the plans as unrelated, and would charge the owner of one for the other too. */
+async function purchaseUnlessOwned(productId) {
+  const purchases = await NativeStoreBilling.getPurchases();
+  const {pro, isPending} = toEntitlement(purchases);
+  return pro || isPending
+    ? {isCancelled: false, purchases}
+    : NativeStoreBilling.purchase(productId);
 }
 
 export const billing = {
@@ -43,7 +56,7 @@ export const billing = {
   },
 
   async purchase(productId) {
-    const result = await NativeStoreBilling.purchase(productId);
+    const result = await purchaseUnlessOwned(productId);
     if (result.isCancelled) {
       return {status: 'cancelled'};
     }

@@ -8,7 +8,7 @@ import {browser} from './browser';
 import {cacheFiles, filePicker} from './files';
 import {links} from './links';
 import Menu from './menu';
-import {createNetwork} from './network';
+import {network} from './network';
 import {createNotifier} from './notifier';
 import {share} from './share';
 import TimePicker from './time_picker';
@@ -28,7 +28,7 @@ export function createServices() {
     clipboard: {setText: text => Clipboard.setString(text)},
     filePicker,
     links,
-    network: createNetwork(),
+    network,
     notifier: createNotifier(),
     random: {
       getBytes: count => global.crypto.getRandomValues(new Uint8Array(count)),

@@ -26,8 +26,9 @@ export function createNotifier() {
   let lastTappedId = null;
 
   // Android reports the tap that launched the app twice: as an event and as the initial notification.
+  // On iOS the notifications of successive days share an id.
   function reportTap(notification) {
-    if (notification.id === lastTappedId) {
+    if (Platform.OS === 'android' && notification.id === lastTappedId) {
       return;
     }
     lastTappedId = notification.id;

@@ -20,7 +20,11 @@ const DELAY_AFTER_DELIVERY_MS = 2 * HOUR_MS;
  * overwrite the replacement.
  */
 export async function scheduleReminder(time, delayMs = MINIMUM_DELAY_MS) {
-  const timestamp = getNextOccurrence(time, {after: Date.now() + delayMs});
+  const timestamp = getNextOccurrence(time, {
+    after: Date.now() + delayMs,
+    // iOS repeats the timestamp's clock time, which must therefore be exact.
+    replacesSkippedTime: Platform.OS === 'android',
+  });
   const id = `daily-brief-${timestamp}`;
   await notifee.createChannel(CHANNEL);
   await notifee.createTriggerNotification(

@@ -21,6 +21,12 @@ const Pro = types
     /** A purchase awaits approval or payment. */
     isPurchasePending: false,
   }))
+  .views(self => ({
+    /** The store last reported Pro, but too long ago. */
+    get isPaused() {
+      return self.entitlement.pro && !self.isPro;
+    },
+  }))
   .actions(self => {
     const {billing} = getEnv(self).services;
     const records = createRecordStorage(self, {
@@ -52,6 +58,16 @@ const Pro = types
       }
     }
 
+    /** Once the grace period has ended, only the store restores Pro: setting the clock back does not. */
+    function applyGracePeriod() {
+      const {entitlement} = self;
+      self.isPro = isEntitlementValid(entitlement);
+      if (entitlement.pro && !self.isPro && entitlement.lastVerifiedAt) {
+        entitlement.lastVerifiedAt = null;
+        saveEntitlement();
+      }
+    }
+
     return {
       afterAttach() {
         const {connection} = getRoot(self);
@@ -64,7 +80,6 @@ const Pro = types
 
       hydrate: flow(function* () {
         self.entitlement = (yield records.loadAll())[RECORD_ID] ?? {};
-        self.isPro = isEntitlementValid(self.entitlement);
         self.verifyEntitlement();
       }),
 
@@ -72,6 +87,7 @@ const Pro = types
       verifyEntitlement: flow(function* () {
         revision += 1;
         const checkRevision = revision;
+        applyGracePeriod();
         let entitlement;
         try {
           entitlement = yield billing.entitlement();
@@ -85,7 +101,6 @@ const Pro = types
           yield applyEntitlement(entitlement);
         } else {
           self.isStoreReachable = false;
-          self.isPro = isEntitlementValid(self.entitlement);
         }
       }),
 

@@ -2,6 +2,8 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const MONTHS_PER_YEAR = 12;
 
 export const OFFLINE_GRACE_DAYS = 7;
+// Allows for a correction of the device's clock after the store answered.
+const CLOCK_CORRECTION_MS = 60 * 60 * 1000;
 
 /** The subscriptions, as named in both stores, in the order the Paywall shows them. */
 export const PLANS = [
@@ -18,11 +20,13 @@ export function findPlan(productId) {
 /**
  * Whether the store's last answer still grants Pro. `expiresAt` is not
  * consulted, because the subscription may have renewed since that answer.
- * The age is absolute, so a clock that is set back cannot extend the grace period indefinitely.
+ * An answer dated in the future does not count, so a clock that is set back cannot add days.
  */
 export function isEntitlementValid({pro, lastVerifiedAt}, now = Date.now()) {
-  const ageMs = Math.abs(now - Date.parse(lastVerifiedAt));
-  return pro && ageMs <= OFFLINE_GRACE_DAYS * DAY_MS;
+  const ageMs = now - Date.parse(lastVerifiedAt);
+  return (
+    pro && ageMs >= -CLOCK_CORRECTION_MS && ageMs <= OFFLINE_GRACE_DAYS * DAY_MS
+  );
 }
 
 /** What the yearly plan saves over twelve months, in whole percent rounded down; 0 if nothing. */

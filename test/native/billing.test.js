@@ -1,4 +1,5 @@
 import {nativeModules} from './support/native_modules';
+import NetInfo from '@react-native-community/netinfo';
 import {billing} from '../../src/native/billing';
 
 const {StoreBilling} = nativeModules;
@@ -52,6 +53,24 @@ test.each([
   StoreBilling.purchase.mockResolvedValue(result);
 
   expect(await billing.purchase(YEARLY_ID)).toMatchObject({status});
+});
+
+test.each([
+  ['an active', ACTIVE, 'purchased'],
+  ['a pending', PENDING, 'pending'],
+])('the owner of %s plan is not sold the other', async (_, owned, status) => {
+  StoreBilling.getPurchases.mockResolvedValue([owned]);
+
+  expect(await billing.purchase('starwake.pro.monthly')).toMatchObject({
+    status,
+  });
+  expect(StoreBilling.purchase).not.toHaveBeenCalled();
+});
+
+test('cached products do not make the store reachable while offline', async () => {
+  jest.spyOn(NetInfo, 'fetch').mockResolvedValueOnce({isConnected: false});
+
+  await expect(billing.entitlement()).rejects.toThrow('offline');
 });
 
 test('a purchase that the store does not list is an error', async () => {

@@ -124,10 +124,42 @@ test('opens the system settings', async () => {
   ).toHaveBeenCalled();
 });
 
+if (Platform.OS === 'ios') {
+  test('each tap on the repeating notification is reported', async () => {
+    const listener = jest.fn();
+    notifier.subscribeToTaps(listener);
+
+    await emitBackgroundEvent(EventType.PRESS);
+    await emitBackgroundEvent(EventType.PRESS);
+
+    expect(listener).toHaveBeenCalledTimes(2);
+  });
+
+  test('the repeating trigger keeps a time that daylight saving skips once', async () => {
+    setClock('2027-03-27T12:00:00Z', 'Europe/Berlin');
+
+    await notifier.scheduleDaily('02:30');
+
+    expect(getTriggerTimes()).toEqual(['2027-03-29T00:30:00.000Z']);
+  });
+}
+
 if (Platform.OS === 'android') {
   test.each([
     ['starts', '09:00', '2027-03-27T08:00:00Z', '2027-03-28T07:00:00.000Z'],
     ['ends', '09:00', '2027-10-30T07:00:00Z', '2027-10-31T08:00:00.000Z'],
+    [
+      'skips the time',
+      '02:30',
+      '2027-03-27T01:30:00Z',
+      '2027-03-28T01:00:00.000Z',
+    ],
+    [
+      'has skipped the time',
+      '02:30',
+      '2027-03-28T01:00:00Z',
+      '2027-03-29T00:30:00.000Z',
+    ],
     [
       'repeats the hour',
       '02:30',

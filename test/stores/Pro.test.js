@@ -69,7 +69,8 @@ test('an expired subscription does not return when the store is unreachable', as
 test.each([
   ['the last minute of day 7', 7 * DAY_MS - 60000, true],
   ['the first minute of day 8', 7 * DAY_MS + 60000, false],
-  ['a clock set back by a month', -30 * DAY_MS, false],
+  ['a clock corrected by a minute', -60000, true],
+  ['a clock set back by two days', -2 * DAY_MS, false],
 ])(
   'with the store unreachable, applies the seven-day limit to %s',
   async (_, durationMs, expected) => {
@@ -91,6 +92,27 @@ test('a failed check does not extend the seven days', async () => {
   advanceClock(3 * DAY_MS);
 
   expect((await launchApp(services)).pro.isPro).toBe(false);
+});
+
+test('setting the clock back does not reopen an ended grace period', async () => {
+  const {services, billing} = await launchSubscriber();
+  billing.isReachable = false;
+  advanceClock(8 * DAY_MS);
+  await launchApp(services);
+
+  advanceClock(-5 * DAY_MS);
+
+  expect((await launchApp(services)).pro.isPro).toBe(false);
+});
+
+test('the seven days also end if the store never answers', async () => {
+  const {store, billing} = await launchSubscriber();
+  billing.entitlement = () => new Promise(() => {});
+
+  advanceClock(8 * DAY_MS);
+  store.connection.recordResume();
+
+  expect(store.pro.isPro).toBe(false);
 });
 
 test('Pro returns when the store is reachable again', async () => {

@@ -54,6 +54,20 @@ test('every time occurs within two days, in every time zone', () => {
   );
 });
 
+test('finds a time after midnight on a clock that shows the hour as 24', () => {
+  const {DateTimeFormat} = Intl;
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementationOnce(
+      (locale, options) =>
+        new DateTimeFormat(locale, {...options, hourCycle: 'h24'}),
+    );
+
+  expect(getNextOccurrence('00:30', {after: 0, timeZone: 'UTC'})).toBe(
+    HOUR_MS / 2,
+  );
+});
+
 test('rejects a time that no clock shows', () => {
   expect(() => getNextOccurrence('25:00', {after: 0})).toThrow('HH:mm');
 });

@@ -33,6 +33,13 @@ const ActiveSubscription = observer(function ActiveSubscription() {
   );
 });
 
+function getStandingOutcome({isPurchasePending, isPaused}) {
+  if (isPurchasePending) {
+    return 'pending';
+  }
+  return isPaused ? 'paused' : null;
+}
+
 const Offer = observer(function Offer() {
   const {pro, services} = useStore();
   const {storeName} = services.billing;
@@ -52,11 +59,14 @@ const Offer = observer(function Offer() {
     reportOutcome(pro.restore(), 'restoreFailed'),
   );
 
+  function retryStore() {
+    load();
+    pro.verifyEntitlement();
+  }
+
   const footer = (
     <>
-      <OutcomeNotice
-        outcome={outcome ?? (pro.isPurchasePending && 'pending')}
-      />
+      <OutcomeNotice outcome={outcome ?? getStandingOutcome(pro)} />
       <Button
         variant="primary"
         label={
@@ -93,7 +103,7 @@ const Offer = observer(function Offer() {
           isCompact
           title="Prices are not available"
           message={`Could not load the plans from ${storeName}. Check your connection.`}
-          action={{label: 'Retry', onPress: load}}
+          action={{label: 'Retry', onPress: retryStore}}
         />
       )}
       <View>

@@ -9,12 +9,13 @@ import {describeOutcome} from './pro_texts';
 const ICONS = {
   cancelled: 'info',
   nothingToRestore: 'info',
+  paused: 'info',
   pending: 'hourglass',
   purchaseFailed: 'alert',
   restoreFailed: 'alert',
 };
 
-/** Explains a purchase or restore that did not unlock Pro. Draws nothing for any other `outcome`. */
+/** Explains a purchase, restore or check that did not unlock Pro. Draws nothing for any other `outcome`. */
 export default function OutcomeNotice({outcome}) {
   const styles = useStyles();
   const {storeName} = useStore().services.billing;

@@ -10,7 +10,7 @@ export function describeSubscription(pro, storeName) {
     return `Your purchase is pending with ${storeName}`;
   }
   if (!pro.isPro) {
-    return entitlement.pro
+    return pro.isPaused
       ? `Paused until ${storeName} can be reached`
       : 'The 180-day timeline and unlimited deep dives';
   }
@@ -23,10 +23,11 @@ export function describeSubscription(pro, storeName) {
     : `${planText} plan`;
 }
 
-/** What the user is told after a purchase or a restore ends with `outcome`. */
+/** What the user is told after a purchase, restore or check ends with `outcome`. */
 export function describeOutcome(outcome, storeName) {
   return {
     cancelled: 'Cancelled. You were not charged.',
+    paused: `Your Pro is paused until ${storeName} can be reached. You do not need to subscribe again.`,
     pending: `Your purchase is waiting for approval or payment. Pro starts as soon as ${storeName} confirms it.`,
     purchaseFailed: `The purchase did not complete. Check your connection and your payment method in ${storeName}, then try again.`,
     restored: PRO_ACTIVE_TEXT,

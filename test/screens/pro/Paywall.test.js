@@ -4,6 +4,7 @@ import {renderApp} from '../../support/render_app';
 import {setUpTestServers} from '../../support/test_servers';
 import {createTestServices} from '../../support/test_services';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const servers = setUpTestServers();
 
 function renderPaywall({billingState, params, isPro} = {}) {
@@ -89,6 +90,37 @@ test('Retry loads the prices once the store is reachable', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('Save 44%')).toBeOnTheScreen();
+});
+
+async function renderPausedPaywall() {
+  const {services, store, navigation} = await renderApp(servers, {
+    services: createTestServices({isPro: true}),
+  });
+  await waitFor(() => expect(store.pro.isPro).toBe(true));
+  services.billing.isReachable = false;
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.now() + 8 * DAY_MS);
+  await act(() => store.pro.verifyEntitlement());
+  clock.mockRestore();
+  await act(async () => navigation.navigate('Paywall'));
+  return services;
+}
+
+test('a subscriber whose Pro is paused is told not to subscribe again', async () => {
+  await renderPausedPaywall();
+
+  expect(await screen.findByText(/^Your Pro is paused/)).toBeOnTheScreen();
+});
+
+test('Retry resumes a paused Pro once the store is reachable', async () => {
+  const {billing} = await renderPausedPaywall();
+  await screen.findByText('Prices are not available');
+
+  billing.isReachable = true;
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Starwake Pro is active')).toBeOnTheScreen();
 });
 
 test('a subscriber is offered management instead of a second purchase', async () => {
