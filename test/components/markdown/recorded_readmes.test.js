@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {View} from 'react-native';
 import {README} from '../../../dev/sample_data/pagefold/documents';
+import {WidthContext} from '../../../src/components/markdown/document_context';
 import DocumentProvider from '../../../src/components/markdown/document_provider';
 import {DocumentRows} from '../../../src/components/markdown/document_row';
 import {generateDocumentRows} from '../../../src/utils/markdown/document_rows';
@@ -67,7 +68,9 @@ describe.each(listReadmes(process.env.SAMPLE_DATA_DIR))(
         servers,
         <DocumentProvider parsedDocument={{rows, context}} folds={OPEN_FOLDS}>
           <View testID="rows">
-            <DocumentRows rows={rows} width={350} />
+            <WidthContext value={350}>
+              <DocumentRows rows={rows} />
+            </WidthContext>
           </View>
         </DocumentProvider>,
       );
