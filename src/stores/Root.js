@@ -1,5 +1,6 @@
 import {flow, getEnv, types} from 'mobx-state-tree';
 import {createApi} from '../api/create_api';
+import {createTrendingRequest} from '../api/feed';
 import Connection from './Connection';
 import DeepDives from './DeepDives';
 import Drafts from './Drafts';
@@ -65,6 +66,13 @@ const Root = types
         Promise.all(stores.map(store => store.hydrate()));
       try {
         yield hydrateAll([self.session, self.settings]);
+        // Read into memory now, so that the first render has the list and skips its skeleton.
+        const readingFirstList = self.api.loader.readEntry(
+          createTrendingRequest({
+            period: self.settings.trendingPeriod,
+            language: self.settings.trendingLanguage,
+          }),
+        );
         yield hydrateAll([
           self.deepDives,
           self.drafts,
@@ -76,6 +84,7 @@ const Root = types
           self.viewedFiles,
           self.watchlist,
         ]);
+        yield readingFirstList;
         self.status = 'ready';
       } catch {
         self.status = 'failed';
