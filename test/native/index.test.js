@@ -12,6 +12,9 @@ import '../../src/screens/repository/Repository';
 import {buildTrending} from '../support/feed_fixtures';
 import {setUpTestServers} from '../support/test_servers';
 
+// Its timer would outlive the test, and Jest has no `requestIdleCallback`.
+jest.mock('../../src/components/markdown/warm_up');
+
 configure({asyncUtilTimeout: 20000});
 
 const PRESS_EVENT_TYPE = 1;
