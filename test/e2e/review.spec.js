@@ -83,3 +83,18 @@ test('marking a file as viewed from its stuck header brings up the next file', a
     page.getByRole('button', {name: 'Added line 1: b 1', exact: true}),
   ).toBeInViewport();
 });
+
+test('the whole comment field shows in the height that a keyboard leaves', async ({
+  app,
+  github,
+  page,
+}) => {
+  await openFiles(app, addLongPullRequest(github).number);
+  await page.getByLabel('Added line 1: a 1', {exact: true}).click();
+  await page.getByLabel('Added line 12: a 12').click();
+  await page.getByRole('button', {name: 'Comment', exact: true}).click();
+
+  await page.setViewportSize({width: 375, height: 400});
+
+  await expect(page.getByLabel('Your comment')).toBeInViewport({ratio: 1});
+});

@@ -73,11 +73,17 @@ test('comment composer', async ({app, page, github, capture}) => {
   await capture('comment_preview_failed');
 });
 
-test('issue editor', async ({app, page, capture}) => {
+test('issue editor', async ({app, page, github, capture}) => {
   await app.open({token: TEST_TOKENS.main});
   await app.navigate('EditIssue', {repoFullName, number: 477});
   await page.getByLabel('Title').waitFor();
   await capture('issue_edit');
+
+  await page.getByLabel('Description').fill('The header row is lost.');
+  github.getIssue(repoFullName, 477).body = 'Edited elsewhere';
+  await pressButton(page, 'Save changes');
+  await page.getByRole('alert').waitFor();
+  await capture('issue_edit_conflict');
 });
 
 test('new issue', async ({app, page, github, capture}) => {

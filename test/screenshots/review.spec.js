@@ -83,3 +83,14 @@ test('Files after a failure', async ({app, github, page, capture}) => {
   await expect(getButton(page, 'Retry')).toBeVisible();
   await capture('review_error');
 });
+
+test('A suggestion that was applied', async ({app, page, capture}) => {
+  await openFiles(app, 482);
+  await getButton(page, 'Apply suggestion').click();
+  await expect(page.getByText('The branch has new commits')).toBeVisible();
+  await capture('review_applied');
+
+  await getButton(page, 'Review').click();
+  await expect(page.getByText(/^New commits were pushed/)).toBeVisible();
+  await capture('review_submit_moved');
+});

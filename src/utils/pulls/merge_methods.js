@@ -4,7 +4,7 @@ const MERGE_METHODS = [
     icon: 'git-merge',
     setting: 'allow_merge_commit',
     title: 'Merge commit',
-    description: 'Keeps every commit, joined by a merge commit',
+    description: 'Keeps every commit and joins them',
     submitLabel: 'Confirm merge',
     getCommitTitle: ({number, head}) =>
       `Merge pull request #${number} from ${head.label?.replace(':', '/') ?? head.ref}`,
