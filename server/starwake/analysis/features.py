@@ -47,7 +47,12 @@ FOREIGN_INTRODUCTION = compile_phrases(
 STEP_NUMBER = re.compile(r"\d")
 NOT_A_CATALOG = re.compile(r"(?:for|build|\w+ing) ", re.I)  # "For agents", "Writing plugins"
 IDENTIFIER = re.compile(r"[a-z]+[A-Z._]\w{3}|\.\w|--\w")  # Opens an entry of an API reference.
-SUPPORTED = re.compile(r"(?:currently )?(supported(?: [\w/-]+){1,2}):?$", re.I)
+# Where the project runs is a requirement, and not a feature.
+SUPPORTED = re.compile(
+    r"(?!.*\b(?:systems?|platforms?|os|oses|versions?|architectures?|distr\w+):?$)"
+    r"(?:currently )?(supported(?: [\w/-]+){1,2}):?$",
+    re.I,
+)
 
 
 def is_explanatory(listing: Listing) -> bool:

@@ -21,42 +21,78 @@ FILLER = join_phrases(
     (?:^|(?<=^the ))(?:best|(?:fast|larg|easi|simpl)est)(?![ -](?:practi|of|for|way|effort|match))
     """,
 )
+# Praise that is removed from a summary, but is too common to lower the clarity score.
+PRAISE = join_phrases(
+    """fancy, spiffy, slick, handy, nifty, lovely, wonderful, superb, excellent, exceptional,
+    magical, innovative, sophisticated, comprehensive, (?:great|nice|good)[ -]looking,
+    awesome(?! list| stuff| things| window| wm)"""
+)
+SENTENCE_START = r"(?:^|(?<=^a )|(?<=^an )|(?<=^the ))"
+SUCCESSOR = join_phrases("alternative, replacement, rewrite, remake, take, version, port, fork")
+# A capital letter marks a name. "Modern" is a fact before a language and in a comparison.
+MILD_FILLER = (
+    rf"(?:(?<!with )(?-i:{PRAISE})|^{PRAISE}(?=,| (?-i:[a-z]))"
+    rf"|{SENTENCE_START}modern(?=,| (?-i:[a-z]))(?! (?:\S+ ){{0,2}}{SUCCESSOR}\b))"
+)
+REMOVABLE_FILLER = f"(?:{FILLER}|{MILD_FILLER})"
+INTENSIFIER = join_phrases(
+    "very, extremely, truly, really, pretty, amazingly, ridiculously, insanely, incredibly"
+)
+INTENSIFIED_ADJECTIVE = re.compile(
+    rf"(?<![\w-])(?P<article>an? )?(?:{INTENSIFIER}|super|crazy|dead) "
+    r"(?=(?P<next>fast|simple|easy|light(?:weight)?|small|tiny|flexible|efficient)\b)",
+    re.I,
+)
 FILLER_ADVERB = re.compile(
     r"(?<=\w) (?:seamlessly|effortlessly|beautifully|with ease)\b(?! and)"
-    r"|(?:^|(?<=: ))(?:seamlessly|effortlessly) (?!and)",
+    r"|(?:^|(?<=: ))(?:seamlessly|effortlessly) (?!and)"
+    r"|(?:^|(?<=\byou )|(?<=\bto )|(?<=\bcan ))(?:quickly and )?easily (?:and (?=\w+ly )|(?!and|&))"
+    rf"|,? with (?:great|{PRAISE}) \w+(?=[.!]?$)",
     re.I,
 )
-# Filler counts only before a noun or another adjective: "is powerful" would lose its predicate.
-LEADING_FILLER = re.compile(
-    rf"(?<![\w#/-])(?P<article>(?:an?|the) )?(?:(?:very|most|more|extremely|truly) )?{FILLER}"
-    r"(?:,? (?:and|yet|but|&)|,)? (?=(?P<next>[\w.-]+))",
-    re.I,
-)
+
+
+def compile_leading_filler(filler: str) -> re.Pattern[str]:
+    """Match `filler` before a noun or an adjective: "is powerful" would lose its predicate."""
+    return re.compile(
+        rf"(?<![\w#/-])(?P<article>(?:an?|the) )?(?:(?:{INTENSIFIER}|most|more|massively) )?"
+        rf"{filler}(?:,? (?:and|yet|but|&)|,)? (?=(?P<next>[\w.-]+))",
+        re.I,
+    )
+
+
+SCORED_FILLER = compile_leading_filler(FILLER)
+LEADING_FILLER = compile_leading_filler(REMOVABLE_FILLER)
 ADJECTIVE = join_phrases(
-    r"""\w+(?:ive|ble|ple|al|[ae]nt|ed|ful|ic|ous|less|weight|ile), [a-z]+-[a-z]+, fast, modern,
+    r"""\w+(?:ive|ble|ple|ate|al|[ae]nt|ed|ful|ic|ous|less|weight|ile), [a-z]+-[a-z]+, fast, modern,
     free, small, tiny, clean, secure, robust, easy, new, premium"""
 )
 # Filler that follows another adjective goes with the comma or conjunction between them.
 COORDINATED_FILLER = re.compile(
-    rf"\b(?P<head>{ADJECTIVE})(?:,? (?:and|yet|but|&)|,) {FILLER}"
+    rf"\b(?P<head>{ADJECTIVE})(?:,? (?:and|yet|but|&)|,) (?:{INTENSIFIER} )?{REMOVABLE_FILLER}"
     r"(?:,(?= (?-i:[A-Z])))?(?= (?!and\b|yet\b)\w)",
     re.I,
 )
 FUNCTION_WORD = re.compile(
     r"(?:and|or|for|to|in|on|with|of|by|as|at|than|that|when|it|enough|way|is|are)$", re.I
 )
-COPULA_END = re.compile(r"\b(?:is|are|be|it|them|and|yet|but|more|as|so) $", re.I)
+COPULA_END = re.compile(r"\b(?:is|are|be|it|them|and|yet|but|more|as|so) $|& $", re.I)
 CHINESE_FILLER = re.compile(
     r"(?:功能)?(?:最强大?|最好用|强大|极致|优雅|革命性|下一代|新一代|业界领先|全网最[全强])(?:的|、|且)"
 )
-# Most text has no filler, and one search costs less than every substitution.
-ANY_FILLER = re.compile(rf"{WORD_START}(?:{FILLER}|with ease)|{CHINESE_FILLER.pattern}", re.I)
+# Most text has no filler, and one search costs less than every substitution. It takes lowercase
+# text, because re.IGNORECASE is several times slower over many alternatives.
+ANY_FILLER = re.compile(
+    rf"{WORD_START}(?:{FILLER}|{PRAISE}|{INTENSIFIER}|modern|easily|super|crazy|dead"
+    rf"|with (?:ease|great))|{CHINESE_FILLER.pattern}"
+)
 LEFTOVER_COMMA = re.compile(r"^((?:(?:an?|the) )?[\w-]+),(?= and )", re.I)
 MAX_ADJACENT_FILLER_COUNT = 3
 
 
 def choose_article(word: str) -> str:
-    if word[:2].isupper():  # An initialism is read letter by letter.
+    # An initialism is read letter by letter, and an acronym such as "REST" as a word.
+    if word[:2].isupper() and not re.match(r"[^AEIOU][AEIOU][A-Z]{2}", word):
         return "an" if word[0] in "AEFHILMNORSX" else "a"
     return "an" if re.match(r"[aeio]|u(?!s[ea]|ni|ti)", word, re.I) else "a"
 
@@ -73,9 +109,10 @@ def replace_filler(match: re.Match[str]) -> str:
 
 
 def remove_filler(text: str) -> str:
-    if not ANY_FILLER.search(text):
+    if not ANY_FILLER.search(text.lower()):
         return normalize_spaces(text)
     result = CHINESE_FILLER.sub("", FILLER_ADVERB.sub("", text))
+    result = INTENSIFIED_ADJECTIVE.sub(replace_filler, result)
     result = COORDINATED_FILLER.sub(r"\g<head>", result)
     for _ in range(MAX_ADJACENT_FILLER_COUNT):
         result, replacement_count = LEADING_FILLER.subn(replace_filler, result)
@@ -89,4 +126,4 @@ def remove_filler(text: str) -> str:
 
 
 def count_filler(text: str) -> int:
-    return len(LEADING_FILLER.findall(text))
+    return len(SCORED_FILLER.findall(text))

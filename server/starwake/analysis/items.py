@@ -17,7 +17,7 @@ from starwake.analysis.text import (
     get_comparison_key,
     split_sentences,
 )
-from starwake.analysis.wording import ACTION_VERB, INSTRUCTION, NOTICE
+from starwake.analysis.wording import ACTION_VERB, INSTRUCTION, NOTICE, is_only_praise
 
 MAX_ITEM_LENGTH = 160
 MAX_LISTING_ROW_COUNT = 30
@@ -54,7 +54,24 @@ LIMITATION = re.compile(
     re.I,
 )
 CROSS_REFERENCE = re.compile(r"\b(?:the|listed|shown|described|see) (?:above|below)\b", re.I)
-REMARKS = (BENCHMARK_RESULT, LIMITATION, CROSS_REFERENCE)
+LESSON = re.compile(r"^(?:lesson|chapter|week|day|unit|module) \d|^第.{1,3}[章课周]", re.I)
+# Capitals mark a step of an outline, unless every word can be an initialism, as in "REST API".
+CAPITALIZED_LABEL = re.compile(r"^(?=[A-Z ]+:)[A-Z ]*\b(?:THE|THIS|IT|YOUR?|WHY|WHAT|HOW|STEP)\b")
+REQUIREMENT = re.compile(r"^[\w.]+ \d[\d.]*\+?(?: or [\w. +]+)?\.?$|\([Pp]orts? \d+")
+PRICE = re.compile(r"^[^:]*\b(?:free forever|forever free|free (?:trial|tier|plan))\b", re.I)
+REMARKS = (
+    BENCHMARK_RESULT,
+    LIMITATION,
+    CROSS_REFERENCE,
+    LESSON,
+    CAPITALIZED_LABEL,
+    REQUIREMENT,
+    PRICE,
+)
+EDITION_LABEL = re.compile(
+    r"(?:\S+ )?(?:cloud|local|self-host(?:ed|ing)|community|free|pro|enterprise|edition|plan):",
+    re.I,
+)
 DANGLING_END = re.compile(r",? (?:and|or|including|such as):?$")
 COMMAND_ARGUMENT = re.compile(r" \[[^\[\]]*\]")
 DETAIL_COLUMN = compile_phrases(
@@ -221,7 +238,11 @@ def format_item(text: str) -> str:
     text = FOOTNOTE.sub("", ITEM_MARKER.sub("", text))
     if EMPTY_PHRASE.match(text) or URL.search(text) or NOTICE.search(text):
         return ""
-    if API_ENTRY.match(text) or any(pattern.search(text) for pattern in REMARKS):
+    if (
+        API_ENTRY.match(text)
+        or is_only_praise(text)
+        or any(pattern.search(text) for pattern in REMARKS)
+    ):
         return ""
     if INSTRUCTION.search(text) or COMMAND_LINE.search(text) or not any(map(str.isalpha, text)):
         return ""
@@ -229,7 +250,10 @@ def format_item(text: str) -> str:
 
 
 def format_items(texts: Iterable[str]) -> list[str]:
-    return [item for item in map(format_item, texts) if item]
+    """Format `texts`, unless most of them name the editions or plans of the product."""
+    items = [item for item in map(format_item, texts) if item]
+    edition_count = sum(bool(EDITION_LABEL.match(item)) for item in items)
+    return [] if edition_count > 1 and edition_count * 2 > len(items) else items
 
 
 def collect_items(groups: Iterable[list[str]], min_count: int, max_count: int) -> list[str]:

@@ -31,7 +31,7 @@ SELF_REFERENCE = re.compile(
 APPOSITION = re.compile(r"(?!(?:for|on|in|with|and|to|by)\b)\w\S* (?!(?:for|of|and|to)\b)\w")
 TITLE = re.compile(r"[A-Z\d]\S*(?: \S+){4}")
 GREETING = re.compile(r"(?:welcome to|introducing|meet|it['’]s(?= an? )) |欢迎来到", re.I)
-CONTAINER_VERB = re.compile(r"^(?:contains|hosts|holds) ")
+CONTAINER_VERB = re.compile(r"^(?:contains|consists of|hosts|holds) ")
 PROPER_NAME = re.compile(r"(?:The )?[A-Z\d]\S*(?: (?:by |for )?[A-Z\d]\S*){0,4}$|\S+$")
 CLAUSE_START = re.compile(r"[,:] | ?[—–] ?")
 VERB_START = re.compile(

@@ -18,10 +18,9 @@ from starwake.analysis.text import (
     split_sentences,
 )
 from starwake.analysis.wording import (
-    INSTRUCTION,
     NOTICE,
     PRODUCT_NOUN,
-    SLOGAN,
+    adds_information,
     count_specific_words,
     is_statement,
 )
@@ -44,9 +43,13 @@ LINK_ASIDE = re.compile(
     rf" ?[(（\[][^()（）\[\]]{{0,60}}?{URL.pattern}[^()（）\[\]]{{0,60}}[)）\]]", re.I
 )
 BRACKETED_TAG = re.compile(r"^(?:\[[^\[\]]{1,40}\]|【[^【】]{1,40}】) ?(?=\w)| \[[^\[\]]{1,60}\]$")
-REPOSITORY_ASIDE = re.compile(r" \((?:main|official|read-only) (?:repo|repository|mirror)\)", re.I)
+# "Small, quick and free - A CSV parser"
+ADJECTIVE_TAGLINE = re.compile(r"^\w+, \w+,? (?:and|&) (?:\w+ )?\w+ [-—–] (?=(?:an?|the) )", re.I)
+REPOSITORY_ASIDE = re.compile(
+    r" \((?:main|official|read-only) (?:repo|repository|mirror)\)| star if you [\w ]+\W*$", re.I
+)
 POINTER_END = re.compile(
-    r"(?:[:：>→]|(?:\bat|\bto|\bon|here|\bsee|\bvia|\bfrom|\bof|\bin|\bfor))\W*$", re.I
+    r"(?:[:：>→]|(?:\bat|\bto|\bon|here|\bsee|\bvia|\bfrom|\bof|\bby|\bin|\bfor))\W*$", re.I
 )
 CLAUSE_BOUNDARY = re.compile(r"[，；;]|, | [-—–]+ ")
 OPAQUE_TOKEN = re.compile(r"\b[A-Za-z0-9]{32,}\b")  # A wallet address or a hash.
@@ -92,6 +95,7 @@ def extract_sentences(text: str, name: ProjectName) -> list[str]:
     """Split cleaned `text` into sentences without links, notices, filler or a leading name."""
     text = URL.sub(lambda match: f" {match.group()} ", text) if "://" in text else text
     text = BRACKETED_TAG.sub("", OPAQUE_TOKEN.sub("", REPOSITORY_ASIDE.sub("", text)))
+    text = ADJECTIVE_TAGLINE.sub("", text)
     sentences = []
     for segment in SEGMENT_BOUNDARY.split(normalize_spaces(text)):
         for mixed_sentence in split_sentences(segment):
@@ -124,7 +128,7 @@ def join_sentences(sentences: Sequence[str]) -> str:
         if count_words(summary) >= SUFFICIENT_WORD_COUNT or not summary:
             break
         is_repeated = get_comparison_key(sentence) in get_comparison_key(summary)
-        if is_repeated or SLOGAN.search(sentence) or INSTRUCTION.search(sentence):
+        if is_repeated or not adds_information(sentence):
             continue
         separator = "" if summary.endswith("。") else " "
         if len(summary + separator + sentence) > MAX_SUMMARY_LENGTH:

@@ -15,10 +15,11 @@ from starwake.analysis.wording import (
     ACTION_VERB,
     INSTRUCTION,
     PRODUCT_NOUN,
-    SLOGAN,
     count_specific_words,
+    get_specific_words,
     is_notice,
     is_noun_phrase,
+    is_slogan,
     is_statement,
 )
 
@@ -26,6 +27,8 @@ MAX_DESCRIPTION_LENGTH = 1000
 MAX_OPENING_PARAGRAPH_COUNT = 12
 MAX_CANDIDATE_COUNT = 3
 MIN_README_STATEMENT_WORDS = 4
+MAX_BRIEF_WORDS = 4
+MIN_ADDED_WORDS = 3
 
 NOT_READ_SUMMARY = (
     "Its description does not say what it does, and its README has not been read yet."
@@ -34,6 +37,7 @@ NO_DESCRIPTION_SUMMARY = "It has no description, and its README has not been rea
 UNDESCRIBED_SUMMARY = "Neither its description nor its README says what it does."
 
 ADJECTIVE_LIST = re.compile(r"[\w-]+, [\w-]+,? ")
+LEADING_ADVERB = re.compile(r"^(?:Now|Today),? ")
 CONTINUATION = re.compile(
     r"(?:[\w-]+s|built|based|powered|written|made|free|no|with|and|all|now|available|compatible) ",
     re.I,
@@ -42,6 +46,7 @@ CONTINUATION = re.compile(
 
 class SummarySource(Enum):
     DESCRIPTION = auto()
+    BRIEF_DESCRIPTION = auto()  # The description, completed from the README.
     README = auto()
     SLOGAN = auto()  # The description, for lack of anything that says more.
     NONE = auto()
@@ -62,7 +67,7 @@ def summarize_statements(sentences: list[str], name: ProjectName) -> str:
     if ADJECTIVE_LIST.match(first) and not PRODUCT_NOUN.search(first):
         first = next(filter(is_noun_phrase, statements), first)
     index = sentences.index(first)
-    is_continuation = index == 1 and CONTINUATION.match(first) and not SLOGAN.search(sentences[0])
+    is_continuation = index == 1 and CONTINUATION.match(first) and not is_slogan(sentences[0])
     return join_sentences(sentences[0 if is_continuation else index :])
 
 
@@ -97,11 +102,22 @@ def iterate_readme_statements(
             yield text, sentences
 
 
+def find_later_statement(outline: Outline, name: ProjectName) -> str:
+    """Return a statement about the project that follows a paragraph's opening sentence."""
+    for text in iterate_opening_texts(outline, name):
+        for sentence in split_sentences(text)[1:MAX_CANDIDATE_COUNT]:
+            clause = LEADING_ADVERB.sub("", sentence)
+            sentences = extract_sentences(clause, name) if name.is_subject_of(clause) else []
+            if sentences and is_statement(sentences[0], name.words):
+                return join_sentences(sentences)
+    return ""
+
+
 def find_readme_statement(outline: Outline, name: ProjectName) -> str:
     """Return the first statement, unless a definition ("Acme is a…") follows closely."""
     candidates = list(islice(iterate_readme_statements(outline, name), MAX_CANDIDATE_COUNT))
     if not candidates:
-        return ""
+        return find_later_statement(outline, name)
     definitions = (sentences for text, sentences in candidates if name.is_defined_by(text))
     return join_sentences(next(definitions, candidates[0][1]))
 
@@ -143,6 +159,20 @@ def read_description(description: str | None, name: ProjectName) -> list[str]:
     return extract_sentences(text, name)
 
 
+def complete_summary(text: str, readme_statement: str) -> str:
+    """Return a fuller summary if `text` is brief and `readme_statement` adds to it, or else ""."""
+    if count_specific_words(text, frozenset()) > MAX_BRIEF_WORDS:
+        return ""
+    words, readme_words = get_specific_words(text), get_specific_words(readme_statement)
+    if len(readme_words - words) < MIN_ADDED_WORDS:
+        return ""
+    if len(words & readme_words) * 2 >= len(words) and is_noun_phrase(readme_statement):
+        return readme_statement
+    if count_words(text) < MIN_README_STATEMENT_WORDS:
+        return join_sentences([text, *split_sentences(readme_statement)[:1]])
+    return ""
+
+
 def build_summary(
     facts: RepositoryFacts,
     name: ProjectName,
@@ -151,12 +181,14 @@ def build_summary(
     readme_tagline: str,
 ) -> Summary:
     text = summarize_statements(description, name)
-    if text and (count_words(text) >= MIN_README_STATEMENT_WORDS or not readme_statement):
+    if text and readme_statement and (completed := complete_summary(text, readme_statement)):
+        return Summary(completed, SummarySource.BRIEF_DESCRIPTION)
+    if text:
         return Summary(text, SummarySource.DESCRIPTION)
     if readme_statement:
         return Summary(readme_statement, SummarySource.README)
     sentences = [sentence for sentence in description if is_informative(sentence, name)]
-    sentences.sort(key=lambda sentence: SLOGAN.search(sentence) is not None)
+    sentences.sort(key=is_slogan)
     if sentences and (text := join_sentences(sentences)):
         return Summary(text, SummarySource.SLOGAN)
     if readme_tagline:

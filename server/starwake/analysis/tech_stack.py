@@ -6,14 +6,11 @@ from collections.abc import Iterable, Mapping
 
 from starwake.analysis import technologies
 from starwake.analysis.manifests import parse_manifests
-from starwake.analysis.project_name import ProjectName
 from starwake.analysis.types import RepositoryFacts
 
 MAX_STACK_SIZE = 12
 MAX_LANGUAGE_COUNT = 3
-MIN_STACK_SIZE = 4  # A shorter stack is filled with dependencies that are not well known.
 BUILD_LANGUAGES = frozenset({"Dockerfile", "Makefile", "CMake", "Batchfile", "Shell", "Procfile"})
-PACKAGE_NAME = re.compile(r"[\w@][\w./-]{0,39}")
 
 
 def compile_globs(globs: str) -> re.Pattern[str]:
@@ -27,20 +24,12 @@ def compile_table(table: Mapping[str, str]) -> dict[str, re.Pattern[str]]:
 FRAMEWORKS = compile_table(technologies.FRAMEWORKS)
 LIBRARIES = compile_table(technologies.LIBRARIES)
 ROOT_FILE_TECHNOLOGIES = compile_table(technologies.ROOT_FILE_TECHNOLOGIES)
-TOOLING = compile_globs(technologies.TOOLING)
-WELL_KNOWN = compile_globs(" ".join((technologies.FRAMEWORKS | technologies.LIBRARIES).values()))
 
 
 def find_technologies(table: Mapping[str, re.Pattern[str]], names: list[str]) -> list[str]:
     if not names:
         return []
     return [technology for technology, pattern in table.items() if any(map(pattern.match, names))]
-
-
-def get_package_label(dependency: str) -> str:
-    """Drop the Maven group, or the host and owner of a Go module."""
-    is_go_module = "." in dependency.partition("/")[0] and "/" in dependency
-    return dependency.rpartition("/" if is_go_module else ":")[2]
 
 
 def remove_duplicates(names: Iterable[str]) -> list[str]:
@@ -54,7 +43,6 @@ def build_tech_stack(facts: RepositoryFacts) -> list[str]:
     """Return the main language, then frameworks, libraries, other languages and build tools."""
     manifests = parse_manifests(facts.manifests)
     runtime = [name for manifest in manifests.values() for name in manifest.runtime_dependencies]
-    runtime = [name for name in runtime if not TOOLING.match(name)]
     languages = remove_duplicates(filter(None, [facts.language, *facts.languages])) or [
         technologies.MANIFEST_PLATFORMS[filename] for filename in manifests
     ]
@@ -82,12 +70,4 @@ def build_tech_stack(facts: RepositoryFacts) -> list[str]:
             *find_technologies(ROOT_FILE_TECHNOLOGIES, list(facts.root_files)),
         ]
     )
-    if len(stack) >= MIN_STACK_SIZE or not runtime:
-        return stack[:MAX_STACK_SIZE]
-    project_name = ProjectName(facts.full_name)
-    other_labels = [
-        label
-        for label in (get_package_label(name) for name in runtime if not WELL_KNOWN.match(name))
-        if PACKAGE_NAME.fullmatch(label) and not project_name.matches(label.partition("/")[0])
-    ]
-    return remove_duplicates(stack + other_labels)[:MIN_STACK_SIZE]
+    return stack[:MAX_STACK_SIZE]

@@ -61,6 +61,7 @@ LIBRARIES = {
     "Textual": "textual",
     "Ink": "ink",
     "egui": "egui eframe",
+    "GPUI": "gpui",
     "Three.js": "three",
     "MCP": "mcp fastmcp rmcp @modelcontextprotocol/* github.com/modelcontextprotocol/* */mcp-go",
     "OpenAI SDK": "openai async-openai github.com/openai/* */go-openai",
@@ -136,17 +137,6 @@ LIBRARIES = {
     "Dio": "dio",
     "Guzzle": "guzzlehttp/guzzle",
 }
-
-# Lint, test, documentation and packaging tools, and compatibility shims.
-TOOLING = """
-    *lint* *test* *mock* *prettier* *coverage* *assert* *junit* *jest* @types/* types-* *-stubs
-    typescript tslib tsx ts-node ruff black isort flake8* mypy* pyright pre-commit tox nox
-    hypothesis mocha chai cypress @playwright/* husky @biomejs/* *phpunit* *phpstan* *ginkgo *gomega
-    */go-cmp criterion insta sphinx* mkdocs* setuptools* wheel pip build twine typing-* *polyfill*
-    *lombok golang.org/x/* importlib-* exceptiongroup tomli colorama packaging six @babel/* babel-*
-    *webpack* *-loader esbuild vite rollup postcss* bandit *dotenv* certifi cc cupertino_icons
-    path_provider flutter_localizations gulp* grunt* del rimraf react-dom *-parent
-"""
 
 ROOT_FILE_TECHNOLOGIES = {
     "Tauri": "src-tauri/",

@@ -55,6 +55,11 @@ CLAUSE_BOUNDARY = re.compile(
     r"|built|based|powered|designed|written|made|and (?:it|its|is|you|a|an|the))\b)"
     r"| (?=(?:such as|including|so that|so you|while|without|powered by|built (?:on|with))\b)"
 )
+# A cut before one of these loses a qualifier, which is better than an unfinished sentence.
+QUALIFIER_BOUNDARY = re.compile(
+    r",? (?:as well as|along with|and also|(?<!\bso )(?<!\bsuch )that|which|designed (?:to|for)) "
+    r"|(?<=[a-z]s)(?<!ates)(?<!works)(?<!acts) with (?=[a-z][^,]{0,30}, )"  # A list of extras.
+)
 DANGLING_WORDS = re.compile(
     r"(?:[ ,]+(?:a|an|the|and|or|of|to|for|with|in|on|at|by|from|that|which|as|is|are|via|its"
     r"|your|into|like|&|\+))+$",
@@ -63,7 +68,8 @@ DANGLING_WORDS = re.compile(
 EDGE_PUNCTUATION = " ,;:|·•*=~—–-→，、；：｜"
 BRACKET_PAIRS = {"(": ")", "（": "）", "[": "]", "“": "”", "「": "」", "【": "】"}
 QUOTATION = re.compile(r'^["“「]([^"“”「」]*)["”」][.。]?$')
-MIN_CLAUSE_FRACTION = 0.4
+# Each boundary, in order of preference, with the least fraction of the limit that a cut must keep.
+CUT_BOUNDARIES = [(CLAUSE_BOUNDARY, 0.4), (QUALIFIER_BOUNDARY, 0.45)]
 
 
 def remove_decoration(match: re.Match[str]) -> str:
@@ -126,14 +132,14 @@ def shorten_text(text: str, max_length: int) -> str:
         text = PARENTHETICAL.sub("", text)
     if len(text) <= max_length:
         return text
-    min_length = max_length * MIN_CLAUSE_FRACTION
-    clause_ends = [
-        match.start()
-        for match in CLAUSE_BOUNDARY.finditer(text, 0, max_length + 20)
-        if min_length <= match.start() <= max_length
-    ]
-    if clause_ends:
-        return DANGLING_WORDS.sub("", remove_unclosed_bracket(text[: clause_ends[-1]]))
+    for boundary, min_fraction in CUT_BOUNDARIES:
+        clause_ends = [
+            match.start()
+            for match in boundary.finditer(text, 0, max_length + 20)
+            if max_length * min_fraction <= match.start() <= max_length
+        ]
+        if clause_ends:
+            return DANGLING_WORDS.sub("", remove_unclosed_bracket(text[: clause_ends[-1]]))
     head = text[:max_length]
     cut_index = max(head.rfind(", "), head.rfind("、"))
     if cut_index < max_length * 0.7:

@@ -125,16 +125,16 @@ def score_pain(facts: RepositoryFacts, presentation: Presentation) -> list[Part]
         ("use cases", 1.0, bool(presentation.deep_dive.use_cases)),
     ]
     passed, failed = score_checklist(checks, "States", "Could not find")
-    has_statement = presentation.summary.source in {SummarySource.DESCRIPTION, SummarySource.README}
+    has_statement = presentation.summary.source not in {SummarySource.SLOGAN, SummarySource.NONE}
     return [Part(float(has_statement)), passed, demand, failed]
 
 
 def score_description(summary: Summary) -> Part:
     """Return up to 1 point, for the caller to weight."""
-    if summary.source is SummarySource.DESCRIPTION:
-        if count_words(summary.text) < 6:
-            return Part(0.7, "The description is brief but names what it is")
+    if summary.source is SummarySource.DESCRIPTION and count_words(summary.text) >= 6:
         return Part(1, "The description says what it does")
+    if summary.source in {SummarySource.DESCRIPTION, SummarySource.BRIEF_DESCRIPTION}:
+        return Part(0.7, "The description is brief but names what it is")
     if summary.source is SummarySource.SLOGAN:
         return Part(0.3, "The description says little about what it does")
     return Part(0, "No description that says what it does")

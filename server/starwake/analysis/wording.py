@@ -94,6 +94,33 @@ SLOGAN = compile_phrases(
     nothing you, why""",
     r"[?？]$, 集大成",
 )
+# A whole sentence that promises a benefit. Any product noun in it is the reader's, or a boast.
+PROMISE = re.compile(
+    join_phrases(
+        r"""(?:supercharge|turbocharge|unleash|elevate|level up|towards?)\b,
+        giv(?:es?|ing) (?:\S+ ){1,4}(?:eyes|ears|hands|wings|a (?:brain|soul))\b,
+        (?:(?:\S+ ){1,4}(?:to|that) )?mak(?:es?|ing) (?:your|you) (?:\S+ ){0,3}
+            ?(?:smarter|better|great|awesome|shine|fun|happy|magical)\W*$,
+        your (?:own|next|new|favou?rite)(?: \S+){1,3}$, (?:less|fewer) \w+\W+more \w+\W*$,
+        the (?:only|last) (?:\S+ ){1,3}you(?:\S+| will)? (?:ever )?need\W*$"""
+    )
+    + "[^:—–]*$",
+    re.I,
+)
+# After the first sentence: an aside, a credit, a comparison, a version, a chant ("Try it"), or
+# what is left of a link.
+REMARK = re.compile(
+    r"(?:if|we|i|as \w+ (?:to \w+ )?as|and it|(?:built |made |written )?by|v?\d+\.\d+\.\d+)\b"
+    r"|\w+ it(?: \w+){0,2}\W*$|your \w+, |it['’]s \w+\W*$|(?:\w+ ){1,3}(?:at|by)\W*$",
+    re.I,
+)
+# A sentence of only these words states no fact.
+EVALUATIVE_WORDS = frozenset(
+    WORD.findall(
+        """simple easy fast quick lean light lightweight clean modern powerful beautiful elegant
+        flexible reliable friendly user use to yet but very just forever fun smart intuitive"""
+    )
+)
 # Words that say only that this is a repository.
 GENERIC_WORDS = frozenset(
     WORD.findall(
@@ -113,6 +140,25 @@ MIN_STATEMENT_WORDS = 7
 
 def is_notice(sentence: str) -> bool:
     return NOTICE.search(sentence) is not None
+
+
+def get_specific_words(text: str) -> set[str]:
+    return set(WORD.findall(text.casefold())) - GENERIC_WORDS
+
+
+def is_only_praise(sentence: str) -> bool:
+    words = get_specific_words(sentence)
+    return bool(words) and words <= EVALUATIVE_WORDS and sentence.isascii()
+
+
+def is_slogan(sentence: str) -> bool:
+    return bool(PROMISE.match(sentence) or SLOGAN.search(sentence))
+
+
+def adds_information(sentence: str) -> bool:
+    """Return whether `sentence` is worth appending to the first sentence of a summary."""
+    is_aside = REMARK.match(sentence) or INSTRUCTION.search(sentence)
+    return not (is_aside or is_slogan(sentence) or is_only_praise(sentence))
 
 
 def count_specific_words(sentence: str, name_words: frozenset[str]) -> int:
@@ -146,11 +192,13 @@ def is_statement(sentence: str, name_words: frozenset[str]) -> bool:
     """Return whether `sentence` says what kind of thing the project is, or what it does."""
     if sentence.endswith(("?", "？")) or not count_specific_words(sentence, name_words):
         return False
+    if PROMISE.match(sentence):
+        return False
     word_count = count_specific_words(sentence, frozenset())
-    is_slogan = SLOGAN.search(sentence)
+    has_slogan = SLOGAN.search(sentence)
     if PRODUCT_NOUN.search(sentence):
-        return word_count >= (MIN_STATEMENT_WORDS if is_slogan else 2)
-    if is_slogan:
+        return word_count >= (MIN_STATEMENT_WORDS if has_slogan else 2)
+    if has_slogan:
         return False
     if ACTION_VERB.match(sentence) or PURPOSE.search(sentence):
         return word_count >= 3

@@ -50,6 +50,7 @@ def test_name_is_removed_before_a_verb(subject):
         " (see https://example.com)",
         ". Docs: www.example.com",
         ". Please star us!",
+        " ⭐ Star if you find it useful",
         ". Feel free to contribute.",
         ". Install with pip install quill.",
         " (main repository)",
