@@ -17,7 +17,9 @@ async function requestWithDeadline(options, signal) {
     abort();
   }
   try {
-    return await axios.request({...options, signal: controller.signal,
+    return await axios.request({
+      ...options,
+      signal: controller.signal,
       timeout: REQUEST_TIMEOUT_MS,
       transitional: {clarifyTimeoutError: true},
     });

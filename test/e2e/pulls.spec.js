@@ -5,7 +5,11 @@ const {getButton} = require('./support/sign_in');
 const PAGEFOLD = 'acme/pagefold';
 const COMMENT = 'Should this come from the settings?';
 
-test('a review request goes from the inbox through a line comment and an approval to a merge', async ({app, page, github}) => {
+test('a review request goes from the inbox through a line comment and an approval to a merge', async ({
+  app,
+  page,
+  github,
+}) => {
   const pull = github.getPullRequest(PAGEFOLD, 482);
   await app.open({token: TEST_TOKENS.main});
   await app.navigate('InboxTab');
@@ -13,7 +17,10 @@ test('a review request goes from the inbox through a line comment and an approva
   await expect(page.getByText('Awaiting review')).toBeAttached();
 
   await page.getByRole('tab', {name: 'Files'}).click();
-  await page.getByRole('button', {name: /^Added line 18:/}).first().click();
+  await page
+    .getByRole('button', {name: /^Added line 18:/})
+    .first()
+    .click();
   await getButton(page, 'Comment').click();
   await page.getByLabel('Your comment').fill(COMMENT);
   await getButton(page, 'Add to review').click();
@@ -34,8 +41,13 @@ test('a review request goes from the inbox through a line comment and an approva
     side: 'RIGHT',
     comments: [{author: MAIN_LOGIN, body: COMMENT}],
   });
-  expect(pull.reviews.at(-1)).toMatchObject({author: MAIN_LOGIN, state: 'APPROVED'});
+  expect(pull.reviews.at(-1)).toMatchObject({
+    author: MAIN_LOGIN,
+    state: 'APPROVED',
+  });
   expect(pull).toMatchObject({mergedBy: MAIN_LOGIN, requestedReviewers: []});
   expect(github.listCommits(PAGEFOLD)[0].parents).toContain(pull.headSha);
-  expect(github.listNotifications().find(({title}) => title === pull.title)).toMatchObject({isUnread: false});
+  expect(
+    github.listNotifications().find(({title}) => title === pull.title),
+  ).toMatchObject({isUnread: false});
 });

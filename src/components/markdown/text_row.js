@@ -26,7 +26,10 @@ export const INLINE_RENDERERS = {a: LinkRenderer, img: ImageRenderer};
 
 // The engine has no size relative to the parent's, so code in a heading is `samp`, which sets none.
 function markAsHeadingCode(piece) {
-  return {...piece, marks: piece.marks.map(mark => (mark === 'code' ? 'samp' : mark))};
+  return {
+    ...piece,
+    marks: piece.marks.map(mark => (mark === 'code' ? 'samp' : mark)),
+  };
 }
 
 /** A paragraph or heading. */
@@ -39,7 +42,10 @@ export default function TextRow({row, isInCell}) {
       isInCell && tag === 'p' && 'cell',
       frames.some(({kind, alert}) => kind === 'quote' && !alert) && 'quoted',
     ].filter(Boolean);
-    const content = renderPieces(tag === 'p' ? pieces : pieces.map(markAsHeadingCode), {showsImages: true});
+    const content = renderPieces(
+      tag === 'p' ? pieces : pieces.map(markAsHeadingCode),
+      {showsImages: true},
+    );
     return {
       html: `<${tag} class="${classNames.join(' ')}">${content}</${tag}>`,
     };
