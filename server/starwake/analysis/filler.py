@@ -47,7 +47,7 @@ FILLER_ADVERB = re.compile(
     r"(?<=\w) (?:seamlessly|effortlessly|beautifully|with ease)\b(?! and)"
     r"|(?:^|(?<=: ))(?:seamlessly|effortlessly) (?!and)"
     r"|(?:^|(?<=\byou )|(?<=\bto )|(?<=\bcan ))(?:quickly and )?easily (?:and (?=\w+ly )|(?!and|&))"
-    rf"|,? with (?:great|{PRAISE}) \w+(?=[.!]?$)",
+    rf"|,? with (?:great|{PRAISE}) \w+(?: (?!and|for)\w+)?(?=[.!]?$)",
     re.I,
 )
 

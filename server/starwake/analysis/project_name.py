@@ -3,7 +3,7 @@
 import re
 
 from starwake.analysis.text import WORD, count_words, get_comparison_key
-from starwake.analysis.wording import PRODUCT_NOUN
+from starwake.analysis.wording import PRODUCT_NOUN, is_noun_phrase
 
 # Each expression captures a subject and ends where the part worth keeping starts.
 DEFINITION = re.compile(
@@ -21,6 +21,11 @@ QUALIFIED_LABEL = re.compile(
 PREDICATE = re.compile(
     r"(?P<subject>.{1,40}?)(?: \([^()]{1,80}\))? (?:is |是 ?|"
     r"(?=(?!(?:was|has|as|its|this|plus)\b)[a-z]+s (?!(?:for|and|of|in|by)\b)))"
+)
+# A product name that differs from the repository's: "Acme Studio - A parser".
+OTHER_NAME_LABEL = re.compile(
+    r"(?!(?i:deprecated|archived|unmaintained|obsolete))"
+    r"[\w.+-]+(?: [A-Z][\w.+-]*)?(?:[:,]| [-–—]) (?=[Aa]n? )"
 )
 SELF_REFERENCE = re.compile(
     r"(?:this|the) (?:repo|repository|project|package|library|application|app|tool|plugin"
@@ -91,6 +96,11 @@ class ProjectName:
                     remainder = CONTAINER_VERB.sub("", remainder)
                 if count_words(remainder) >= MIN_REMAINDER_WORDS:
                     return self.remove_prefix(remainder) if pattern is LABEL else remainder
+        label = OTHER_NAME_LABEL.match(sentence)
+        if label and not PRODUCT_NOUN.search(label.group()):
+            remainder = sentence[label.end() :]
+            if is_noun_phrase(remainder):
+                return remainder
         first_word, _, remainder = sentence.partition(" ")
         is_apposition = get_comparison_key(first_word) == self.key and APPOSITION.match(remainder)
         can_stand_alone = PRODUCT_NOUN.search(remainder) or TITLE.match(remainder)

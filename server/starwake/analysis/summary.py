@@ -164,7 +164,7 @@ def complete_summary(text: str, readme_statement: str) -> str:
     if count_specific_words(text, frozenset()) > MAX_BRIEF_WORDS:
         return ""
     words, readme_words = get_specific_words(text), get_specific_words(readme_statement)
-    if len(readme_words - words) < MIN_ADDED_WORDS:
+    if len(readme_words - words) < MIN_ADDED_WORDS or readme_statement.endswith("…"):
         return ""
     if len(words & readme_words) * 2 >= len(words) and is_noun_phrase(readme_statement):
         return readme_statement

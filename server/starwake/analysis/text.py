@@ -49,7 +49,7 @@ SENTENCE_BOUNDARY = re.compile(
 PARENTHETICAL = re.compile(r" \([^()]*\)(?!\w)|（[^（）]*）")
 # A cut before one of these leaves a complete phrase.
 CLAUSE_BOUNDARY = re.compile(
-    r"[;；，]| ?[—–]+ | - |—|: |：| \("
+    r"[;；，]| ?[—–]+ | --? |—|: |：| \("
     r"|, (?=(?:provid|enabl|mak|allow|offer|support|featur|bring|giv|lett|help|us|combin)ing )"
     r"|, (?=(?:which|where|with|without|while|so|but|plus|from|such as|all|then|no"
     r"|built|based|powered|designed|written|made|and (?:it|its|is|you|a|an|the))\b)"

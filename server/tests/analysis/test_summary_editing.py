@@ -78,6 +78,7 @@ def test_praise_and_intensifiers_are_removed(description, expected):
         "A tool to print recipes more easily than a browser.",
         "A linter that finds dead code in recipes.",
         "Give your agent a cookbook: search, scale and print recipes.",
+        "Deprecated: a recipe parser for Go.",
         "A recipe parser. Supports Markdown and YAML.",
     ],
 )
@@ -122,3 +123,13 @@ def test_description_of_three_words_is_continued_from_the_readme():
 def test_completed_description_still_counts_as_a_description():
     analysis = analyze_readme(STATEMENT, description="Recipe app")
     assert "The description is brief but names what it is" in analysis.evidence["clarity"]
+
+
+@pytest.mark.parametrize("label", ["Inkwell -", "Inkwell Studio:", "Inkwell,"])
+def test_product_name_that_differs_from_the_repository_is_removed(label):
+    assert summarize_description(f"{label} {STATEMENT}") == STATEMENT
+
+
+def test_brief_description_is_kept_over_a_statement_that_must_be_cut():
+    readme = "A recipe generator of " + "illustrated " * 20
+    assert analyze_readme(readme, description="A recipe generator").summary == "A recipe generator."
