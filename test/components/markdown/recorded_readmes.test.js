@@ -14,6 +14,10 @@ import {setUpTestServers} from '../../support/test_servers';
 const LEAKED_MARKUP =
   /<\/?(a|b|br|details|div|h\d|img|p|picture|span|sub|summary|table|td)\b[^>]*>|<!--|\]\(http|!\[|\[![A-Z]+\]|&(amp|nbsp|lt);|```|\|-{3}/;
 const OPEN_FOLDS = {isFoldOpen: () => true};
+// The app mounts only nearby rows, so a long README is rendered a window at a time.
+const WINDOW_ROW_COUNT = 40;
+// The longest has about 2,000 table rows.
+const RENDER_TIMEOUT_MS = 10 * 60 * 1000;
 const servers = setUpTestServers();
 
 // GitHub supplies the HTML of a README in another format; plain text stands in for it.
@@ -61,22 +65,35 @@ describe.each(listReadmes(process.env.SAMPLE_DATA_DIR))(
       expect(prose.filter(text => LEAKED_MARKUP.test(text))).toEqual([]);
     });
 
-    test('renders every row', async () => {
-      const context = createContext();
-      const rows = [...generateDocumentRows(content, context)];
-      await renderComponent(
-        servers,
-        <DocumentProvider parsedDocument={{rows, context}} folds={OPEN_FOLDS}>
-          <View testID="rows">
-            <WidthContext value={350}>
-              <DocumentRows rows={rows} />
-            </WidthContext>
-          </View>
-        </DocumentProvider>,
-      );
-      expect(screen.getByTestId('rows').children[0].children).toHaveLength(
-        rows.length,
-      );
-    });
+    test(
+      'renders every row',
+      async () => {
+        const context = createContext();
+        const rows = [...generateDocumentRows(content, context)];
+        let renderedCount = 0;
+
+        for (let start = 0; start < rows.length; start += WINDOW_ROW_COUNT) {
+          const windowRows = rows.slice(start, start + WINDOW_ROW_COUNT);
+          await renderComponent(
+            servers,
+            <DocumentProvider
+              parsedDocument={{rows, context}}
+              folds={OPEN_FOLDS}>
+              <View testID="rows">
+                <WidthContext value={350}>
+                  <DocumentRows rows={windowRows} />
+                </WidthContext>
+              </View>
+            </DocumentProvider>,
+          );
+          renderedCount +=
+            screen.getByTestId('rows').children[0].children.length;
+          screen.unmount();
+        }
+
+        expect(renderedCount).toBe(rows.length);
+      },
+      RENDER_TIMEOUT_MS,
+    );
   },
 );
