@@ -49,8 +49,10 @@ REPOSITORY_ASIDE = re.compile(
     r" \((?:main|official|read-only) (?:repo|repository|mirror)\)| star if you [\w ]+\W*$", re.I
 )
 POINTER_END = re.compile(
-    r"(?:[:：>→]|(?:\bat|\bto|\bon|here|\bsee|\bvia|\bfrom|\bof|\bby|\bin|\bfor))\W*$", re.I
+    r"(?:[:：>→]|here|\b(?:at|to|on|see|via|from|of|by|in|into|for))\W*$", re.I
 )
+# What remains when a link or a tag ended the sentence.
+DANGLING_END = re.compile(r" (?:(?:in|on|for|of) the|of)$")
 CLAUSE_BOUNDARY = re.compile(r"[，；;]|, | [-—–]+ ")
 OPAQUE_TOKEN = re.compile(r"\b[A-Za-z0-9]{32,}\b")  # A wallet address or a hash.
 
@@ -101,6 +103,7 @@ def extract_sentences(text: str, name: ProjectName) -> list[str]:
         for mixed_sentence in split_sentences(segment):
             for sentence in split_translations(mixed_sentence):
                 sentence = remove_notice(remove_links(sentence)).strip(EDGE_PUNCTUATION)
+                sentence = DANGLING_END.sub("", sentence)
                 sentences.append(remove_filler(name.remove_prefix(sentence)))
     return prefer_english(
         [text for text in sentences if count_specific_words(text, frozenset())], name

@@ -17,6 +17,7 @@ from starwake.analysis.wording import (
     PRODUCT_NOUN,
     count_specific_words,
     get_specific_words,
+    is_empty_claim,
     is_notice,
     is_noun_phrase,
     is_slogan,
@@ -140,7 +141,9 @@ def find_readme_tagline(outline: Outline, name: ProjectName) -> str:
 
 
 def is_informative(sentence: str, name: ProjectName) -> bool:
-    """Return whether `sentence` is more than a question or the project's name."""
+    """Return whether `sentence` is more than a question, a promise or the project's name."""
+    if is_empty_claim(sentence):
+        return False
     if sentence.endswith(("?", "？")) or count_specific_words(sentence, frozenset()) < 2:
         return False
     if count_words(sentence) > 2 and PRODUCT_NOUN.search(sentence):

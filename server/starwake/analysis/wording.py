@@ -107,6 +107,8 @@ PROMISE = re.compile(
     + "[^:—–]*$",
     re.I,
 )
+# The authors talking about themselves.
+FIRST_PERSON_OPENING = re.compile(r"(?:(?:[Bb]efore|[Ww]hen|[Aa]fter) )?(?:I|[Ww]e) ")
 # After the first sentence: an aside, a credit, a comparison, a version, a chant ("Try it"), or
 # what is left of a link.
 REMARK = re.compile(
@@ -151,6 +153,12 @@ def is_only_praise(sentence: str) -> bool:
     return bool(words) and words <= EVALUATIVE_WORDS and sentence.isascii()
 
 
+def is_empty_claim(sentence: str) -> bool:
+    """Return whether `sentence` is only a promise, or the authors' talk that names no product."""
+    is_talk = FIRST_PERSON_OPENING.match(sentence) and not PRODUCT_NOUN.search(sentence)
+    return bool(is_talk or PROMISE.match(sentence))
+
+
 def is_slogan(sentence: str) -> bool:
     return bool(PROMISE.match(sentence) or SLOGAN.search(sentence))
 
@@ -192,7 +200,7 @@ def is_statement(sentence: str, name_words: frozenset[str]) -> bool:
     """Return whether `sentence` says what kind of thing the project is, or what it does."""
     if sentence.endswith(("?", "？")) or not count_specific_words(sentence, name_words):
         return False
-    if PROMISE.match(sentence):
+    if is_empty_claim(sentence):
         return False
     word_count = count_specific_words(sentence, frozenset())
     has_slogan = SLOGAN.search(sentence)

@@ -24,8 +24,16 @@ def test_promise_gives_way_to_the_readme(promise):
     assert analyze_readme(readme, description=promise).summary == STATEMENT
 
 
-def test_promise_is_kept_when_nothing_says_more():
-    assert summarize_description(PROMISES[0]) == PROMISES[0]
+@pytest.mark.parametrize("description", [PROMISES[0], "We all cook together"])
+def test_promise_or_talk_alone_is_no_summary(description):
+    assert not analyze_facts(description=description).has_summary
+
+
+@pytest.mark.parametrize(
+    "description", ["A recipe manager of", "A recipe manager in the [kitchen]"]
+)
+def test_dangling_words_at_the_end_are_removed(description):
+    assert summarize_description(description) == "A recipe manager."
 
 
 def test_statement_is_found_after_the_opening_sentence_of_a_paragraph():
