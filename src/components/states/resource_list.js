@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useRefreshControl} from '../../hooks/use_refresh_control';
 import {useTheme} from '../../theme/use_theme';
@@ -51,9 +51,12 @@ function ResourceList({
   skeleton,
   relatedResources = [],
   listRef,
+  onLoad,
   ...listProps
 }) {
   const refreshControl = useRefreshControl(resource, ...relatedResources);
+  // Rows beyond the screen wait until the first screen has been painted.
+  const [isPainted, setIsPainted] = useState(false);
   const canLoadMore =
     resource.hasMore && !resource.isFetching && !resource.error;
   const needsMoreItems = canLoadMore && items.length < MINIMUM_ITEM_COUNT;
@@ -63,6 +66,11 @@ function ResourceList({
       resource.loadMore();
     }
   }, [resource, needsMoreItems]);
+
+  function handleLoad() {
+    requestAnimationFrame(() => setTimeout(() => setIsPainted(true)));
+    onLoad?.();
+  }
 
   function renderEmpty() {
     if (!resource.hasData) {
@@ -91,6 +99,8 @@ function ResourceList({
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         overrideProps={FIRST_DRAW}
+        drawDistance={isPainted ? undefined : 0}
+        onLoad={handleLoad}
         keyboardShouldPersistTaps="handled"
         {...listProps}
       />
