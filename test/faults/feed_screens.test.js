@@ -23,7 +23,7 @@ const FAULTS = [
   ['malformed JSON', (_, response) => response.type('json').end('{"items": [')],
 ];
 
-beforeEach(shortenRequestTimeout);
+beforeEach(() => shortenRequestTimeout());
 
 describe.each([{title: 'Trending'}, ...FEED_SCREENS])(
   '$title',

@@ -4,6 +4,7 @@ import {createTestStore} from '../support/create_test_store';
 import {GITHUB_SCREENS} from '../support/remote_screens';
 import {renderApp} from '../support/render_app';
 import {shortenRequestTimeout} from '../support/request_timeout';
+import {expectText} from '../support/screen_actions';
 import {setUpTestServers} from '../support/test_servers';
 
 const servers = setUpTestServers();
@@ -12,10 +13,6 @@ let services;
 
 function injectLastingFault(fault) {
   servers.github.injectFault({fault, times: Infinity});
-}
-
-async function expectText(text) {
-  expect(await screen.findAllByText(text, {exact: false})).not.toHaveLength(0);
 }
 
 beforeEach(async () => {

@@ -12,3 +12,8 @@ export async function typeInto(label, text) {
 export function waitForRoute(navigation, name) {
   return waitFor(() => expect(navigation.getCurrentRoute().name).toBe(name));
 }
+
+/** Waits until some element contains `text`. */
+export async function expectText(text) {
+  expect(await screen.findAllByText(text, {exact: false})).not.toHaveLength(0);
+}
