@@ -5,14 +5,36 @@ const {test: baseTest, expect} = require('../../e2e/support/fixtures');
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'screenshots');
 const RELAYOUT_DELAY_MS = 350;
 const PHONE = {width: 390, height: 844};
-const SMALL_PHONE = {width: 320, height: 844};
+const SMALL_PHONE = {width: 320, height: 568};
 const VARIANTS = [
   {name: 'light', colorScheme: 'light', viewport: PHONE},
   {name: 'dark', colorScheme: 'dark', viewport: PHONE},
   {name: '320', colorScheme: 'light', viewport: SMALL_PHONE},
+  {
+    name: 'large_text',
+    colorScheme: 'light',
+    viewport: PHONE,
+    hasLargeText: true,
+  },
 ];
 
-async function applyVariant(page, {colorScheme, viewport}) {
+// react-native-web ignores the system's text size. The exceptions repeat the
+// `allowFontScaling` and `maxFontSizeMultiplier` props, which do not reach the DOM.
+const LARGE_TEXT_CSS = `
+  .large-text {
+    text-size-adjust: 200%;
+    [role='tab'] {text-size-adjust: 140%}
+    a[role='tab'], h1[aria-level='1'], svg, [aria-hidden='true'] {text-size-adjust: 100%}
+  }`;
+
+async function applyVariant(
+  page,
+  {colorScheme, viewport, hasLargeText = false},
+) {
+  await page.evaluate(
+    isLarge => document.body.classList.toggle('large-text', isLarge),
+    hasLargeText,
+  );
   await page.emulateMedia({colorScheme});
   await page.setViewportSize(viewport);
   // Layout callbacks and JavaScript-driven transitions signal no completion.
@@ -33,17 +55,18 @@ async function saveSheet(sheetPage, images, filePath) {
 
 /**
  * Provides `capture(name)`, which saves the current state in every variant under
- * screenshots/<variant>/, and the three together as screenshots/<name>.png.
+ * screenshots/<variant>/, and all together as screenshots/<name>.png.
  */
 async function provideCapture({browser, page}, use) {
   const sheetPage = await browser.newPage({
-    viewport: {width: 1200, height: 900},
-    deviceScaleFactor: 1.5,
+    viewport: {width: 1600, height: 900},
+    deviceScaleFactor: 1.25,
   });
   await use(async name => {
     const fileName = `${name}.png`;
     const images = [];
     await page.mouse.move(0, 0);
+    await page.addStyleTag({content: LARGE_TEXT_CSS});
     for (const variant of VARIANTS) {
       await applyVariant(page, variant);
       const filePath = path.join(OUTPUT_DIRECTORY, variant.name, fileName);
