@@ -113,7 +113,6 @@ function Discover({navigation}) {
           </>
         ) : (
           <>
-            {' '}
             <Section
               title="Daily brief"
               detail={date && formatBriefDate(date)}
