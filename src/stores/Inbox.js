@@ -1,5 +1,5 @@
-import {observable} from 'mobx';
-import {flow, getRoot, types} from 'mobx-state-tree';
+import {observable, runInAction} from 'mobx';
+import {getRoot, types} from 'mobx-state-tree';
 import {
   createNotificationsRequest,
   markThreadDone,
@@ -7,6 +7,7 @@ import {
   markThreadsReadUntil,
 } from '../api/github/notifications';
 import {hasScope} from '../api/github/scopes';
+import DoneThreads from './DoneThreads';
 import {createResource} from './models/Resource';
 
 const DEFAULT_POLL_INTERVAL_SECONDS = 60;
@@ -14,7 +15,7 @@ const MAXIMUM_BADGE_COUNT = 99;
 
 /** The unread notifications, and the user's marks on them that GitHub's replies may not show yet. */
 const Inbox = types
-  .model('Inbox')
+  .model('Inbox', {doneThreads: types.optional(DoneThreads, {})})
   .volatile(() => ({
     unread: null,
     account: null,
@@ -32,7 +33,7 @@ const Inbox = types
       return threads.flatMap(thread => {
         const mark = self.marks.get(thread.id);
         if (!mark || thread.updatedAt > mark.updatedAt) {
-          return [thread];
+          return self.doneThreads.isDone(thread) ? [] : [thread];
         }
         return mark.isDone ? [] : [{...thread, isUnread: false}];
       });
@@ -65,8 +66,8 @@ const Inbox = types
   .actions(self => {
     const root = getRoot(self);
 
-    /** Shows the mark at once, and takes it back if `sendWrite` fails. */
-    function* markThreads(threads, isDone, sendWrite) {
+    /** Shows the mark at once, and takes it back if `sendWrite` fails. Resolves with true on success. */
+    async function markThreads(threads, isDone, sendWrite) {
       const {unread, marks} = self;
       const changes = threads.map(({id, updatedAt}) => ({
         id,
@@ -75,14 +76,16 @@ const Inbox = types
       }));
       changes.forEach(({id, mark}) => marks.set(id, mark));
       try {
-        yield sendWrite();
+        await sendWrite();
       } catch (error) {
         // A later mark on the same thread belongs to another write.
-        changes
-          .filter(({id, mark}) => marks.get(id) === mark)
-          .forEach(({id, previousMark}) => marks.set(id, previousMark));
+        runInAction(() =>
+          changes
+            .filter(({id, mark}) => marks.get(id) === mark)
+            .forEach(({id, previousMark}) => marks.set(id, previousMark)),
+        );
         root.messages.showError(error);
-        return;
+        return false;
       }
       if (self.account === root.session.account) {
         unread.updateBodies(page =>
@@ -91,9 +94,12 @@ const Inbox = types
             : page,
         );
       }
+      return true;
     }
 
     return {
+      hydrate: () => self.doneThreads.hydrate(),
+
       /** Starts over for the current sign-in. */
       reset() {
         self.unread?.cancel();
@@ -115,28 +121,33 @@ const Inbox = types
         return isFetching || isCurrent ? Promise.resolve() : self.unread.load();
       },
 
-      markRead: flow(function* (thread) {
-        yield* markThreads([thread], false, () =>
+      markRead(thread) {
+        return markThreads([thread], false, () =>
           markThreadRead(root.api, thread),
         );
-      }),
+      },
 
-      markDone: flow(function* (thread) {
-        yield* markThreads([thread], true, () =>
+      async markDone(thread) {
+        const isConfirmed = await markThreads([thread], true, () =>
           markThreadDone(root.api, thread),
         );
-      }),
+        if (isConfirmed) {
+          await self.doneThreads
+            .addThread(thread)
+            .catch(root.messages.showError);
+        }
+      },
 
       /** Marks `threads` read, and nothing that arrived after the newest of them. */
-      markAllRead: flow(function* (threads) {
+      markAllRead(threads) {
         const lastReadAt = threads
           .map(thread => thread.updatedAt)
           .sort()
           .pop();
-        yield* markThreads(threads, false, () =>
+        return markThreads(threads, false, () =>
           markThreadsReadUntil(root.api, lastReadAt),
         );
-      }),
+      },
     };
   });
 

@@ -76,6 +76,7 @@ const Root = types
         yield hydrateAll([
           self.deepDives,
           self.drafts,
+          self.inbox,
           self.pro,
           self.recentSearches,
           self.reminder,

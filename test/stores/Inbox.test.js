@@ -122,6 +122,28 @@ test('a mark is kept by a restart without GitHub', async () => {
   expect(restartedStore.inbox.badgeText).toBe('6');
 });
 
+describe('after a restart, a done thread', () => {
+  let inbox;
+  let thread;
+
+  beforeEach(async () => {
+    const store = await loadInbox();
+    [thread] = store.inbox.unreadThreads;
+    await store.inbox.markDone(thread);
+    ({inbox} = await loadInbox({services: store.services}));
+  });
+
+  test('stays hidden', () => {
+    expect(inbox.applyMarks([thread])).toEqual([]);
+  });
+
+  test('returns with new activity', () => {
+    const updatedThread = {...thread, updatedAt: '2099-01-01T00:00:00Z'};
+
+    expect(inbox.applyMarks([updatedThread])).toEqual([updatedThread]);
+  });
+});
+
 test('the badge ends with the sign-in', async () => {
   const {inbox, session} = await loadInbox();
 

@@ -53,10 +53,10 @@ router
   .get((request, response) => {
     const {context, query} = request;
     const {notifications} = context.viewer;
+    // As on GitHub, `all=true` lists a done thread like a read one.
     const threads = notifications.filter(
       thread =>
         canRead(context, thread.repository) &&
-        !thread.isDone &&
         (query.all === 'true' || thread.isUnread) &&
         (query.participating !== 'true' ||
           !INDIRECT_REASONS.includes(thread.reason)) &&
