@@ -1,3 +1,4 @@
+import {when} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {ApiError} from '../api/api_error';
 import {cleanPastedToken, fetchAccount} from '../api/github/account';
@@ -17,6 +18,8 @@ const MESSAGES = {
     'The keychain could not be updated, so you will need to sign in again next time',
   notRemoved:
     'You are still signed in: the keychain could not be updated. Try again.',
+  notRevoked:
+    'Your old sign-in is gone from this device, but could not be revoked on GitHub',
   cacheNotCleared: 'Cached GitHub data could not be deleted. Use Clear cache.',
 };
 
@@ -56,16 +59,28 @@ const Session = types
       getRoot(self).messages.showToast({text});
     }
 
-    // Best effort: the device forgets the tokens whether or not the server is reachable.
-    function revokeInBackground(oauthCredentials) {
-      revokeCredentials(getRoot(self).api.feed, oauthCredentials).catch(
-        () => {},
-      );
+    /** While offline, `oauthCredentials` wait in memory only. Never rejects. */
+    async function revokeWhenOnline(oauthCredentials) {
+      const {api, config, connection, messages} = getRoot(self);
+      await when(() => connection.isOnline);
+      try {
+        await revokeCredentials(api.feed, oauthCredentials);
+      } catch (error) {
+        // A refused refresh means that the credentials are already invalid.
+        if (error.kind !== 'unauthorized') {
+          messages.showError(
+            new ApiError(error.kind, {
+              message: MESSAGES.notRevoked,
+              actionUrl: `${config.githubWebUrl}/settings/applications`,
+            }),
+          );
+        }
+      }
     }
 
     function revokeCurrentCredentials() {
       if (self.account?.authMethod === 'oauth') {
-        revokeInBackground(credentials);
+        revokeWhenOnline(credentials);
       }
     }
 
@@ -171,7 +186,8 @@ const Session = types
         try {
           await signIn('oauth', newCredentials);
         } catch (error) {
-          revokeInBackground(newCredentials);
+          // These were never stored, so a failure to revoke them needs no message.
+          revokeCredentials(feed, newCredentials).catch(() => {});
           throw error;
         }
       },

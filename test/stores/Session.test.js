@@ -29,6 +29,18 @@ function answerRefresh(status, body = {detail: 'Failed'}) {
   );
 }
 
+function dropConnection(url) {
+  servers.feed.setHandler(url, request => request.socket.destroy());
+}
+
+function expectFirstTokenRevoked() {
+  const {accessToken} = issuedPairs[0];
+  return waitFor(
+    () => expect(getFeedBodies('/oauth/revoke')).toEqual([{accessToken}]),
+    WAIT,
+  );
+}
+
 function breakKeychain(method) {
   jest
     .spyOn(store.services.tokenStorage, method)
@@ -135,28 +147,49 @@ describe('OAuth sign-in', () => {
       'Use an access token instead',
     );
   });
+});
 
-  test('sign-out revokes the token', async () => {
-    await store.session.signInWithOAuth();
+describe('OAuth sign-out', () => {
+  beforeEach(() => store.session.signInWithOAuth());
 
+  test('revokes the token', async () => {
     await store.session.signOut();
 
-    const {accessToken} = issuedPairs[0];
-    await waitFor(
-      () => expect(getFeedBodies('/oauth/revoke')).toEqual([{accessToken}]),
-      WAIT,
-    );
+    await expectFirstTokenRevoked();
   });
 
-  test('sign-out succeeds when the revocation fails', async () => {
-    await store.session.signInWithOAuth();
-    servers.feed.setHandler('/oauth/revoke', request =>
-      request.socket.destroy(),
-    );
+  test('offline, it revokes the token on reconnection', async () => {
+    store.services.network.setOnline(false);
+    const send = jest.spyOn(store.api.feed, 'send');
+    await store.session.signOut();
+    expect(send).not.toHaveBeenCalled();
+
+    store.services.network.setOnline(true);
+
+    await expectFirstTokenRevoked();
+  });
+
+  test('deletes the token even if the revocation fails', async () => {
+    dropConnection('/oauth/revoke');
 
     await store.session.signOut();
 
     expect(await store.services.tokenStorage.load()).toBeNull();
+  });
+
+  test('points to GitHub’s settings if the revocation fails', async () => {
+    dropConnection('/oauth/revoke');
+
+    await store.session.signOut();
+
+    await waitFor(
+      () =>
+        expect(store.messages.toast.error).toMatchObject({
+          message: expect.stringContaining('could not be revoked'),
+          actionUrl: `${servers.github.webUrl}/settings/applications`,
+        }),
+      WAIT,
+    );
   });
 });
 
@@ -211,9 +244,7 @@ describe('refresh', () => {
   );
 
   test('is tried again after a network failure', async () => {
-    servers.feed.setHandler('/oauth/refresh', request =>
-      request.socket.destroy(),
-    );
+    dropConnection('/oauth/refresh');
     await expect(fetchPath()).rejects.toMatchObject({kind: 'offline'});
     serveOAuthRoutes(servers);
 
@@ -251,11 +282,7 @@ describe('signing in again', () => {
 
     await store.session.signInWithToken(TEST_TOKENS.main);
 
-    const {accessToken} = issuedPairs[0];
-    await waitFor(
-      () => expect(getFeedBodies('/oauth/revoke')).toEqual([{accessToken}]),
-      WAIT,
-    );
+    await expectFirstTokenRevoked();
   });
 
   test('as another account deletes the first account’s cache', async () => {
