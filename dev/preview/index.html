@@ -81,7 +81,10 @@
         for (const family of ['-apple-system', 'Roboto']) {
           for (const [weight, style] of Object.entries(styles)) {
             const source = `local('Inter-${style}')`;
-            document.fonts.add(new FontFace(family, source, {weight}));
+            const face = new FontFace(family, source, {weight});
+            document.fonts.add(face);
+            // A phone's system font is loaded before the app starts.
+            face.load().catch(() => document.fonts.delete(face));
           }
         }
       }

@@ -1,19 +1,12 @@
-import {Text as NativeText} from 'react-native';
+import {Text as NativeText, StyleSheet} from 'react-native';
 import {TYPOGRAPHY} from '../theme/tokens';
-import {useTheme} from '../theme/use_theme';
-
-const FONT_WEIGHTS = {
-  regular: {fontWeight: '400'},
-  medium: {fontWeight: '500'},
-  semibold: {fontWeight: '600'},
-  bold: {fontWeight: '700'},
-};
+import {createThemedStyles} from '../theme/use_theme';
 
 /**
  * @param {object} props
  * @param {keyof TYPOGRAPHY | 'inherit'} [props.variant] Use `inherit` inside another Text.
  * @param {string} [props.color] The name of a theme colour.
- * @param {keyof FONT_WEIGHTS} [props.weight]
+ * @param {keyof weightStyles} [props.weight]
  */
 export default function Text({
   variant = 'body',
@@ -22,16 +15,31 @@ export default function Text({
   style,
   ...props
 }) {
-  const {colors} = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...props}
       style={[
-        TYPOGRAPHY[variant],
-        FONT_WEIGHTS[weight],
-        {color: colors[color]},
+        variantStyles[variant],
+        weightStyles[weight],
+        colorStyles[color],
         style,
       ]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
+const weightStyles = StyleSheet.create({
+  regular: {fontWeight: '400'},
+  medium: {fontWeight: '500'},
+  semibold: {fontWeight: '600'},
+  bold: {fontWeight: '700'},
+});
+
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color}]),
+  ),
+);
