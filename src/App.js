@@ -2,6 +2,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import {when} from 'mobx';
 import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
 import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
@@ -10,7 +11,7 @@ import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import EmptyState from './components/states/empty_state';
 import MessageHost from './components/states/message_host';
-import {StoreContext} from './hooks/use_store';
+import {StoreContext, useStore} from './hooks/use_store';
 import TabNavigator from './screens/stacks/TabNavigator';
 import {useExternalNavigation} from './screens/stacks/use_external_navigation';
 import {createRootStore} from './stores/Root';
@@ -18,17 +19,21 @@ import {THEMES} from './theme/themes';
 import {ThemeContext} from './theme/use_theme';
 
 function Navigation({theme, onReady}) {
-  const navigationRef = useNavigationContainerRef();
-  const [isReady, setIsReady] = useState(false);
-  useExternalNavigation(navigationRef, isReady);
+  const store = useStore();
+  const navigation = useNavigationContainerRef();
+  useExternalNavigation(navigation);
+
+  useEffect(
+    () =>
+      when(
+        () => store.isHydrated,
+        () => onReady?.({store, navigation}),
+      ),
+    [store, navigation, onReady],
+  );
+
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme.navigation}
-      onReady={() => {
-        setIsReady(true);
-        onReady(navigationRef);
-      }}>
+    <NavigationContainer ref={navigation} theme={theme.navigation}>
       <TabNavigator />
       <MessageHost />
     </NavigationContainer>
@@ -67,11 +72,8 @@ function App({services, config, onReady}) {
               <StatusBar
                 barStyle={theme.isDark ? 'light-content' : 'dark-content'}
               />
-              {store.status === 'ready' && (
-                <Navigation
-                  theme={theme}
-                  onReady={navigation => onReady?.({store, navigation})}
-                />
+              {store.status === 'open' && (
+                <Navigation theme={theme} onReady={onReady} />
               )}
               {store.status === 'failed' && (
                 <EmptyState

@@ -18,6 +18,10 @@ import Watchlist from './Watchlist';
 
 const BYTES_PER_MB = 1024 * 1024;
 
+function hydrateAll(stores) {
+  return Promise.all(stores.map(store => store.hydrate()));
+}
+
 const Root = types
   .model('Root', {
     connection: types.optional(Connection, {}),
@@ -39,8 +43,10 @@ const Root = types
     services: getEnv(self).services,
     config: getEnv(self).config,
     api: null,
-    /** @type {'starting' | 'ready' | 'failed'} */
+    /** @type {'starting' | 'open' | 'failed'} */
     status: 'starting',
+    /** True once every store has read its records. Until then only Trending may render. */
+    isHydrated: false,
   }))
   .actions(self => ({
     afterCreate() {
@@ -57,36 +63,37 @@ const Root = types
     },
 
     /**
-     * Reads what is stored on the device. If that fails the app does not open,
-     * because a save would then overwrite records that were never read.
+     * Reads what is stored on the device, starting with what Trending needs. If that fails
+     * the app does not open, because a save would overwrite records that were never read.
      */
     start: flow(function* () {
       self.status = 'starting';
-      const hydrateAll = stores =>
-        Promise.all(stores.map(store => store.hydrate()));
       try {
-        yield hydrateAll([self.session, self.settings]);
+        yield hydrateAll([
+          self.inbox,
+          self.session,
+          self.settings,
+          self.trendingVisits,
+        ]);
         // Read into memory now, so that the first render has the list and skips its skeleton.
-        const readingFirstList = self.api.loader.readEntry(
+        yield self.api.loader.readEntry(
           createTrendingRequest({
             period: self.settings.trendingPeriod,
             language: self.settings.trendingLanguage,
           }),
         );
+        self.status = 'open';
         yield hydrateAll([
           self.deepDives,
           self.drafts,
-          self.inbox,
           self.pro,
           self.recentSearches,
           self.reminder,
           self.stars,
-          self.trendingVisits,
           self.viewedFiles,
           self.watchlist,
         ]);
-        yield readingFirstList;
-        self.status = 'ready';
+        self.isHydrated = true;
       } catch {
         self.status = 'failed';
       }

@@ -20,6 +20,11 @@ beforeAll(() => {
 
 const Stack = createNativeStackNavigator();
 
+/** Renders the whole app without waiting for it to start. */
+export function launchApp(servers, props) {
+  render(<App config={servers.config} {...props} />);
+}
+
 /**
  * Renders the whole app, and opens the screen or tab `route` when it is given.
  * Resolves with `{store, services, navigation, navigate}`.
@@ -29,7 +34,7 @@ export async function renderApp(
   {token, route, params, isPro, services = createTestServices({isPro})} = {},
 ) {
   const onReady = jest.fn();
-  render(<App services={services} config={servers.config} onReady={onReady} />);
+  launchApp(servers, {services, onReady});
   await waitFor(() => expect(onReady).toHaveBeenCalled());
   const [{store, navigation}] = onReady.mock.calls[0];
   const navigate = (name, routeParams) =>

@@ -1,31 +1,10 @@
-import {useHeaderHeight} from '@react-navigation/elements';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import ErrorBoundary from '../../components/states/error_boundary';
+import {StyleSheet} from 'react-native';
 import {useTheme} from '../../theme/use_theme';
-import {ROUTES, shouldHideTabBar} from './routes';
+import {ROUTES} from './routes';
+import ScreenFrame from './screen_frame';
 
 const Stack = createNativeStackNavigator();
-
-/** Keeps a screen clear of the keyboard and of the device's edges, and contains its render errors. */
-function ScreenFrame({route, children}) {
-  const {left, right, bottom} = useSafeAreaInsets();
-  const headerHeight = useHeaderHeight();
-  const margins = {
-    marginLeft: left,
-    marginRight: right,
-    marginBottom: shouldHideTabBar(route) ? bottom : 0,
-  };
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={headerHeight}
-      style={[styles.frame, margins]}>
-      <ErrorBoundary>{children}</ErrorBoundary>
-    </KeyboardAvoidingView>
-  );
-}
 
 function renderScreenFrame({route, children}) {
   return <ScreenFrame route={route}>{children}</ScreenFrame>;
@@ -56,6 +35,5 @@ export default function TabStack({initialRouteName}) {
 }
 
 const styles = StyleSheet.create({
-  frame: {flex: 1},
   title: {fontSize: 17, fontWeight: '600'},
 });

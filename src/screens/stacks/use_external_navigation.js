@@ -3,14 +3,14 @@ import {useEffect} from 'react';
 import {useStore} from '../../hooks/use_store';
 import {getRouteForUrl} from '../../utils/github_links';
 
-/** Opens the screens that are requested from outside the app: a link, or a tap on the reminder. */
-export function useExternalNavigation(navigationRef, isReady) {
+/**
+ * Opens the screens that are requested from outside the app: a link, or a tap on the reminder.
+ * Call it in the container's parent, whose effects run once the navigators have mounted.
+ */
+export function useExternalNavigation(navigationRef) {
   const {services, config} = useStore();
 
   useEffect(() => {
-    if (!isReady) {
-      return undefined;
-    }
     const pushScreen = (name, params) =>
       navigationRef.dispatch(StackActions.push(name, params));
     const unsubscribeFromLinks = services.links.subscribe(url => {
@@ -26,5 +26,5 @@ export function useExternalNavigation(navigationRef, isReady) {
       unsubscribeFromLinks();
       unsubscribeFromTaps();
     };
-  }, [navigationRef, isReady, services, config]);
+  }, [navigationRef, services, config]);
 }
