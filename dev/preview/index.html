@@ -31,6 +31,11 @@
         outline: none;
       }
 
+      /* On a phone, text can shrink below its longest word. */
+      :where([dir], input) {
+        min-width: 0;
+      }
+
       /* A covered screen keeps its size, as on a phone. Without one, FlashList mounts every row. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;

@@ -24,7 +24,7 @@ const LARGE_TEXT_CSS = `
   .large-text {
     text-size-adjust: 200%;
     [role='tab'] {text-size-adjust: 140%}
-    a[role='tab'], h1[aria-level='1'], svg, [aria-hidden='true'] {text-size-adjust: 100%}
+    a[role='tab'], h1[aria-level='1'], svg, [role='img'], [aria-hidden='true'] {text-size-adjust: 100%}
   }`;
 
 async function applyVariant(
@@ -39,6 +39,9 @@ async function applyVariant(
   await page.setViewportSize(viewport);
   // Layout callbacks and JavaScript-driven transitions signal no completion.
   await page.waitForTimeout(RELAYOUT_DELAY_MS);
+  for (const sheet of await page.getByRole('dialog').elementHandles()) {
+    await sheet.waitForElementState('stable');
+  }
 }
 
 /** Saves PNG images of `VARIANTS` side by side in one file. */
