@@ -61,8 +61,6 @@ export const SOLID_COLORS = {
 
 export const GUTTER = 20;
 export const TARGET_SIZE = 44;
-/** A window narrower than this gets the shorter form of a row of controls. */
-export const NARROW_WIDTH = 380;
 export const RADIUS = {small: 6, control: 12, card: 16};
 
 export const MONOSPACE_FONT = Platform.select({

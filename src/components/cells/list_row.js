@@ -23,21 +23,23 @@ export default function ListRow({
   const content = (
     <>
       {icon ? <Icon name={icon} size={18} color={iconColor} /> : leading}
-      <View style={styles.text}>
-        <Text variant="rowTitle" color={titleColor}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="meta" color="muted">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text variant="rowTitle" color={titleColor}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="meta" color="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color="muted" numberOfLines={1} style={styles.value}>
+            {value}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text color="muted" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing === undefined && onPress ? (
         <Icon name="chevron-right" />
       ) : (
@@ -63,6 +65,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 10,
   },
-  text: {flex: 1},
-  value: {maxWidth: '50%'},
+  body: {
+    alignItems: 'center',
+    columnGap: 12,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  // A value that would leave less than this, as with large text, moves below.
+  text: {flexBasis: '55%', flexGrow: 1},
+  value: {maxWidth: '100%'},
 });

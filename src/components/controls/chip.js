@@ -50,6 +50,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: 6,
     minHeight: 36,
     paddingHorizontal: 12,
+    paddingVertical: 4,
   },
   selected: {backgroundColor: colors.accentTint},
   label: {flexShrink: 1},

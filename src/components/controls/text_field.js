@@ -3,6 +3,7 @@ import {TextInput, View} from 'react-native';
 import {RADIUS, TARGET_SIZE} from '../../theme/tokens';
 import {createThemedStyles, useTheme} from '../../theme/use_theme';
 import Text from '../text';
+import FieldError from './field_error';
 
 /** TextInput props for code, names and tokens, which the keyboard must not rewrite. */
 export const VERBATIM_INPUT_PROPS = {
@@ -48,12 +49,10 @@ export default function TextField({
           inputStyle,
         ]}
       />
-      {Boolean(error || hint) && (
-        <Text
-          variant="meta"
-          color={error ? 'danger' : 'muted'}
-          role={error ? 'alert' : undefined}>
-          {error || hint}
+      <FieldError error={error} />
+      {Boolean(hint) && !error && (
+        <Text variant="meta" color="muted">
+          {hint}
         </Text>
       )}
     </View>

@@ -27,10 +27,13 @@ const useStyles = createThemedStyles(colors => ({
   banner: {
     alignItems: 'center',
     backgroundColor: colors.accentTint,
+    columnGap: 8,
     flexDirection: 'row',
-    gap: 8,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     paddingLeft: GUTTER,
     paddingRight: 12,
   },
-  text: {flex: 1, paddingVertical: 8},
+  // An action that would leave less than this, as with large text, moves below.
+  text: {flexBasis: '50%', flexGrow: 1, paddingVertical: 8},
 }));

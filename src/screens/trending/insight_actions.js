@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Button from '../../components/controls/button';
 import StarButton from '../../components/star_button';
+import {useIsNarrow} from '../../hooks/use_is_narrow';
 import {useStore} from '../../hooks/use_store';
-import {NARROW_WIDTH} from '../../theme/tokens';
 
 export default function InsightActions({insight}) {
   const navigation = useNavigation();
   const {deepDives} = useStore();
   const {repoFullName} = insight;
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const buttonStyle = [styles.action, isNarrow && styles.narrow];
 
   function openDeepDive() {

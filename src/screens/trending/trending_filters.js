@@ -1,12 +1,13 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Chip from '../../components/controls/chip';
 import SegmentedControl from '../../components/controls/segmented_control';
 import {LanguageDot} from '../../components/language_label';
 import PickerSheet from '../../components/sheets/picker_sheet';
+import {useIsNarrow} from '../../hooks/use_is_narrow';
 import {useStore} from '../../hooks/use_store';
-import {GUTTER, NARROW_WIDTH} from '../../theme/tokens';
+import {GUTTER} from '../../theme/tokens';
 import {PERIODS} from './periods';
 
 const ALL_LANGUAGES = 'All languages';
@@ -20,9 +21,7 @@ function TrendingFilters({availableLanguages}) {
     setLanguages(availableLanguages);
   }
   const languageLabel = settings.trendingLanguage ?? ALL_LANGUAGES;
-  const isAbbreviated =
-    useWindowDimensions().width < NARROW_WIDTH &&
-    settings.trendingLanguage === null;
+  const isAbbreviated = useIsNarrow() && settings.trendingLanguage === null;
   const options = [null, ...languages].map(language => ({
     value: language,
     label: language ?? ALL_LANGUAGES,
