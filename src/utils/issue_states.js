@@ -11,7 +11,7 @@ const CLOSED_ISSUE_STATES = {
 };
 
 /** True for a pull request in either REST shape: from the issues API or the pulls API. */
-export function isPullRequest(issue) {
+function isPullRequest(issue) {
   return Boolean(issue.pull_request ?? issue.head);
 }
 
@@ -41,7 +41,7 @@ export function getIssueState(issue) {
 }
 
 /** Returns the `owner/name` of a REST issue, as in a search result. */
-export function getIssueRepoFullName(issue) {
+function getIssueRepoFullName(issue) {
   return issue.repository_url.split('/').slice(-2).join('/');
 }
 

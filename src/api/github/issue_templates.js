@@ -2,47 +2,33 @@ import {
   isTemplateFileName,
   parseTemplateFiles,
 } from '../../utils/issue_templates';
-import {splitRepoFullName} from '../../utils/repository_names';
-import {createComposedRequest, createGitHubRequest} from '../requests';
+import {createComposedRequest} from '../requests';
+import {
+  fetchDefaultsRepoFullName,
+  fetchFileEntries,
+  fetchFileText,
+} from './community_files';
 import {
   createAssigneesRequest,
   createIssueTypesRequest,
   createLabelsRequest,
 } from './issue_metadata';
 import {createIssue, createIssueFromTemplate} from './issues';
-import {getRepositoryPath} from './paths';
 
 const TEMPLATE_DIRECTORY = '.github/ISSUE_TEMPLATE';
 
-function createOptionalRequest(path) {
-  return createGitHubRequest(path, {nullStatuses: [404]});
-}
-
-async function fetchFileEntries(fetchBody, repoFullName) {
-  const entries = await fetchBody(
-    createOptionalRequest(
-      getRepositoryPath(repoFullName, 'contents', TEMPLATE_DIRECTORY),
-    ),
-  );
-  return Array.isArray(entries)
-    ? entries.filter(entry => entry.type === 'file')
-    : [];
-}
-
 /** The owner's public `.github` repository applies when the directory has no file at all. */
 async function fetchTemplateSource(fetchBody, repoFullName) {
-  const entries = await fetchFileEntries(fetchBody, repoFullName);
+  const fetchEntries = name =>
+    fetchFileEntries(fetchBody, name, TEMPLATE_DIRECTORY);
+  const entries = await fetchEntries(repoFullName);
   if (entries.length > 0) {
     return {sourceName: repoFullName, entries};
   }
-  const sourceName = `${splitRepoFullName(repoFullName).owner}/.github`;
-  const source = await fetchBody(
-    createOptionalRequest(getRepositoryPath(sourceName)),
-  );
-  const isUsable = source !== null && !source.private;
+  const sourceName = await fetchDefaultsRepoFullName(fetchBody, repoFullName);
   return {
     sourceName,
-    entries: isUsable ? await fetchFileEntries(fetchBody, sourceName) : [],
+    entries: sourceName ? await fetchEntries(sourceName) : [],
   };
 }
 
@@ -55,16 +41,10 @@ export function createIssueTemplatesRequest(repoFullName) {
         fetchBody,
         repoFullName,
       );
-      const fetchFile = async ({name, path}) => {
-        const text = await fetchBody(
-          createGitHubRequest(getRepositoryPath(sourceName, 'contents', path), {
-            accept: 'application/vnd.github.raw+json',
-            responseType: 'text',
-            nullStatuses: [404],
-          }),
-        );
-        return {name, text: text ?? ''};
-      };
+      const fetchFile = async ({name, path}) => ({
+        name,
+        text: (await fetchFileText(fetchBody, sourceName, path)) ?? '',
+      });
       const files = await Promise.all(
         entries.filter(({name}) => isTemplateFileName(name)).map(fetchFile),
       );

@@ -1,50 +1,27 @@
-import {splitRepoFullName} from '../../utils/repository_names';
-import {createComposedRequest, createGitHubRequest} from '../requests';
-import {getRepositoryPath} from './paths';
+import {createComposedRequest} from '../requests';
+import {
+  fetchDefaultsRepoFullName,
+  fetchFileEntries,
+  fetchFileText,
+} from './community_files';
 
 // In GitHub's order of precedence.
 const TEMPLATE_DIRECTORIES = ['.github', '', 'docs'];
 const TEMPLATE_FILE_NAME = /^pull_request_template(\.md|\.txt)?$/i;
 
-function createContentsRequest(repoFullName, path, options) {
-  return createGitHubRequest(
-    getRepositoryPath(repoFullName, 'contents', path),
-    {
-      ...options,
-      nullStatuses: [404],
-    },
-  );
-}
-
 async function fetchOwnTemplate(fetchBody, repoFullName) {
   const listings = await Promise.all(
     TEMPLATE_DIRECTORIES.map(directory =>
-      fetchBody(createContentsRequest(repoFullName, directory)),
+      fetchFileEntries(fetchBody, repoFullName, directory),
     ),
   );
-  const file = listings
-    .filter(Array.isArray)
-    .flat()
-    .find(({type, name}) => type === 'file' && TEMPLATE_FILE_NAME.test(name));
-  if (!file) {
-    return null;
-  }
-  return fetchBody(
-    createContentsRequest(repoFullName, file.path, {
-      accept: 'application/vnd.github.raw+json',
-      responseType: 'text',
-    }),
-  );
+  const file = listings.flat().find(({name}) => TEMPLATE_FILE_NAME.test(name));
+  return file ? fetchFileText(fetchBody, repoFullName, file.path) : null;
 }
 
 async function fetchOwnerTemplate(fetchBody, repoFullName) {
-  const sourceName = `${splitRepoFullName(repoFullName).owner}/.github`;
-  const source = await fetchBody(
-    createGitHubRequest(getRepositoryPath(sourceName), {nullStatuses: [404]}),
-  );
-  return source?.private === false
-    ? fetchOwnTemplate(fetchBody, sourceName)
-    : null;
+  const sourceName = await fetchDefaultsRepoFullName(fetchBody, repoFullName);
+  return sourceName && fetchOwnTemplate(fetchBody, sourceName);
 }
 
 /** The body is the repository's template, else that of the owner's public `.github` repository, else ''. */

@@ -8,8 +8,7 @@ import ConversationMenu from '../../components/conversation/conversation_menu';
 import IssueMetadata from '../../components/conversation/issue_metadata';
 import {LATEST_ITEM} from '../../components/conversation/use_timeline_scroll';
 import ScreenHeader from '../../components/header/screen_header';
-import ResourceView from '../../components/states/resource_view';
-import {DetailSkeleton} from '../../components/states/skeleton';
+import PendingView from '../../components/states/pending_view';
 import {useConversation} from '../../hooks/use_conversation';
 import {getIssueRoute} from '../../utils/issue_states';
 import {normalizeRepoFullName} from '../../utils/repository_names';
@@ -44,9 +43,7 @@ function Issue({navigation, route}) {
     return (
       <>
         <ScreenHeader title={`#${number}`} />
-        <ResourceView resource={issueResource}>
-          {() => <DetailSkeleton />}
-        </ResourceView>
+        <PendingView resource={issueResource} />
       </>
     );
   }

@@ -3,7 +3,7 @@ import {findPatchLine, getLinePosition, getPatchLines} from '../diff/patches';
 import {hashText} from '../hashes';
 import {getBodyError} from '../issue_text';
 
-export const MAX_EXCERPT_LINE_COUNT = 12;
+const MAX_EXCERPT_LINE_COUNT = 12;
 
 /**
  * What an unsent comment refers to. It is stored with the comment. Without `line`
