@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useStore} from './use_store';
 import {useWrite} from './use_write';
 
@@ -10,15 +10,11 @@ import {useWrite} from './use_write';
  */
 export function useDraftSubmission(draft, {onSubmit, onDone}) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const {messages} = useStore();
   return useWrite(
     async () => {
-      const result = await onSubmit().catch(error => {
-        if (!navigation.isFocused()) {
-          messages.showError(error);
-        }
-        throw error;
-      });
+      const result = await onSubmit();
       draft.clearIfUnchanged();
       if (navigation.isFocused()) {
         onDone(result);
@@ -26,6 +22,6 @@ export function useDraftSubmission(draft, {onSubmit, onDone}) {
         messages.showToast({text: 'Saved on GitHub'});
       }
     },
-    {showsErrorInline: true},
+    {showsErrorInline: isFocused},
   );
 }

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useStore} from './use_store';
 
 /**
@@ -7,7 +7,8 @@ import {useStore} from './use_store';
  *
  * @param {(...parameters: *) => Promise<*>} perform Does the write and what follows its success.
  * @param {object} [options]
- * @param {boolean} [options.showsErrorInline] The caller draws `error`; otherwise it is a toast.
+ * @param {boolean} [options.showsErrorInline] The caller draws `error`. It is a toast
+ *   if this is false, or the caller has unmounted, by the time of the failure.
  * @param {boolean} [options.isLocal] The write needs no network.
  */
 export function useWrite(perform, {showsErrorInline, isLocal} = {}) {
@@ -16,6 +17,14 @@ export function useWrite(perform, {showsErrorInline, isLocal} = {}) {
   const [error, setError] = useState(null);
   // State updates are asynchronous, so a second tap could still see `isPending` as false.
   const isRunning = useRef(false);
+  const canDrawError = useRef(false);
+
+  useEffect(() => {
+    canDrawError.current = showsErrorInline;
+    return () => {
+      canDrawError.current = false;
+    };
+  }, [showsErrorInline]);
 
   /** Resolves with true on success. It never rejects. */
   async function run(...parameters) {
@@ -29,7 +38,7 @@ export function useWrite(perform, {showsErrorInline, isLocal} = {}) {
       await perform(...parameters);
       return true;
     } catch (writeError) {
-      if (!showsErrorInline) {
+      if (!canDrawError.current) {
         messages.showError(writeError);
       } else if (writeError.kind !== 'cancelled') {
         setError(writeError);

@@ -58,8 +58,8 @@ const Drafts = types
         }
       },
 
-      /** Writes the pending changes. Those that fail are shown, and retried by the next flush. */
-      flush: flow(function* () {
+      /** Stores the pending changes. Rejects if any fails, and the next call retries them. */
+      save: flow(function* () {
         clearTimeout(saveTimer);
         saveTimer = undefined;
         const ids = [...changedIds];
@@ -68,9 +68,14 @@ const Drafts = types
           yield Promise.all(ids.map(persistDraft));
         } catch (error) {
           ids.forEach(id => changedIds.add(id));
-          getRoot(self).messages.showError(error);
+          throw error;
         }
       }),
+
+      /** Like `save`, but shows a failure instead of rejecting. */
+      flush() {
+        return self.save().catch(getRoot(self).messages.showError);
+      },
     };
   });
 

@@ -7,7 +7,7 @@ import {createTestStore} from '../support/create_test_store';
 import {setUpTestServers} from '../support/test_servers';
 
 const servers = setUpTestServers();
-const LEFT_SCREEN = {isFocused: () => false};
+const LEFT_SCREEN = {isFocused: () => false, addListener: () => () => {}};
 
 /** Submits the draft "comment" from a form that the user then leaves. */
 async function submitAndLeave(store, onSubmit) {

@@ -34,3 +34,15 @@ test('a failed save is shown', async () => {
 
   expect(store.messages.toast.text).toMatch('Could not save on this device');
 });
+
+test('a draft that could not be saved is stored once there is room', async () => {
+  const {services} = store;
+  services.storage.isFull = true;
+  await store.drafts.flush();
+  services.storage.isFull = false;
+
+  await store.drafts.flush();
+
+  const {drafts} = await createTestStore(servers, {services});
+  expect(drafts.getDraft('comment')).toBe('Half a thought');
+});

@@ -2,6 +2,7 @@ import {ApiError} from '../api_error';
 import {hasScope, parseScopes} from './scopes';
 
 const DEFAULT_RETRY_SECONDS = 60;
+const UNAVAILABLE_MESSAGE = 'GitHub is unavailable';
 
 const GRAPHQL_ERROR_KINDS = {
   NOT_FOUND: 'notFound',
@@ -85,7 +86,7 @@ export function createRestError(response, {isWrite, webUrl}) {
   const message = getMessage(body) ?? '';
   const details = {status, body, message};
   if (status >= 500) {
-    return new ApiError('server', {status, message: 'GitHub is unavailable'});
+    return new ApiError('server', {status, message: UNAVAILABLE_MESSAGE});
   }
   if (status === 401) {
     return new ApiError('unauthorized', {status});
@@ -120,6 +121,10 @@ export function createGraphqlError(response, {webUrl}) {
   const [{type, message}] = response.body.errors;
   if (type?.startsWith('RATE_LIMIT')) {
     return createRateLimitError(response);
+  }
+  // GraphQL's equivalent of a 5xx, after which a mutation may have been applied.
+  if (/^Something went wrong while executing/.test(message)) {
+    return new ApiError('server', {message: UNAVAILABLE_MESSAGE});
   }
   const kind = GRAPHQL_ERROR_KINDS[type] ?? 'invalid';
   return (

@@ -108,7 +108,8 @@ export class GitHubWriter {
     const sentAt = earlierSentAt ?? Date.now();
     // Stored before sending, because the app may be killed before the reply.
     this.#drafts.setDraft(key, sentAt);
-    await this.#drafts.flush();
+    // With full storage the write goes ahead, guarded by the value in memory.
+    await this.#drafts.save().catch(() => {});
 
     let result = earlierSentAt && (await findResult(sentAt));
     try {

@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
   restriction: {
     alignItems: 'center',
     flexDirection: 'row',
-
     justifyContent: 'center',
     minHeight: TARGET_SIZE,
   },

@@ -39,7 +39,7 @@ function SelectionSheet({
       await onSave({before, after});
       onClose();
     },
-    {showsErrorInline: true},
+    {showsErrorInline: isOpen},
   );
 
   function toggleOption(value) {

@@ -4,6 +4,7 @@ import {createComment, updateComment} from '../../api/github/issue_comments';
 import ComposerForm from '../../components/conversation/composer_form';
 import NumberedTitle from '../../components/conversation/numbered_title';
 import {getCommentDraftKey} from '../../components/conversation/use_comment_composer';
+import {requireSignIn} from '../../components/states/require_sign_in';
 import {useStore} from '../../hooks/use_store';
 
 /** Writes a comment, or edits the comment `commentId`. `originKey` is the route that then shows it. */
@@ -12,7 +13,7 @@ function Comment({navigation, route}) {
   const {repoFullName, number, title, commentId, originKey} = route.params;
 
   function saveComment(body) {
-    const login = session.account?.login;
+    const {login} = session.account;
     return commentId
       ? updateComment(api, {repoFullName, commentId, body})
       : createComment(api, {repoFullName, number, login, body});
@@ -30,7 +31,6 @@ function Comment({navigation, route}) {
     <ComposerForm
       draftKey={getCommentDraftKey({repoFullName, number, commentId})}
       initialText={route.params.body}
-
       submitLabel={commentId ? 'Save comment' : 'Post comment'}
       context={{repoFullName}}
       onSubmit={saveComment}
@@ -40,4 +40,7 @@ function Comment({navigation, route}) {
   );
 }
 
-export default observer(Comment);
+export default requireSignIn(observer(Comment), {
+  icon: 'comment',
+  title: 'Sign in to comment',
+});

@@ -6,6 +6,7 @@ import Form from '../../components/controls/form';
 import TextField from '../../components/controls/text_field';
 import MarkdownField from '../../components/conversation/markdown_field';
 import DiscardDraftButton from '../../components/header/discard_draft_button';
+import {requireSignIn} from '../../components/states/require_sign_in';
 import ResourceView from '../../components/states/resource_view';
 import {useDraft} from '../../hooks/use_draft';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
@@ -101,4 +102,7 @@ function EditIssue({navigation, route}) {
   );
 }
 
-export default observer(EditIssue);
+export default requireSignIn(observer(EditIssue), {
+  icon: 'pencil',
+  title: 'Sign in to edit',
+});

@@ -8,6 +8,7 @@ import SubmitButton from '../../components/controls/submit_button';
 import FieldError from '../../components/controls/field_error';
 import Form from '../../components/controls/form';
 import DiscardDraftButton from '../../components/header/discard_draft_button';
+import {requireSignIn} from '../../components/states/require_sign_in';
 import Text from '../../components/text';
 import {useDraft} from '../../hooks/use_draft';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
@@ -88,7 +89,7 @@ function IssueForm({navigation, route}) {
       submitTemplate(api, {
         repository: await api.fetchBody(createRepositoryRequest(repoFullName)),
         template,
-        login: session.account?.login,
+        login: session.account.login,
         title: title.trim(),
         body,
       }),
@@ -164,4 +165,7 @@ function IssueForm({navigation, route}) {
   );
 }
 
-export default observer(IssueForm);
+export default requireSignIn(observer(IssueForm), {
+  icon: 'issue-opened',
+  title: 'Sign in to open an issue',
+});

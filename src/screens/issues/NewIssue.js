@@ -8,9 +8,9 @@ import ListRow from '../../components/cells/list_row';
 import Divider from '../../components/divider';
 import Icon from '../../components/icon';
 import EmptyState from '../../components/states/empty_state';
+import {requireSignIn} from '../../components/states/require_sign_in';
 import ResourceFallback from '../../components/states/resource_fallback';
 import ResourceView from '../../components/states/resource_view';
-import SignInPrompt from '../../components/states/sign_in_prompt';
 import {RowsSkeleton} from '../../components/states/skeleton';
 import {useOpenUrl} from '../../hooks/use_open_url';
 import {useResource} from '../../hooks/use_resource';
@@ -117,23 +117,11 @@ const CreationGate = observer(function CreationGate({repository, children}) {
 
 function NewIssue({route}) {
   const {repoFullName} = route.params;
-  const {isSignedIn} = useStore().session;
-  const repositoryResource = useResource(
-    isSignedIn && createRepositoryRequest(repoFullName),
-  );
+  const repositoryResource = useResource(createRepositoryRequest(repoFullName));
   const templatesResource = useResource(
-    isSignedIn && createIssueTemplatesRequest(repoFullName),
+    createIssueTemplatesRequest(repoFullName),
   );
   const repository = repositoryResource.data;
-  if (!isSignedIn) {
-    return (
-      <SignInPrompt
-        icon="issue-opened"
-        title="Sign in to open an issue"
-        message={`It is posted to ${repoFullName} under your GitHub account.`}
-      />
-    );
-  }
   if (!repository) {
     return (
       <ResourceFallback resource={repositoryResource} skeleton={SKELETON} />
@@ -154,4 +142,7 @@ function NewIssue({route}) {
   );
 }
 
-export default observer(NewIssue);
+export default requireSignIn(observer(NewIssue), {
+  icon: 'issue-opened',
+  title: 'Sign in to open an issue',
+});

@@ -6,8 +6,10 @@ import Button from '../../components/controls/button';
 import Form from '../../components/controls/form';
 import SubmitButton from '../../components/controls/submit_button';
 import NumberedTitle from '../../components/conversation/numbered_title';
+import DiscardDraftButton from '../../components/header/discard_draft_button';
 import Banner from '../../components/states/banner';
 import EmptyState from '../../components/states/empty_state';
+import {requireSignIn} from '../../components/states/require_sign_in';
 import ResourceView from '../../components/states/resource_view';
 import Text from '../../components/text';
 import {useDraft} from '../../hooks/use_draft';
@@ -94,6 +96,7 @@ const MergeForm = observer(function MergeForm({
             <Button label="Done" onPress={navigation.goBack} />
           )
         }>
+        <DiscardDraftButton draft={draft} />
         <View>
           <NumberedTitle title={pullRequest.title} number={number} />
           <Text variant="summary" color="muted">
@@ -127,9 +130,7 @@ function MergePullRequest({navigation, route}) {
   const pull = usePullRequest(repoFullName, number);
   const repository = useResource(createRepositoryRequest(repoFullName));
   const resources = [pull.pullResource, repository, pull.rulesResource];
-  const missingResource = resources.find(
-    resource => resource.request && !resource.hasData,
-  );
+  const missingResource = resources.find(resource => !resource.hasData);
 
   function renderContent() {
     if (missingResource) {
@@ -169,4 +170,7 @@ function MergePullRequest({navigation, route}) {
   );
 }
 
-export default observer(MergePullRequest);
+export default requireSignIn(observer(MergePullRequest), {
+  icon: 'git-merge',
+  title: 'Sign in to merge',
+});

@@ -9,14 +9,13 @@ import {
 import DiscardDraftButton from '../../components/header/discard_draft_button';
 import Banner from '../../components/states/banner';
 import EmptyState from '../../components/states/empty_state';
+import {requireSignIn} from '../../components/states/require_sign_in';
 import ResourceFallback from '../../components/states/resource_fallback';
 import ResourceView from '../../components/states/resource_view';
-import SignInPrompt from '../../components/states/sign_in_prompt';
 import {DetailSkeleton} from '../../components/states/skeleton';
 import {useDraft} from '../../hooks/use_draft';
 import {useRepository} from '../../hooks/use_repository';
 import {useResource} from '../../hooks/use_resource';
-import {useStore} from '../../hooks/use_store';
 import {splitHead} from '../../utils/pulls/proposals';
 import {normalizeRepoFullName} from '../../utils/repository_names';
 import BranchPickers from './branch_pickers';
@@ -180,21 +179,11 @@ const Proposal = observer(function Proposal({
 
 /** `head` is a branch, or `owner:branch` in a fork. The draft holds only what the user changed. */
 function NewPullRequest({navigation, route: {params}}) {
-  const {session} = useStore();
   const repository = useRepository(params.repoFullName);
   const draft = useDraft(
     `pull/${normalizeRepoFullName(params.repoFullName)}/new/${params.head ?? ''}`,
     {},
   );
-  if (!session.isSignedIn) {
-    return (
-      <SignInPrompt
-        icon="git-pull-request"
-        title="Sign in to open a pull request"
-        message="It is opened under your GitHub account."
-      />
-    );
-  }
   return (
     <>
       <DiscardDraftButton draft={draft} />
@@ -212,4 +201,7 @@ function NewPullRequest({navigation, route: {params}}) {
   );
 }
 
-export default observer(NewPullRequest);
+export default requireSignIn(observer(NewPullRequest), {
+  icon: 'git-pull-request',
+  title: 'Sign in to open a pull request',
+});

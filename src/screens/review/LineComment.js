@@ -5,6 +5,7 @@ import Button from '../../components/controls/button';
 import {VERBATIM_INPUT_PROPS} from '../../components/controls/text_field';
 import Composer from '../../components/conversation/composer';
 import DiffExcerpt from '../../components/diff/diff_excerpt';
+import {requireSignIn} from '../../components/states/require_sign_in';
 import WriteError from '../../components/states/write_error';
 import {useDraftSubmission} from '../../hooks/use_draft_submission';
 import {useStore} from '../../hooks/use_store';
@@ -41,7 +42,7 @@ function LineComment({navigation, route}) {
   };
   const write = useDraftSubmission(draft, {
     onSubmit: () => {
-      const login = session.account?.login;
+      const {login} = session.account;
       return createReviewComment(api, {repoFullName, number, login}, comment);
     },
     onDone: () => navigation.goBack(),
@@ -136,4 +137,7 @@ const styles = StyleSheet.create({
   suggest: {marginLeft: -8},
 });
 
-export default observer(LineComment);
+export default requireSignIn(observer(LineComment), {
+  icon: 'comment',
+  title: 'Sign in to comment',
+});

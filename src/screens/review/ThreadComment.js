@@ -5,6 +5,7 @@ import {
   updateReviewComment,
 } from '../../api/github/review_comments';
 import ComposerForm from '../../components/conversation/composer_form';
+import {requireSignIn} from '../../components/states/require_sign_in';
 import Text from '../../components/text';
 import {useStore} from '../../hooks/use_store';
 import {createThemedStyles} from '../../theme/use_theme';
@@ -24,7 +25,7 @@ function ThreadComment({navigation, route: {params}}) {
     params;
 
   function saveComment(body) {
-    const pull = {repoFullName, number, login: session.account?.login};
+    const pull = {repoFullName, number, login: session.account.login};
     return commentId
       ? updateReviewComment(api, {repoFullName, commentId, body})
       : createReply(api, pull, {firstCommentId, body});
@@ -63,4 +64,7 @@ const useStyles = createThemedStyles(colors => ({
   },
 }));
 
-export default observer(ThreadComment);
+export default requireSignIn(observer(ThreadComment), {
+  icon: 'comment',
+  title: 'Sign in to comment',
+});

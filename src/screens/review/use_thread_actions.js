@@ -15,7 +15,6 @@ import {getReviewDraftKey} from './use_review_drafts';
  */
 export function useThreadActions(review, thread, state) {
   const navigation = useNavigation();
-
   const {api, drafts} = useStore();
   const {repoFullName, number, login, canComment} = review;
   const firstCommentId = thread.comments[0].id;

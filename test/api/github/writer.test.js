@@ -13,6 +13,18 @@ function countWrites() {
   return servers.github.requests.filter(({method}) => method === 'PUT').length;
 }
 
+/** Sends a write that is applied, and whose result can be found only later. Resolves with that write. */
+async function loseReply(api) {
+  servers.github.injectFault({method: 'PUT', fault: 'apply_then_drop'});
+  const findResult = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('offline'))
+    .mockResolvedValue({id: 7});
+  const write = {...STAR, findResult};
+  await api.write(write).catch(() => {});
+  return write;
+}
+
 test('a write makes GitHub resources revalidate', async () => {
   const {api, connection} = await createStore();
   const revision = connection.getRevision('github');
@@ -61,6 +73,39 @@ test('an unconfirmed write says that it may have gone through', async () => {
   await expect(api.write(STAR)).rejects.toThrow('may have gone through');
 });
 
+test('an internal GraphQL error leaves a mutation unconfirmed', async () => {
+  const {api} = await createStore();
+  const message = 'Something went wrong while executing your query.';
+  servers.github.injectFault({
+    path: '/graphql',
+    fault: 'reply',
+    body: {data: null, errors: [{message}]},
+  });
+
+  await expect(api.mutate('mutation {}')).rejects.toThrow(
+    'may have gone through',
+  );
+});
+
+test('a write that succeeds with full storage shows no error', async () => {
+  const {api, messages, services} = await createStore();
+  services.storage.isFull = true;
+
+  await api.write({...STAR, findResult: async () => null});
+
+  expect(messages.toast).toBeNull();
+});
+
+test('with full storage a retry is not sent when the first attempt was applied', async () => {
+  const {api, services} = await createStore();
+  services.storage.isFull = true;
+  const write = await loseReply(api);
+
+  await api.write(write);
+
+  expect(countWrites()).toBe(1);
+});
+
 test('an unconfirmed write succeeds when its result is found', async () => {
   const {api} = await createStore();
   servers.github.injectFault({method: 'PUT', fault: 'apply_then_drop'});
@@ -72,15 +117,10 @@ test('an unconfirmed write succeeds when its result is found', async () => {
 
 test('a retry after a restart is not sent when the first attempt was applied', async () => {
   const {api, services} = await createStore();
-  servers.github.injectFault({method: 'PUT', fault: 'apply_then_drop'});
-  const findResult = jest
-    .fn()
-    .mockRejectedValueOnce(new Error('offline'))
-    .mockResolvedValue({id: 7});
-  await api.write({...STAR, findResult}).catch(() => {});
+  const write = await loseReply(api);
 
   const restartedStore = await createTestStore(servers, {services});
-  await restartedStore.api.write({...STAR, findResult});
+  await restartedStore.api.write(write);
 
   expect(countWrites()).toBe(1);
 });
