@@ -1,5 +1,7 @@
 const repoFullName = 'acme/pagefold';
 const FILE = {repoFullName, ref: 'main', path: 'pagefold/convert.py'};
+// The sample commits are dated relative to today, so no fixed sha names a head.
+const EARLIER_SHA = '0'.repeat(40);
 
 /** Each screen that reads from GitHub, with text that it shows once the sample data has loaded. */
 const GITHUB_SCREENS = [
@@ -93,6 +95,12 @@ const GITHUB_SCREENS = [
     text: 'Tables lose their header row',
   },
   {
+    title: 'Edit issue',
+    route: 'EditIssue',
+    params: {repoFullName, number: 477},
+    text: 'Save changes',
+  },
+  {
     title: 'Issue templates',
     route: 'NewIssue',
     params: {repoFullName},
@@ -121,6 +129,18 @@ const GITHUB_SCREENS = [
     route: 'NewPullRequest',
     params: {repoFullName, base: 'main', head: 'docs/中文#1'},
     text: 'Create pull request',
+  },
+  {
+    title: 'Merge',
+    route: 'MergePullRequest',
+    params: {repoFullName, number: 482, headSha: EARLIER_SHA},
+    text: 'The branch has changed',
+  },
+  {
+    title: 'Submit review',
+    route: 'SubmitReview',
+    params: {repoFullName, number: 482, headSha: EARLIER_SHA},
+    text: 'Submit review',
   },
   {
     title: 'Search',

@@ -23,7 +23,8 @@ const FAULT_MESSAGES = [
  * @param {() => Promise} form.fillForm Types `input`, and whatever else is required.
  * @param {string} form.input
  * @param {string} form.submitLabel
- * @param {{method: string, path: string}} form.request The write's HTTP request.
+ * @param {{method: string, path: string | RegExp}} form.request The write's HTTP request.
+ * @param {boolean} [form.isIdempotent] After a lost reply the user submits again, as no result is looked for.
  * @param {(github: object) => number} form.countResults Counts what `input` has created on GitHub.
  */
 export function defineFormFaultTests(
@@ -36,6 +37,7 @@ export function defineFormFaultTests(
     input,
     submitLabel,
     request,
+    isIdempotent,
     countResults,
   },
 ) {
@@ -103,8 +105,14 @@ export function defineFormFaultTests(
     await renderFilledForm();
 
     await submitUnderFault('apply_then_drop');
+    if (isIdempotent) {
+      await expectText(UNCONFIRMED_MESSAGE);
+      await pressControl(submitLabel);
+    }
 
-    await waitFor(() => expect(screen.queryByDisplayValue(input)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByDisplayValue(input)).not.toBeOnTheScreen(),
+    );
     expect(countResults(servers.github)).toBe(1);
   });
 }

@@ -156,7 +156,7 @@ const FAULTS = {
 /** Queues a fault for the next `times` matching requests, after the first `skip` of them. */
 function injectFault(
   state,
-  {method, path, fault, times = 1, skip = 0, ...options},
+  {method, path, bodyPattern, fault, times = 1, skip = 0, ...options},
 ) {
   if (!Object.hasOwn(FAULTS, fault)) {
     throw new Error(
@@ -166,6 +166,7 @@ function injectFault(
   state.faults.push({
     method: method?.toUpperCase(),
     path,
+    bodyPattern,
     fault,
     times,
     skip,
@@ -173,12 +174,18 @@ function injectFault(
   });
 }
 
-function matchesRequest({method, path, times}, request) {
+function matchesRequest({method, path, bodyPattern, times}, request) {
   const matchesPath =
     typeof path === 'string'
       ? [request.path, request.originalUrl].includes(path)
       : (path?.test(request.originalUrl) ?? true);
-  return times > 0 && matchesPath && (!method || method === request.method);
+  const matchesBody = bodyPattern?.test(JSON.stringify(request.body)) ?? true;
+  return (
+    times > 0 &&
+    matchesPath &&
+    matchesBody &&
+    (!method || method === request.method)
+  );
 }
 
 function applyFaults(request, response, next) {
