@@ -1,7 +1,23 @@
 import {splitRefAndPath} from '../../utils/refs';
-import {createComposedRequest, createGitHubRequest} from '../requests';
+import {splitRepoFullName} from '../../utils/repository_names';
+import {
+  createComposedRequest,
+  createGitHubRequest,
+  createGraphqlRequest,
+} from '../requests';
 import {getRepositoryPath} from './paths';
 
+/** @typedef {'branches' | 'tags'} RefKind */
+
+const NAMESPACES = {branches: 'heads', tags: 'tags'};
+const REF_SEARCH_QUERY = `query RefSearch($owner: String!, $name: String!, $refPrefix: String!, $term: String!, $cursor: String) {
+  repository(owner: $owner, name: $name) {
+    refs(refPrefix: $refPrefix, query: $term, first: 100, after: $cursor) {
+      nodes { name }
+      pageInfo { hasNextPage endCursor }
+    }
+  }
+}`;
 const REF_LIST_OPTIONS = {
   query: {per_page: 100},
   select: refs => refs.map(({name}) => ({name})),
@@ -12,7 +28,7 @@ const REF_LIST_OPTIONS = {
 /**
  * The items are `{name}`.
  *
- * @param {'branches' | 'tags'} kind
+ * @param {RefKind} kind
  */
 export function createRefListRequest(repoFullName, kind) {
   return createGitHubRequest(
@@ -30,17 +46,46 @@ export function createBranchRequest(repoFullName, branch) {
 }
 
 /**
- * The result is the names of the refs that start with `prefix`.
+ * The result is the names of the refs that start with `prefix`, less its trailing slashes.
  *
- * @param {'heads' | 'tags'} namespace
+ * @param {RefKind} kind
  */
-export function createMatchingRefsRequest(repoFullName, namespace, prefix) {
+export function createMatchingRefsRequest(repoFullName, kind, prefix) {
+  const namespace = NAMESPACES[kind];
   return createGitHubRequest(
-    getRepositoryPath(repoFullName, 'git/matching-refs', namespace, prefix),
+    // GitHub answers 404 to a trailing slash.
+    getRepositoryPath(
+      repoFullName,
+      'git/matching-refs',
+      namespace,
+      prefix.replace(/\/+$/, ''),
+    ),
     {
       select: refs =>
         refs.map(({ref}) => ref.slice(`refs/${namespace}/`.length)),
       selectKey: 'names',
+    },
+  );
+}
+
+/**
+ * The items are the names of the refs that contain `term`. It needs a sign-in.
+ *
+ * @param {RefKind} kind
+ */
+export function createRefSearchRequest(repoFullName, kind, term, cursor) {
+  const refPrefix = `refs/${NAMESPACES[kind]}/`;
+  return createGraphqlRequest(
+    REF_SEARCH_QUERY,
+    {...splitRepoFullName(repoFullName), refPrefix, term, cursor},
+    {
+      select: data => data.repository.refs,
+      selectKey: 'refs',
+      getItems: refs => refs.nodes.map(ref => ref.name),
+      getNextRequest: ({pageInfo}) =>
+        pageInfo.hasNextPage
+          ? createRefSearchRequest(repoFullName, kind, term, pageInfo.endCursor)
+          : null,
     },
   );
 }
@@ -54,9 +99,9 @@ export function createRefAndPathRequest(repoFullName, refAndPath) {
   return createComposedRequest(
     ['refAndPath', repoFullName, refAndPath],
     async fetchBody => {
-      for (const namespace of ['heads', 'tags']) {
+      for (const kind of ['branches', 'tags']) {
         const refNames = await fetchBody(
-          createMatchingRefsRequest(repoFullName, namespace, firstSegment),
+          createMatchingRefsRequest(repoFullName, kind, firstSegment),
         );
         const location = splitRefAndPath(refAndPath, refNames);
         if (location) {

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GUTTER} from '../../theme/tokens';
 import ListRow from '../cells/list_row';
@@ -18,6 +18,7 @@ const OptionList = observer(function OptionList({
   options,
   selectedValues,
   onSelect,
+  onSearch,
   searchPlaceholder = 'Search',
   emptyText = 'Nothing to choose from',
   resource,
@@ -30,6 +31,10 @@ const OptionList = observer(function OptionList({
   const matches = options.filter(({label}) =>
     label.toLowerCase().includes(term),
   );
+
+  useEffect(() => {
+    onSearch?.(query.trim());
+  }, [onSearch, query]);
 
   function renderOption({item: {value, label, ...rowProps}}) {
     const isSelected = selectedValues.includes(value);
@@ -85,6 +90,7 @@ const OptionList = observer(function OptionList({
  * @param {object} props
  * @param {{value: *, label: string, subtitle?: string, icon?: string, leading?: *}[]} props.options
  * @param {Array} props.selectedValues
+ * @param {(term: string) => void} [props.onSearch] Receives the search text, which is empty on each opening.
  * @param {object} [props.resource] The source of `options`, for its loading and error states.
  */
 export default function PickerSheet({

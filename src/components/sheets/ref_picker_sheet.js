@@ -1,16 +1,15 @@
 import {observer} from 'mobx-react-lite';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {createRefListRequest} from '../../api/github/branches';
 import {useRepository} from '../../hooks/use_repository';
-import {useResource} from '../../hooks/use_resource';
+import {useStore} from '../../hooks/use_store';
 import {GUTTER} from '../../theme/tokens';
 import Button from '../controls/button';
 import SegmentedControl from '../controls/segmented_control';
+import Text from '../text';
 import PickerSheet from './picker_sheet';
+import {useRefNames} from './use_ref_names';
 
-// Each page costs a request, so further ones wait for a tap.
-const AUTOMATIC_PAGE_COUNT = 3;
 const KINDS = {
   branches: {label: 'Branches', icon: 'git-branch'},
   tags: {label: 'Tags', icon: 'tag'},
@@ -20,8 +19,7 @@ const KIND_OPTIONS = Object.entries(KINDS).map(([value, {label}]) => ({
   label,
 }));
 
-function listOptions(refs, {kind, defaultBranch}) {
-  const names = refs.map(ref => ref.name);
+function listOptions(names, {kind, defaultBranch}) {
   const hasDefault = kind === 'branches' && defaultBranch && names.length > 0;
   const sortedNames = hasDefault
     ? [defaultBranch, ...names.filter(name => name !== defaultBranch)]
@@ -44,28 +42,54 @@ function RefPickerSheet({
   branchesOnly,
   title = branchesOnly ? 'Branch' : 'Branch or tag',
 }) {
+  const {session} = useStore();
   const [kind, setKind] = useState('branches');
+  const [term, setTerm] = useState('');
   const repository = useRepository(isOpen ? repoFullName : null);
-  const refs = useResource(
-    isOpen ? createRefListRequest(repoFullName, kind) : null,
-  );
-  const canLoadMore = refs.hasMore && !refs.isFetching;
-  const loadsMore =
-    canLoadMore && !refs.error && refs.pages.length < AUTOMATIC_PAGE_COUNT;
+  const {names, resource, isSearching} = useRefNames({
+    repoFullName,
+    kind,
+    term,
+    isOpen,
+  });
 
-  useEffect(() => {
-    if (loadsMore) {
-      refs.loadMore();
+  function renderFooter() {
+    if (isSearching && !resource.hasData) {
+      return (
+        <Button
+          label={`Search all ${kind}`}
+          isPending={!resource.error}
+          onPress={resource.refresh}
+        />
+      );
     }
-  }, [refs, loadsMore]);
+    if (resource.hasMore) {
+      return (
+        <Button
+          label={`Load more ${kind}`}
+          isPending={resource.isFetching}
+          onPress={resource.loadMore}
+        />
+      );
+    }
+    return (
+      isSearching &&
+      !session.isSignedIn && (
+        <Text variant="meta" color="muted" style={styles.hint}>
+          Not listed? Type the name from its start, or sign in to search inside
+          names.
+        </Text>
+      )
+    );
+  }
 
   return (
     <PickerSheet
       isOpen={isOpen}
       onClose={onClose}
       title={title}
-      resource={refs}
-      options={listOptions(refs.items, {
+      resource={resource}
+      options={listOptions(names, {
         kind,
         defaultBranch: repository.data?.default_branch,
       })}
@@ -74,6 +98,7 @@ function RefPickerSheet({
         onSelect(name);
         onClose();
       }}
+      onSearch={setTerm}
       searchPlaceholder={`Search ${kind}`}
       emptyText={`No ${kind} yet`}
       header={
@@ -86,21 +111,14 @@ function RefPickerSheet({
           />
         )
       }
-      footer={
-        refs.hasMore && (
-          <Button
-            label={`Load more ${kind}`}
-            isPending={refs.isFetching}
-            onPress={refs.loadMore}
-          />
-        )
-      }
+      footer={renderFooter()}
     />
   );
 }
 
 const styles = StyleSheet.create({
   kinds: {marginBottom: 4, marginHorizontal: GUTTER},
+  hint: {textAlign: 'center'},
 });
 
 export default observer(RefPickerSheet);
