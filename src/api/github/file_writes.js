@@ -2,7 +2,7 @@ import {sha1} from '@noble/hashes/legacy.js';
 import {bytesToHex, concatBytes, utf8ToBytes} from '@noble/hashes/utils.js';
 import {encodeTextFile} from '../../utils/text_files';
 import {ApiError} from '../api_error';
-import {createBranchRequest} from './branches';
+import {createBranchRequest, createRefListRequest} from './branches';
 import {REGULAR_FILE_MODE, fetchTreeEntry} from './editable_files';
 import {getRepositoryPath} from './paths';
 import {
@@ -81,15 +81,23 @@ async function assertPathIsFree(api, change, head, path) {
   }
 }
 
+async function hasBranches(api, {repoFullName}) {
+  const request = createRefListRequest(repoFullName, 'branches');
+  return (await api.fetchBody(request)).length > 0;
+}
+
 /** Resolves with the file's mode at `head`, and rejects if `change` would overwrite anything. */
 async function checkChange(api, change, head) {
   const {branch, path, sha, newPath} = change;
-  if (!head && sha !== null) {
+  // Only the first file of an empty repository needs no head.
+  if (!head && (sha !== null || (await hasBranches(api, change)))) {
     const message = `The branch ${branch} no longer exists`;
     throw new ApiError('notFound', {message});
   }
   if (sha === null) {
-    await (head && assertPathIsFree(api, change, head, path));
+    if (head) {
+      await assertPathIsFree(api, change, head, path);
+    }
     return REGULAR_FILE_MODE;
   }
   const entry = await fetchEntry(api, change, head, path);
@@ -117,11 +125,8 @@ async function commitContents(api, change) {
   return commit.sha;
 }
 
-// Only the last request is visible, so a failure leaves neither a commit nor an empty branch.
-async function commitTree(api, change, head, mode) {
-  const {repoFullName, branch, newBranch, message, path, text, newPath} =
-    change;
-  async function createObject(type, body) {
+async function createGitObject(api, {repoFullName}, type, body) {
+  try {
     const {sha} = await api.write({
       method: 'POST',
       path: getRepositoryPath(repoFullName, 'git', type),
@@ -129,7 +134,18 @@ async function commitTree(api, change, head, mode) {
       revalidates: false,
     });
     return sha;
+  } catch (error) {
+    // No ref points to the object, so its unconfirmed write is not a commit.
+    const message = 'GitHub did not answer. Nothing was committed.';
+    throw error.isUnreachable ? new ApiError(error.kind, {message}) : error;
   }
+}
+
+// Only the last request is visible, so a failure leaves neither a commit nor an empty branch.
+async function commitTree(api, change, head, mode) {
+  const {repoFullName, branch, newBranch, message, path, text, newPath} =
+    change;
+  const createObject = (type, body) => createGitObject(api, change, type, body);
   const blobSha =
     typeof text === 'string'
       ? await createObject('blobs', {
