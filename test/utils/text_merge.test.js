@@ -49,3 +49,60 @@ test.each([
 ])('choosing %s resolves a conflict', (choice, expected) => {
   expect(joinRegions(mergeTexts(CONFLICTING), {1: choice})).toBe(expected);
 });
+
+describe('with any edits of separate sections', () => {
+  const section = fc.string({
+    unit: fc.constantFrom('a', 'b', '\n'),
+    maxLength: 4,
+  });
+  const edits = fc.array(
+    fc.record({
+      original: section,
+      edited: section,
+      side: fc.constantFrom('mine', 'theirs'),
+    }),
+  );
+
+  // The separators outnumber the sections' lines, so every diff keeps them.
+  function buildText(sections, editedSides) {
+    return sections
+      .flatMap(({original, edited, side}, index) => [
+        editedSides.includes(side) ? edited : original,
+        ...Array.from({length: 12}, (_, offset) => `${index}.${offset}`),
+      ])
+      .join('\n');
+  }
+
+  test('the merge has every edit', () => {
+    fc.assert(
+      fc.property(edits, sections => {
+        const regions = mergeTexts({
+          base: buildText(sections, []),
+          mine: buildText(sections, ['mine']),
+          theirs: buildText(sections, ['theirs']),
+        });
+        expect(regions).toEqual([
+          {lines: buildText(sections, ['mine', 'theirs']).split('\n')},
+        ]);
+      }),
+      {seed: 1},
+    );
+  });
+});
+
+test('keeping both sides of every conflict loses no new line', () => {
+  fc.assert(
+    fc.property(text, text, text, (base, mine, theirs) => {
+      const regions = mergeTexts({base, mine, theirs});
+      const merged = joinRegions(
+        regions,
+        regions.map(() => 'both'),
+      );
+      const newLines = `${mine}\n${theirs}`
+        .split('\n')
+        .filter(line => !base.split('\n').includes(line));
+      expect(merged.split('\n')).toEqual(expect.arrayContaining(newLines));
+    }),
+    {seed: 1},
+  );
+});
