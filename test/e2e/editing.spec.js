@@ -122,7 +122,7 @@ test.describe('with write access', () => {
 
     await commitChange(page);
     await getButton(page, 'Reload and re-apply').click();
-    await page.getByRole('tab', {name: 'Keep both'}).click();
+    await page.getByRole('tab', {name: 'Both'}).click();
     await getButton(page, 'Apply choices').click();
     await commitChange(page);
 
@@ -150,6 +150,24 @@ test.describe('with write access', () => {
 
     await expect(getButton(page, 'File actions')).toBeVisible();
     expect(github.listFiles(repoFullName)).toEqual(['docs/first.txt']);
+  });
+
+  test('a small phone’s keyboard leaves room to write a new file', async ({
+    app,
+    page,
+  }) => {
+    await app.navigate('NewFile', {
+      repoFullName: NAME,
+      branch: 'main',
+      directory: '',
+    });
+    await getEditor(page).focus();
+
+    // The height that a keyboard of 260 pt leaves of 568 pt.
+    await page.setViewportSize({width: 320, height: 308});
+
+    await expect(getEditor(page)).toBeInViewport({ratio: 1});
+    expect((await getEditor(page).boundingBox()).height).toBeGreaterThan(100);
   });
 
   test('a renamed file opens in place of its old path', async ({

@@ -19,6 +19,13 @@ test('a commit without permission', async ({app, page, capture}) => {
   await capture('editing_no_permission');
 });
 
+test('an editor without a sign-in', async ({app, page, capture}) => {
+  await app.open();
+  await app.navigate('EditFile', FILE);
+  await expect(page.getByText('Sign in to continue')).toBeVisible();
+  await capture('editing_signed_out');
+});
+
 test.describe('with write access', () => {
   test.beforeEach(({app}) => app.open({token: TEST_TOKENS.main}));
 
@@ -45,8 +52,17 @@ test.describe('with write access', () => {
     await capture('editing_stale');
 
     await getButton(page, 'Reload and re-apply').click();
-    await page.getByRole('tab', {name: 'Keep yours'}).click();
+    await page.getByRole('tab', {name: 'Yours'}).click();
     await capture('editing_conflict');
+  });
+
+  test('an edit offline', async ({app, page, capture}) => {
+    await app.navigate('EditFile', FILE);
+    await replaceInEditor(page, 'uploadFile', 'sendFile');
+    await app.setOffline(true);
+    await capture('editing_offline');
+    await getButton(page, 'Review and commit').click();
+    await capture('editing_offline_sheet');
   });
 
   test('a deletion on a protected branch', async ({app, page, capture}) => {

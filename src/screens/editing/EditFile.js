@@ -4,8 +4,8 @@ import DiscardDraftButton from '../../components/header/discard_draft_button';
 import Banner from '../../components/states/banner';
 import EmptyState from '../../components/states/empty_state';
 import ResourceBanner from '../../components/states/resource_banner';
-import ResourceFallback from '../../components/states/resource_fallback';
-import {DetailSkeleton} from '../../components/states/skeleton';
+import ResourceView from '../../components/states/resource_view';
+import {LinesSkeleton} from '../../components/states/skeleton';
 import {getEditorText, restoreFileText} from '../../utils/text_files';
 import CodeEditor from './code_editor';
 import CommitBar from './commit_bar';
@@ -22,27 +22,27 @@ function EditFile({navigation, route}) {
   const base = draft.value?.base ?? resource.data;
   const baseText = useMemo(() => getEditorText(base?.text ?? ''), [base]);
   const text = draft.value?.text ?? baseText;
+  const isEditing = base && !base.refusal && !regions;
 
-  function renderContent() {
-    if (!base) {
-      return (
-        <ResourceFallback resource={resource} skeleton={<DetailSkeleton />} />
-      );
-    }
-    if (base.refusal) {
-      return <EmptyState {...REFUSALS[base.refusal]} />;
-    }
-    if (regions) {
-      return (
-        <ConflictResolver
-          regions={regions}
-          onResolve={edit.resolveConflicts}
-          onCancel={edit.cancelMerge}
-        />
-      );
-    }
+  function renderWithoutEditor() {
+    return regions ? (
+      <ConflictResolver
+        regions={regions}
+        onResolve={edit.resolveConflicts}
+        onCancel={edit.cancelMerge}
+      />
+    ) : (
+      <ResourceView resource={resource} skeleton={<LinesSkeleton />}>
+        {file => <EmptyState {...REFUSALS[file.refusal]} />}
+      </ResourceView>
+    );
+  }
+
+  function renderEditorHeader() {
     return (
       <>
+        <LocationBar {...route.params} />
+        <ResourceBanner resource={resource} />
         {edit.isStale && (
           <Banner
             icon="sync"
@@ -58,23 +58,27 @@ function EditFile({navigation, route}) {
         {base.sha === null && (
           <Banner text="This file was deleted on GitHub. Committing creates it again." />
         )}
-        <CodeEditor
-          value={text}
-          onChangeText={newText => edit.saveEdit(base, newText)}
-        />
       </>
     );
   }
 
-  const isEditing = base && !base.refusal && !regions;
   return (
     <WriteGate repoFullName={repoFullName}>
       <DiscardDraftButton
         draft={{...draft, hasDraft: draft.hasDraft && !regions}}
       />
-      <ResourceBanner resource={resource} />
-      <LocationBar {...route.params} />
-      {renderContent()}
+      {isEditing ? (
+        <CodeEditor
+          header={renderEditorHeader()}
+          value={text}
+          onChangeText={newText => edit.saveEdit(base, newText)}
+        />
+      ) : (
+        <>
+          <LocationBar {...route.params} />
+          {renderWithoutEditor()}
+        </>
+      )}
       <CommitBar
         isHidden={!isEditing}
         isDisabled={!draft.hasDraft || reload.isPending}

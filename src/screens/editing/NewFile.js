@@ -18,9 +18,8 @@ function NewFile({navigation, route}) {
   });
   const {path, error, setError, validate} = usePathValidation(draft.value.path);
   const {text} = draft.value;
-  return (
-    <WriteGate repoFullName={repoFullName}>
-      <DiscardDraftButton draft={draft} />
+  const header = (
+    <>
       <LocationBar repoFullName={repoFullName} branch={branch} />
       <PathField
         label="File path"
@@ -30,8 +29,14 @@ function NewFile({navigation, route}) {
         error={error}
         style={styles.path}
       />
-      <Divider />
+      <Divider isFullWidth />
+    </>
+  );
+  return (
+    <WriteGate repoFullName={repoFullName}>
+      <DiscardDraftButton draft={draft} />
       <CodeEditor
+        header={header}
         value={text}
         onChangeText={newText =>
           draft.setValue({...draft.value, text: newText})

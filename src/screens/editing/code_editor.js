@@ -10,8 +10,11 @@ import {createThemedStyles, useTheme} from '../../theme/use_theme';
 import {normalizeLineEndings} from '../../utils/text_files';
 import {SIZE_LIMIT_TEXT} from './file_refusals';
 
-/** A plain-text editor that fills its parent. It refuses input that grows the text past the size limit. */
-export default function CodeEditor({value, onChangeText}) {
+/**
+ * A plain-text editor that fills its parent. It refuses input that grows the text past the size limit.
+ * Where the keyboard leaves too little room, `header` moves up out of view.
+ */
+export default function CodeEditor({header, value, onChangeText}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {messages} = useStore();
@@ -30,7 +33,8 @@ export default function CodeEditor({value, onChangeText}) {
   }
 
   return (
-    <>
+    <View style={[styles.frame, isFocused && styles.focusedFrame]}>
+      {header}
       <TextInput
         {...VERBATIM_INPUT_PROPS}
         // TextInput has no prop for iOS's smart quotes and dashes; this keyboard type has neither.
@@ -62,18 +66,20 @@ export default function CodeEditor({value, onChangeText}) {
           />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  frame: {flex: 1, overflow: 'hidden'},
+  focusedFrame: {justifyContent: 'flex-end'},
   input: {
     color: colors.text,
     flex: 1,
     fontFamily: MONOSPACE_FONT,
     fontSize: 13,
     lineHeight: 20,
-    outlineWidth: 0,
+    minHeight: 124,
     paddingBottom: 12,
     paddingHorizontal: GUTTER,
     paddingTop: 12,

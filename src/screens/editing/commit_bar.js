@@ -76,9 +76,9 @@ function CommitBar({
   }
 
   function openSheet() {
+    Keyboard.dismiss();
     const createdChange = createChange();
     if (createdChange) {
-      Keyboard.dismiss();
       clearError();
       sheet.open(createdChange);
     }

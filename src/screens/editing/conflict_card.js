@@ -6,26 +6,37 @@ import {GUTTER, RADIUS} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 
 const CHOICES = [
-  {value: 'mine', label: 'Keep yours'},
-  {value: 'theirs', label: 'Keep theirs'},
-  {value: 'both', label: 'Keep both'},
+  {value: 'mine', label: 'Yours'},
+  {value: 'theirs', label: 'Theirs'},
+  {value: 'both', label: 'Both'},
 ];
+// iOS draws a Text into one bitmap, which stays blank when it is too tall.
+const LINES_PER_TEXT = 30;
 
-function ConflictSide({title, lines, isKept}) {
-  const styles = useStyles();
-  const status = {true: ' · kept', false: ' · dropped'}[isKept] ?? '';
+function ConflictLines({lines}) {
+  const texts = [];
+  for (let start = 0; start < lines.length; start += LINES_PER_TEXT) {
+    texts.push(lines.slice(start, start + LINES_PER_TEXT).join('\n'));
+  }
   return (
-    <View
-      style={[
-        styles.section,
-        isKept && styles.kept,
-        isKept === false && styles.dropped,
-      ]}>
+    <View>
+      {texts.map((text, index) => (
+        <CodeText key={index} selectable tokens={[{text}]} />
+      ))}
+    </View>
+  );
+}
+
+/** `status` is `kept` or `dropped`, or undefined before a choice. */
+function ConflictSide({title, lines, status}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.section, styles[status]]}>
       <Text variant="meta" weight="semibold">
-        {title + status}
+        {status ? `${title} · ${status}` : title}
       </Text>
       {lines.length > 0 ? (
-        <CodeText selectable tokens={[{text: lines.join('\n')}]} />
+        <ConflictLines lines={lines} />
       ) : (
         <Text variant="meta" color="muted">
           Removes these lines
@@ -38,6 +49,8 @@ function ConflictSide({title, lines, isKept}) {
 export default function ConflictCard({title, conflict, choice, onChoose}) {
   const styles = useStyles();
   const precedingText = conflict.precedingLines?.filter(Boolean).join('\n');
+  const getStatus = side =>
+    choice && ([side, 'both'].includes(choice) ? 'kept' : 'dropped');
   return (
     <View style={styles.card}>
       <View style={styles.heading}>
@@ -55,18 +68,22 @@ export default function ConflictCard({title, conflict, choice, onChoose}) {
       <ConflictSide
         title="Yours"
         lines={conflict.mine}
-        isKept={choice && choice !== 'theirs'}
+        status={getStatus('mine')}
       />
       <ConflictSide
         title="Theirs, on GitHub"
         lines={conflict.theirs}
-        isKept={choice && choice !== 'mine'}
+        status={getStatus('theirs')}
       />
-      <View style={styles.section}>
+      <View style={[styles.section, styles.choice]}>
+        <Text variant="meta" weight="semibold">
+          Keep
+        </Text>
         <SegmentedControl
           options={CHOICES}
           value={choice}
           onChange={onChoose}
+          style={styles.options}
         />
       </View>
     </View>
@@ -90,6 +107,13 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 12,
     paddingVertical: 8,
   },
+  choice: {
+    alignItems: 'center',
+    columnGap: 12,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  options: {flexBasis: 190, flexGrow: 1},
   kept: {backgroundColor: colors.addedLine},
   dropped: {backgroundColor: colors.removedLine},
 }));

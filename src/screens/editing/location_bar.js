@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import Tag from '../../components/tag';
+import Icon from '../../components/icon';
 import Text from '../../components/text';
 import {GUTTER} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
@@ -9,22 +9,25 @@ export default function LocationBar({repoFullName, branch, path}) {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <View style={styles.names}>
+      <Text
+        variant="summary"
+        weight="semibold"
+        numberOfLines={1}
+        ellipsizeMode="head">
+        {path ?? repoFullName}
+      </Text>
+      <View style={styles.line}>
+        <Icon name="git-branch" size={14} />
         <Text
-          variant="summary"
-          weight="semibold"
+          variant="meta"
+          color="muted"
           numberOfLines={1}
-          ellipsizeMode="head">
-          {path ?? repoFullName}
-        </Text>
-        {path !== undefined && (
-          <Text variant="meta" color="muted" numberOfLines={1}>
-            {repoFullName}
+          style={styles.text}>
+          <Text variant="inherit" weight="medium">
+            {branch}
           </Text>
-        )}
-      </View>
-      <View style={styles.branch}>
-        <Tag icon="git-branch" label={branch} />
+          {path !== undefined && ` · ${repoFullName}`}
+        </Text>
       </View>
     </View>
   );
@@ -32,14 +35,12 @@ export default function LocationBar({repoFullName, branch, path}) {
 
 const useStyles = createThemedStyles(colors => ({
   bar: {
-    alignItems: 'center',
     borderBottomColor: colors.border,
     borderBottomWidth: StyleSheet.hairlineWidth,
-    flexDirection: 'row',
-    gap: 12,
+    gap: 2,
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
   },
-  names: {flex: 1},
-  branch: {maxWidth: '45%'},
+  line: {alignItems: 'center', flexDirection: 'row', gap: 5},
+  text: {flex: 1},
 }));

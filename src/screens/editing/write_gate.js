@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {ScrollView} from 'react-native';
 import Banner from '../../components/states/banner';
 import SignInPrompt from '../../components/states/sign_in_prompt';
 import {useRepository} from '../../hooks/use_repository';
@@ -19,7 +20,9 @@ function WriteGate({repoFullName, children}) {
   const warning = getAccessWarning(useRepository(repoFullName).data);
   if (!session.isSignedIn) {
     return (
-      <SignInPrompt message="Changes on GitHub are made with your account." />
+      <ScrollView>
+        <SignInPrompt message="Changes on GitHub are made with your account." />
+      </ScrollView>
     );
   }
   return (
