@@ -14,3 +14,14 @@ export function createReleaseRequest(repoFullName, {releaseId, tag} = {}) {
     getRepositoryPath(repoFullName, 'releases', selector),
   );
 }
+
+/** Caches an item of the list, which is a whole release, so that its screen needs no reply to draw. */
+export async function cacheListedRelease({loader}, repoFullName, entry) {
+  const request = createReleaseRequest(repoFullName, {
+    releaseId: entry.body.id,
+  });
+  // An existing entry has an ETag.
+  if (!(await loader.readEntry(request))) {
+    loader.writeEntry(request, entry);
+  }
+}

@@ -12,6 +12,7 @@ import {useAnchorScroll} from './use_anchor_scroll';
 import {useDocumentRows, useFolds} from './use_document_rows';
 
 const STAGES = {stepSize: 5, stepCount: 4};
+const LIST_OVERRIDES = {initialDrawBatchSize: STAGES.stepSize};
 
 function getRowKey(row) {
   return String(row.id);
@@ -93,6 +94,7 @@ export default function MarkdownDocument({
             )
           }
           keyExtractor={getRowKey}
+          overrideProps={LIST_OVERRIDES}
           contentContainerStyle={styles.content}
           onLoad={() => setIsLoaded(true)}
           {...listProps}

@@ -1,7 +1,10 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {createReadmeRequest} from '../../api/github/contents';
-import {createRepositoryRequest} from '../../api/github/repositories';
+import {
+  createLanguagesRequest,
+  createRepositoryRequest,
+} from '../../api/github/repositories';
 import ActionMenu from '../../components/controls/action_menu';
 import ScreenHeader from '../../components/header/screen_header';
 import WatchButton from '../../components/header/watch_button';
@@ -48,8 +51,14 @@ function Repository({navigation, route: {params}}) {
   // The default branch is always asked for without its name, so that it has one cache entry.
   const ref =
     params.ref === repository?.default_branch ? undefined : params.ref;
+  // The About tab's requests do not wait for the repository.
+  const isReadmeTab = tab === 'readme';
   const readme = useResource(
-    createReadmeRequest({repoFullName: params.repoFullName, ref}),
+    isReadmeTab &&
+      createReadmeRequest({repoFullName: params.repoFullName, ref}),
+  );
+  const languages = useResource(
+    isReadmeTab && createLanguagesRequest(params.repoFullName),
   );
   const linkActions = useLinkActions(repository?.html_url);
   useRenameTracking(resource);
@@ -89,6 +98,7 @@ function Repository({navigation, route: {params}}) {
             location={location}
             repository={resource}
             readme={readme}
+            languages={languages}
             anchor={params.anchor}
           />
         );

@@ -5,7 +5,6 @@ import {
   createReadmeHtmlRequest,
   createRootRequest,
 } from '../../api/github/contents';
-import {createLanguagesRequest} from '../../api/github/repositories';
 import Button from '../../components/controls/button';
 import IconButton from '../../components/controls/icon_button';
 import Divider from '../../components/divider';
@@ -46,7 +45,7 @@ const MissingReadme = observer(function MissingReadme({location}) {
 });
 
 /** The repository's header above its README. Formats other than Markdown use GitHub's HTML. */
-function ReadmeTab({location, repository, readme, anchor}) {
+function ReadmeTab({location, repository, readme, languages, anchor}) {
   const navigation = useNavigation();
   const file = readme.data;
   const isMarkdown = file?.kind === 'text' && isMarkdownPath(file.path);
@@ -56,12 +55,8 @@ function ReadmeTab({location, repository, readme, anchor}) {
   const content = isMarkdown
     ? {source: file.text}
     : html.hasData && {html: html.data};
-  const languages = useResource(
-    repository.data.language && createLanguagesRequest(location.repoFullName),
-  );
   // The language bar moves the README down, so a scroll to `anchor` waits for it.
-  const isHeaderComplete =
-    !languages.request || languages.hasData || languages.error;
+  const isHeaderComplete = languages.hasData || languages.error;
   const context = {...location, path: file?.path};
   const refreshControl = useRefreshControl(repository, readme, html);
   const staleResource = [readme, html].find(each => each.hasData && each.error);
@@ -121,6 +116,8 @@ function ReadmeTab({location, repository, readme, anchor}) {
   );
 }
 
-const styles = StyleSheet.create({actions: {flexDirection: 'row'}});
+const styles = StyleSheet.create({
+  actions: {alignItems: 'center', flexDirection: 'row'},
+});
 
 export default observer(ReadmeTab);

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {StyleSheet} from 'react-native';
 import {
+  cacheListedRelease,
   createReleaseRequest,
   createReleasesRequest,
 } from '../../api/github/releases';
@@ -9,6 +10,7 @@ import Touchable from '../../components/controls/touchable';
 import Icon from '../../components/icon';
 import ResourceList from '../../components/states/resource_list';
 import {useResource} from '../../hooks/use_resource';
+import {useStore} from '../../hooks/use_store';
 import {GUTTER} from '../../theme/tokens';
 import ReleaseHeading from './release_heading';
 
@@ -20,12 +22,20 @@ const EMPTY = {
 
 function ReleaseList({repoFullName}) {
   const navigation = useNavigation();
+  const {api} = useStore();
   const releases = useResource(createReleasesRequest(repoFullName));
   // Maintainers choose the latest release, so the list's order does not tell.
   const latest = useResource(
     releases.items.length > 0 ? createReleaseRequest(repoFullName) : null,
   );
   const latestId = latest.data?.id;
+
+  async function openRelease(release) {
+    const entry = {body: release, fetchedAt: releases.updatedAt};
+    await cacheListedRelease(api, repoFullName, entry);
+    navigation.push('Release', {repoFullName, releaseId: release.id});
+  }
+
   return (
     <ResourceList
       resource={releases}
@@ -33,11 +43,7 @@ function ReleaseList({repoFullName}) {
       empty={EMPTY}
       keyExtractor={release => String(release.id)}
       renderItem={({item: release}) => (
-        <Touchable
-          onPress={() =>
-            navigation.push('Release', {repoFullName, releaseId: release.id})
-          }
-          style={styles.row}>
+        <Touchable onPress={() => openRelease(release)} style={styles.row}>
           <ReleaseHeading
             release={release}
             isLatest={release.id === latestId}

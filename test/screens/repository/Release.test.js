@@ -58,3 +58,15 @@ test('a draft opens from the list', async () => {
     await screen.findByText('This release has no notes.'),
   ).toBeOnTheScreen();
 });
+
+test('a listed release opens without a reply', async () => {
+  servers.github.injectFault({path: /releases\/\d+/, fault: 'timeout'});
+  await renderApp(servers, {
+    route: 'Repository',
+    params: {repoFullName, tab: 'releases'},
+  });
+
+  fireEvent.press(await screen.findByText('Latest'));
+
+  expect(await screen.findByText('A new prompt.')).toBeOnTheScreen();
+});
