@@ -1,4 +1,5 @@
 import {
+  useIsFocused,
   useNavigation,
   usePreventRemove,
   useRoute,
@@ -22,7 +23,8 @@ export function useFullscreen(isAvailable) {
       navigation.setParams({isFullscreen: false});
     }
   }, [navigation, isActive, isAvailable]);
-  usePreventRemove(isActive, toggle);
+  // A covered screen must not stop its stack from closing, as on sign-out.
+  usePreventRemove(useIsFocused() && isActive, toggle);
 
   return {isActive, toggle};
 }

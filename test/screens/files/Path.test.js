@@ -1,3 +1,4 @@
+import {StackActions} from '@react-navigation/native';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {TEST_TOKENS} from '../../../dev/test_logins';
 import {renderApp} from '../../support/render_app';
@@ -194,6 +195,16 @@ describe('the viewer', () => {
       name: 'Path',
       params: {isFullscreen: false},
     });
+  });
+
+  test('a covered fullscreen file does not stop its stack from closing', async () => {
+    const {navigation, navigate} = await openPath({path: SOURCE_PATH});
+    fireEvent.press(await screen.findByLabelText('Fullscreen'));
+    await navigate('Repository', {repoFullName: NAME});
+
+    await act(async () => navigation.dispatch(StackActions.popToTop()));
+
+    expect(navigation.getCurrentRoute().name).toBe('Trending');
   });
 });
 
