@@ -62,3 +62,16 @@ test('path, loading', async ({app, github, page, capture}) => {
   await expect(page.getByRole('progressbar').last()).toBeVisible();
   await capture('path_loading');
 });
+
+test('blame, signed out', async ({app, page, capture}) => {
+  await page.evaluate(() => window.starwakeDev.store.session.signOut());
+  await app.navigate('Blame', SOURCE);
+  await expect(page.getByText('Sign in to continue')).toBeVisible();
+  await capture('file_blame_signed_out');
+});
+
+test('history of a path without commits', async ({app, page, capture}) => {
+  await app.navigate('FileHistory', {repoFullName, path: 'absent.txt'});
+  await expect(page.getByText('No commits for this path')).toBeVisible();
+  await capture('file_history_empty');
+});

@@ -77,3 +77,47 @@ test('fork with a long name', async ({app, page, github, capture}) => {
   await app.setOffline(true);
   await capture('repository_fork_offline');
 });
+
+test('repository, loading', async ({app, page, github, capture}) => {
+  github.injectFault({path: `/repos/${repoFullName}`, fault: 'timeout'});
+  await app.navigate('Repository', {repoFullName});
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await capture('repository_loading');
+});
+
+for (const [state, fault, text] of [
+  ['error', 'server_error', 'GitHub is unavailable'],
+  ['rate_limited', 'rate_limit', 'It resets at'],
+]) {
+  test(`README, ${state}`, async ({app, page, github, capture}) => {
+    github.injectFault({path: /readme/, fault});
+    await app.navigate('Repository', {repoFullName: 'sample-dev/dotfiles'});
+    await expect(page.getByText(text)).toBeVisible();
+    await capture(`repository_readme_${state}`);
+  });
+}
+
+for (const tab of ['commits', 'releases']) {
+  test(`no ${tab}`, async ({app, page, capture}) => {
+    await app.navigate('Repository', {repoFullName: 'sample-dev/empty', tab});
+    await expect(page.getByText(`No ${tab} yet`)).toBeVisible();
+    await capture(`repository_no_${tab}`);
+  });
+}
+
+test('a search of many branches, signed out', async ({
+  app,
+  page,
+  github,
+  capture,
+}) => {
+  for (let index = 0; index < 400; index += 1) {
+    github.createBranch(repoFullName, `bot/update-${index}`);
+  }
+  await page.evaluate(() => window.starwakeDev.store.session.signOut());
+  await app.navigate('Repository', {repoFullName, tab: 'code'});
+  await getButton(page, 'Branch or tag: main').click();
+  await page.getByLabel('Search branches').fill('re');
+  await expect(page.getByText('release/3.1')).toBeVisible();
+  await capture('repository_ref_search');
+});

@@ -21,23 +21,19 @@ function CommitRow({repoFullName, commit}) {
         .join(', ')}
       onPress={() => navigation.push('Commit', {repoFullName, sha: commit.sha})}
       style={styles.row}>
-      <View style={styles.line}>
-        <Text weight="semibold" numberOfLines={2} style={styles.fill}>
-          {subject}
-        </Text>
-        <Text variant="meta" color="muted" style={styles.age}>
-          {date && formatAge(date)}
-        </Text>
-      </View>
-      <View style={[styles.line, styles.byline]}>
+      <Text weight="semibold" numberOfLines={2}>
+        {subject}
+      </Text>
+      <View style={styles.byline}>
         <CommitAvatar login={login} avatarUrl={avatarUrl} />
-        <Text
-          variant="meta"
-          color="muted"
-          numberOfLines={1}
-          style={styles.fill}>
-          {name}
-        </Text>
+        <View style={styles.facts}>
+          <Text variant="meta" weight="medium" color="muted" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="meta" color="muted">
+            {date && formatAge(date)}
+          </Text>
+        </View>
         <Text variant="code" color="muted">
           {abbreviateSha(commit.sha)}
         </Text>
@@ -48,10 +44,8 @@ function CommitRow({repoFullName, commit}) {
 
 const styles = StyleSheet.create({
   row: {gap: 4, paddingHorizontal: GUTTER, paddingVertical: 12},
-  line: {flexDirection: 'row', gap: 8},
-  byline: {alignItems: 'center'},
-  fill: {flex: 1},
-  age: {paddingTop: 2},
+  byline: {alignItems: 'center', flexDirection: 'row', gap: 8},
+  facts: {columnGap: 8, flex: 1, flexDirection: 'row', flexWrap: 'wrap'},
 });
 
 export default memo(CommitRow);

@@ -28,6 +28,11 @@ function getInlineFrame({width, height}, naturalSize) {
   return {width: frameHeight * aspectRatio, height: frameHeight};
 }
 
+function getHost(url) {
+  const authority = url.split(/[/\\?#]/)[2];
+  return authority.split('@').pop();
+}
+
 function ImageNotice({text, label, isInline, onPress}) {
   const styles = useStyles();
   return (
@@ -74,10 +79,7 @@ function MarkdownImage({image, href, isInline}) {
     return isHidden || !image.alt ? null : <Text color="muted">{name}</Text>;
   }
   if (isWithheld && (proxyResource.hasData || proxyResource.error)) {
-    const text = `Load ${image.alt || 'image'} from ${source.url
-      .split(/[/\\?#]/)[2]
-      .split('@')
-      .pop()}`;
+    const text = `Load ${image.alt || 'image'} from ${getHost(source.url)}`;
     return (
       <ImageNotice
         text={text}

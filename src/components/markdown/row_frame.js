@@ -8,6 +8,7 @@ import {BODY_STYLE} from './text_styles';
 const QUOTE_INDENT = 15;
 const MARKER_WIDTH = 24;
 const DIGIT_WIDTH = 9;
+const CHECKBOX_SIZE = 16;
 const ALERTS = {
   note: {title: 'Note', icon: 'info'},
   tip: {title: 'Tip', icon: 'light-bulb', color: 'success'},
@@ -18,7 +19,9 @@ const ALERTS = {
 
 function useAlertStyle(alert) {
   const {colors, isDark} = useTheme();
-  const {title, icon, color} = ALERTS[alert] ?? ALERTS.note;
+  const {title, icon, color} = Object.hasOwn(ALERTS, alert)
+    ? ALERTS[alert]
+    : ALERTS.note;
   const blue = (isDark ? DARK_SYNTAX_COLORS : LIGHT_SYNTAX_COLORS).constant;
   return {title, icon, color: colors[color] ?? blue};
 }
@@ -42,12 +45,13 @@ export function AlertTitle({row}) {
   );
 }
 
-function Marker({frame: {marker, task}}) {
+function Marker({frame: {marker, task}, fontScale}) {
   const styles = useStyles();
   if (!task) {
     return <Text style={styles.marker}>{marker}</Text>;
   }
   const isChecked = task === 'x';
+  const marginTop = (BODY_STYLE.lineHeight * fontScale - CHECKBOX_SIZE) / 2;
   return (
     <View
       accessible
@@ -55,7 +59,7 @@ function Marker({frame: {marker, task}}) {
       aria-label={isChecked ? 'Done' : 'Not done'}
       aria-checked={isChecked}
       aria-disabled
-      style={[styles.checkbox, isChecked && styles.checked]}>
+      style={[styles.checkbox, isChecked && styles.checked, {marginTop}]}>
       {isChecked && <Icon name="check" size={12} color="onAccent" />}
     </View>
   );
@@ -76,7 +80,7 @@ export default function RowFrame({frame, isFirstRow, children}) {
   return (
     <View style={styles.item}>
       <View style={{width: getFrameIndent(frame, fontScale)}}>
-        {isFirstRow && <Marker frame={frame} />}
+        {isFirstRow && <Marker frame={frame} fontScale={fontScale} />}
       </View>
       <View style={styles.itemContent}>{children}</View>
     </View>
@@ -98,10 +102,9 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.muted,
     borderRadius: 4,
     borderWidth: 1,
-    height: 16,
+    height: CHECKBOX_SIZE,
     justifyContent: 'center',
-    marginTop: 4,
-    width: 16,
+    width: CHECKBOX_SIZE,
   },
   checked: {backgroundColor: colors.accent, borderColor: colors.accent},
 }));

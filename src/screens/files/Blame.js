@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useMemo} from 'react';
+import {ScrollView} from 'react-native';
 import {createBlameRequest} from '../../api/github/commits';
 import {createContentRequest} from '../../api/github/contents';
 import CodeView from '../../components/code/code_view';
@@ -47,11 +48,13 @@ const BlamedFile = observer(function BlamedFile({location, line}) {
   }
   if (!content.data?.text || content.data.path !== path) {
     return (
-      <EmptyState
-        icon="file"
-        title="No blame here"
-        message="Blame needs a text file of up to 1 MB on this branch or tag."
-      />
+      <ScrollView>
+        <EmptyState
+          icon="file"
+          title="No blame here"
+          message="Blame needs a text file of up to 1 MB on this branch or tag."
+        />
+      </ScrollView>
     );
   }
   return (

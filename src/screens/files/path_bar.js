@@ -87,10 +87,20 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     gap: 12,
     paddingLeft: GUTTER,
-    paddingVertical: 2,
   },
   ref: {maxWidth: '45%'},
-  scroll: {flex: 1},
-  crumbs: {alignItems: 'center', gap: 6, paddingRight: GUTTER},
+  // The crumbs of a long path scroll under this border.
+  scroll: {
+    borderLeftColor: colors.border,
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    flex: 1,
+  },
+  crumbs: {
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 12,
+    paddingRight: GUTTER,
+    paddingVertical: 2,
+  },
   crumb: {justifyContent: 'center', minHeight: TARGET_SIZE},
 }));

@@ -141,7 +141,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: 4,
   },
   summary: {flex: 1},
-  views: {maxWidth: 160},
+  views: {maxWidth: 184},
   spacer: {height: 8},
 }));
 

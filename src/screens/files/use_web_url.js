@@ -4,7 +4,7 @@ import {encodePath} from '../../utils/urls';
 /**
  * Returns the page of a Location on GitHub.
  *
- * @param {'tree' | 'blob' | 'raw'} view
+ * @param {'tree' | 'blob'} view
  */
 export function useWebUrl({repoFullName, ref = 'HEAD', path}, view) {
   const {config} = useStore();

@@ -10,10 +10,12 @@ export default function RefBar({location, children}) {
   return (
     <>
       <View style={styles.bar}>
-        <RefChip
-          location={location}
-          onSelect={ref => navigation.setParams({ref, anchor: undefined})}
-        />
+        <View style={styles.ref}>
+          <RefChip
+            location={location}
+            onSelect={ref => navigation.setParams({ref, anchor: undefined})}
+          />
+        </View>
         {children}
       </View>
       <Divider isFullWidth />
@@ -24,11 +26,12 @@ export default function RefBar({location, children}) {
 const styles = StyleSheet.create({
   bar: {
     alignItems: 'center',
+    columnGap: 8,
     flexDirection: 'row',
-    gap: 8,
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
     paddingLeft: GUTTER,
     paddingRight: 4,
     paddingVertical: 4,
   },
+  ref: {flexBasis: 110, flexDirection: 'row', flexGrow: 1},
 });

@@ -6,6 +6,8 @@ import {SOLID_COLORS} from '../../theme/tokens';
 import {formatShortDate} from '../../utils/dates';
 import {getLogin} from '../../utils/issue_text';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function getMark(release, isLatest) {
   if (release.draft) {
     return {label: 'Draft'};
@@ -20,7 +22,11 @@ function getMark(release, isLatest) {
 export default function ReleaseHeading({release, isLatest, titleVariant}) {
   const mark = getMark(release, isLatest);
   const date = formatShortDate(release.published_at ?? release.created_at);
-  const byline = [release.tag_name, getLogin(release.author), date];
+  const byline = [
+    release.tag_name,
+    getLogin(release.author),
+    date.replaceAll(' ', NO_BREAK_SPACE),
+  ];
   return (
     <View style={styles.heading}>
       <View style={styles.title}>
@@ -36,6 +42,12 @@ export default function ReleaseHeading({release, isLatest, titleVariant}) {
 
 const styles = StyleSheet.create({
   heading: {flexGrow: 1, flexShrink: 1, gap: 4},
-  title: {alignItems: 'center', flexDirection: 'row', gap: 8},
+  title: {
+    alignItems: 'center',
+    columnGap: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 4,
+  },
   text: {flexShrink: 1},
 });

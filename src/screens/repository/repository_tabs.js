@@ -1,4 +1,5 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useRef} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Touchable from '../../components/controls/touchable';
 import Text from '../../components/text';
 import {TARGET_SIZE} from '../../theme/tokens';
@@ -16,9 +17,20 @@ const TABS = [
 /** The six tabs share the width from 320 pt on, and scroll with larger text. */
 export default function RepositoryTabs({value, onChange}) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+  const {fontScale} = useWindowDimensions();
+
+  function revealTab({nativeEvent: {layout}}) {
+    scrollRef.current?.scrollTo({
+      x: Math.max(layout.x - TARGET_SIZE, 0),
+      animated: false,
+    });
+  }
+
   return (
     <View style={styles.bar}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
@@ -31,7 +43,8 @@ export default function RepositoryTabs({value, onChange}) {
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
-              style={styles.tab}>
+              onLayout={event => isSelected && revealTab(event)}
+              style={[styles.tab, fontScale > 1 && styles.largeTab]}>
               <Text
                 variant="meta"
                 weight="semibold"
@@ -62,6 +75,7 @@ const useStyles = createThemedStyles(colors => ({
     minWidth: TARGET_SIZE,
     paddingHorizontal: 4,
   },
+  largeTab: {paddingHorizontal: 10},
   indicator: {
     backgroundColor: colors.accent,
     borderRadius: 2,

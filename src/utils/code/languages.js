@@ -1,3 +1,5 @@
+import {getBaseName} from '../file_paths';
+
 // Each grammar is evaluated on first use. `aliases` holds lower-case fence names,
 // file extensions and whole file names.
 const LANGUAGES = {
@@ -103,7 +105,7 @@ export function getLanguageForName(name) {
 
 /** Returns the language of a file from its name or extension, or null. */
 export function getLanguageForPath(path) {
-  const fileName = path.split('/').pop();
+  const fileName = getBaseName(path);
   return (
     getLanguageForName(fileName) ??
     getLanguageForName(fileName.split('.').pop())

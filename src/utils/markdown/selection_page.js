@@ -20,7 +20,8 @@ function renderText(
     .map(({marker, task}) => (task ? `[${escapeHtml(task)}]` : marker))
     .filter(Boolean);
   const content = [...markers, html].join(' ');
-  return `<${tag} style="margin-left:${frames.length * INDENT}px">${content}</${tag}>`;
+  const textIndent = markers.length > 0 ? '-0.85em' : 0;
+  return `<${tag} style="margin-left:${frames.length * INDENT}px;text-indent:${textIndent}">${content}</${tag}>`;
 }
 
 /** Returns the HTML of one DocumentRow, without images and with every `details` unfolded. */

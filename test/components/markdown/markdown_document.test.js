@@ -79,6 +79,11 @@ describe('content', () => {
     );
   });
 
+  test('an alert of an unknown kind is a note', async () => {
+    await renderDocument('<blockquote data-alert="constructor">a</blockquote>');
+    expect(screen.getByText('Note')).toBeOnTheScreen();
+  });
+
   test('a table has header and body cells', async () => {
     await renderDocument('a|b\n-|-\nc|d');
     expect(screen.getByText('b')).toHaveStyle({fontWeight: '700'});
