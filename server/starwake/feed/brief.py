@@ -10,12 +10,32 @@ from sqlmodel import Session, col, func, select
 from starwake.feed import schemas
 from starwake.feed.headlines import LanguageLeader, Standing, build_headlines
 from starwake.feed.queries import (
+    SELECT_LATEST_DAY,
     fetch_latest_day,
-    fetch_previous_day,
     is_daily_entry,
     is_list_observed,
 )
 from starwake.models import ALL_LANGUAGES, ObservedDay, Period, Repository, TrendingEntry
+
+DAY = bindparam("day", type_=Date)
+PREVIOUS_DAY = SELECT_LATEST_DAY.where(ObservedDay.date < DAY)
+SELECT_ADJACENT_DAYS = select(
+    PREVIOUS_DAY.scalar_subquery(),
+    PREVIOUS_DAY.where(is_list_observed(ALL_LANGUAGES)).scalar_subquery(),
+    select(func.min(ObservedDay.date)).where(ObservedDay.date > DAY).scalar_subquery(),
+)
+SELECT_LANGUAGE_LEADERS = (
+    select(Repository.full_name, TrendingEntry.list_language, TrendingEntry.period_stars)
+    .join(TrendingEntry)
+    .where(
+        TrendingEntry.period == Period.DAILY,
+        TrendingEntry.date == DAY,
+        TrendingEntry.list_language != ALL_LANGUAGES,
+        TrendingEntry.rank == 1,
+        ~col(Repository.is_unavailable),
+    )
+    .order_by(TrendingEntry.list_language, Repository.full_name)
+)
 
 
 def fetch_brief(session: Session, requested_day: dt.date | None) -> schemas.DailyBrief:
@@ -23,13 +43,13 @@ def fetch_brief(session: Session, requested_day: dt.date | None) -> schemas.Dail
     day = requested_day or fetch_latest_day(session)
     if day is None:
         return schemas.DailyBrief(date=None, previous_date=None, next_date=None, items=[])
-    previous_list_day = fetch_previous_day(session, ALL_LANGUAGES, day)
+    previous_day, previous_list_day, next_day = session.exec(
+        SELECT_ADJACENT_DAYS, params={"day": day}
+    ).one()
     return schemas.DailyBrief(
         date=day,
-        previous_date=fetch_latest_day(session, col(ObservedDay.date) < day),
-        next_date=session.exec(
-            select(func.min(ObservedDay.date)).where(ObservedDay.date > day)
-        ).one(),
+        previous_date=previous_day,
+        next_date=next_day,
         items=build_headlines(
             fetch_standings(session, day, previous_list_day),
             fetch_language_leaders(session, day),
@@ -47,15 +67,14 @@ def fetch_standings(session: Session, day: dt.date, previous_day: dt.date | None
 @cache
 def build_standings_statement() -> Executable:
     """Count streaks and absences in observed days, so an outage neither breaks nor adds one."""
-    day = bindparam("day", type_=Date)
     previous_day = bindparam("previous_day", type_=Date)
     earlier = aliased(TrendingEntry)
     is_earlier_entry = (
         is_daily_entry(ALL_LANGUAGES, earlier)
         & (col(earlier.repository_id) == Repository.id)
-        & (col(earlier.date) < day)
+        & (col(earlier.date) < DAY)
     )
-    is_earlier_day = is_list_observed(ALL_LANGUAGES) & (col(ObservedDay.date) < day)
+    is_earlier_day = is_list_observed(ALL_LANGUAGES) & (col(ObservedDay.date) < DAY)
 
     previous_rank = select(earlier.rank).where(is_earlier_entry, col(earlier.date) == previous_day)
     last_entry_day = select(func.max(earlier.date)).where(is_earlier_entry).correlate(Repository)
@@ -91,7 +110,7 @@ def build_standings_statement() -> Executable:
             last_entry_day.scalar_subquery().is_(None).label("is_debut"),
         )
         .join(TrendingEntry)
-        .where(is_daily_entry(ALL_LANGUAGES), col(TrendingEntry.date) == day)
+        .where(is_daily_entry(ALL_LANGUAGES), col(TrendingEntry.date) == DAY)
         .order_by(
             col(TrendingEntry.rank), col(TrendingEntry.period_stars).desc(), col(Repository.id)
         )
@@ -99,16 +118,5 @@ def build_standings_statement() -> Executable:
 
 
 def fetch_language_leaders(session: Session, day: dt.date) -> list[LanguageLeader]:
-    rows = session.exec(
-        select(Repository.full_name, TrendingEntry.list_language, TrendingEntry.period_stars)
-        .join(TrendingEntry)
-        .where(
-            TrendingEntry.period == Period.DAILY,
-            TrendingEntry.date == day,
-            TrendingEntry.list_language != ALL_LANGUAGES,
-            TrendingEntry.rank == 1,
-            ~col(Repository.is_unavailable),
-        )
-        .order_by(TrendingEntry.list_language, Repository.full_name)
-    )
+    rows = session.exec(SELECT_LANGUAGE_LEADERS, params={"day": day})
     return [LanguageLeader(*row) for row in rows]

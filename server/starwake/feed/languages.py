@@ -4,11 +4,12 @@ import datetime as dt
 from collections import Counter
 from dataclasses import dataclass
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from starwake.feed import schemas
 from starwake.feed.queries import (
-    fetch_latest_day,
+    SELECT_LATEST_DAY,
     fetch_list_languages,
     get_window_start,
     is_daily_entry,
@@ -19,6 +20,16 @@ from starwake.models import ALL_LANGUAGES, Period, Repository, TrendingEntry
 WEEK_DAYS = 7
 MIN_COMPARABLE_DAYS = 4
 
+SELECT_END_DATE = SELECT_LATEST_DAY.where(is_list_observed(ALL_LANGUAGES))
+SELECT_ENTRIES = (
+    select(col(TrendingEntry.date), Repository.language)
+    .join(Repository)
+    .where(
+        is_daily_entry(ALL_LANGUAGES),
+        col(TrendingEntry.date).between(bindparam("start_date"), bindparam("end_date")),
+    )
+)
+
 
 @dataclass(frozen=True)
 class Week:
@@ -27,7 +38,7 @@ class Week:
 
 
 def fetch_language_trends(session: Session) -> schemas.LanguageTrends:
-    end_date = fetch_latest_day(session, is_list_observed(ALL_LANGUAGES))
+    end_date: dt.date | None = session.exec(SELECT_END_DATE).one()
     if end_date is None:
         return schemas.LanguageTrends(start_date=None, end_date=None, items=[])
     week = fetch_week(session, end_date)
@@ -50,14 +61,8 @@ def fetch_language_trends(session: Session) -> schemas.LanguageTrends:
 
 
 def fetch_week(session: Session, end_date: dt.date) -> Week:
-    rows = session.exec(
-        select(col(TrendingEntry.date), Repository.language)
-        .join(Repository)
-        .where(
-            is_daily_entry(ALL_LANGUAGES),
-            col(TrendingEntry.date).between(get_window_start(end_date, WEEK_DAYS), end_date),
-        )
-    ).all()
+    parameters = {"start_date": get_window_start(end_date, WEEK_DAYS), "end_date": end_date}
+    rows = session.connection().execute(SELECT_ENTRIES, parameters).all()
     return Week(
         observed_day_count=len({day for day, _ in rows}),
         entry_counts=Counter(language for _, language in rows if language),

@@ -3,7 +3,7 @@
 import datetime as dt
 import json
 import re
-from itertools import chain, islice
+from itertools import chain
 
 from sqlalchemy import text
 from sqlmodel import Session, col, select
@@ -15,37 +15,45 @@ from starwake.models import Repository, RepositoryName
 
 CANDIDATE_WINDOW_DAYS = 2
 
-# Returns one row a collection: the ids that pass its rules, highest total score first.
-# A materialized CTE is scanned in its stored order, so each scan stops at `max_count` matches.
+# Returns one row a collection: the best ids that pass its rules and that no earlier row holds.
+# A materialized CTE is scanned in its stored order, so each scan stops at `size` matches.
 SELECT_MATCHING_IDS = text("""
-    WITH candidate AS MATERIALIZED (
-        SELECT
-            id, scores, stars, appearances,
-            CAST(:last_day AS date) - first_trending_date AS days_since_debut,
-            lower(concat_ws(',', summary, array_to_string(topics, ','))) AS search_text
+    WITH RECURSIVE candidate AS MATERIALIZED (
+        SELECT id, summary, topics, scores, stars, appearances, first_trending_date
         FROM repository
         WHERE last_trending_date >= :first_day
             AND has_summary AND NOT is_archived AND NOT is_unavailable
         ORDER BY total_score DESC, stars DESC, id
+    ), condition AS MATERIALIZED (
+        SELECT * FROM jsonb_to_recordset(:conditions) AS condition (
+            index int, size int, min_appearances int, max_stars int, max_days_since_debut int,
+            score_predicate jsonpath, like_patterns text[], keyword_pattern text
+        )
+    ), collection (index, earlier_ids, ids) AS (
+        SELECT 0, CAST(:named_ids AS int[]), CAST('{}' AS int[])
+        UNION ALL
+        SELECT condition.index, earlier_ids || ids, ARRAY(
+            SELECT id FROM candidate, LATERAL (
+                SELECT lower(concat_ws(',', summary, array_to_string(topics, ','))) AS search_text
+            ) AS search
+            WHERE appearances >= min_appearances
+                AND id <> ALL(earlier_ids) AND id <> ALL(ids)
+                AND (max_stars IS NULL OR stars <= max_stars)
+                AND (
+                    max_days_since_debut IS NULL
+                    OR CAST(:last_day AS date) - first_trending_date <= max_days_since_debut
+                )
+                AND (score_predicate IS NULL OR scores @@ score_predicate)
+                AND (
+                    keyword_pattern IS NULL
+                    -- LIKE rejects most rows in a fraction of the regular expression's time.
+                    OR (search_text LIKE ANY(like_patterns) AND search_text ~ keyword_pattern)
+                )
+            LIMIT size
+        )
+        FROM collection JOIN condition ON condition.index = collection.index + 1
     )
-    SELECT ARRAY(
-        SELECT id FROM candidate
-        WHERE appearances >= min_appearances
-            AND (max_stars IS NULL OR stars <= max_stars)
-            AND (max_days_since_debut IS NULL OR days_since_debut <= max_days_since_debut)
-            AND (score_predicate IS NULL OR scores @@ score_predicate)
-            AND (
-                keyword_pattern IS NULL
-                -- LIKE rejects most rows in a fraction of the regular expression's time.
-                OR (search_text LIKE ANY(like_patterns) AND search_text ~ keyword_pattern)
-            )
-        LIMIT max_count
-    )
-    FROM jsonb_to_recordset(:conditions) AS condition (
-        index int, max_count int, min_appearances int, max_stars int, max_days_since_debut int,
-        score_predicate jsonpath, like_patterns text[], keyword_pattern text
-    )
-    ORDER BY index
+    SELECT ids FROM collection WHERE index > 0 ORDER BY index
 """)
 SELECT_PICKS = text("""
     SELECT id, full_name AS repo_full_name, github_id AS repo_id, summary, language, total_score
@@ -57,9 +65,12 @@ def fetch_picks(session: Session, rules: PickRules) -> schemas.Picks:
     last_day = fetch_latest_day(session)
     if last_day is None:
         return schemas.Picks(collections=[])
-    id_lists = assign_repositories(
-        rules, fetch_matching_ids(session, rules, last_day), fetch_ids_by_name(session, rules)
-    )
+    ids_by_name = fetch_ids_by_name(session, rules)
+    matching_id_lists = fetch_matching_ids(session, rules, last_day, list(ids_by_name.values()))
+    id_lists = [
+        select_included_ids(collection, rules, ids_by_name) + matching_ids
+        for collection, matching_ids in zip(rules.collections, matching_id_lists, strict=True)
+    ]
     picks = fetch_picks_by_id(session, list(chain(*id_lists)))
     return schemas.Picks(
         collections=[
@@ -75,32 +86,26 @@ def fetch_picks(session: Session, rules: PickRules) -> schemas.Picks:
     )
 
 
-def assign_repositories(
-    rules: PickRules, matching_id_lists: list[list[int]], ids_by_name: dict[str, int]
+def select_included_ids(
+    collection: CollectionRules, rules: PickRules, ids_by_name: dict[str, int]
+) -> list[int]:
+    excluded_ids = {ids_by_name.get(name) for name in rules.exclude}
+    ids = dict.fromkeys(ids_by_name[name] for name in collection.include if name in ids_by_name)
+    return [repository_id for repository_id in ids if repository_id not in excluded_ids]
+
+
+def fetch_matching_ids(
+    session: Session, rules: PickRules, last_day: dt.date, named_ids: list[int]
 ) -> list[list[int]]:
-    """Return the repository ids of each collection: included ones, then the first matches."""
-    excluded_ids = {ids_by_name[name] for name in rules.exclude if name in ids_by_name}
-    used_ids = set(ids_by_name.values())
-    id_lists = []
-    for collection, matching_ids in zip(rules.collections, matching_id_lists, strict=True):
-        included_ids = (ids_by_name[name] for name in collection.include if name in ids_by_name)
-        unused_ids = (matching_id for matching_id in matching_ids if matching_id not in used_ids)
-        member_ids = dict.fromkeys([*included_ids, *islice(unused_ids, collection.size)])
-        used_ids.update(member_ids)
-        id_lists.append([member_id for member_id in member_ids if member_id not in excluded_ids])
-    return id_lists
-
-
-def fetch_matching_ids(session: Session, rules: PickRules, last_day: dt.date) -> list[list[int]]:
-    conditions = []
-    # Enough matches to fill a collection even if the named and earlier picks are all among them.
-    max_count = len(rules.full_names)
-    for index, collection in enumerate(rules.collections):
-        max_count += collection.size
-        conditions.append({"index": index, "max_count": max_count, **build_condition(collection)})
+    """Return the ids that each collection's rules select, which are never among `named_ids`."""
+    conditions = [
+        {"index": index, **build_condition(collection)}
+        for index, collection in enumerate(rules.collections, start=1)
+    ]
     parameters = {
         "first_day": get_window_start(last_day, CANDIDATE_WINDOW_DAYS),
         "last_day": last_day,
+        "named_ids": named_ids,
         "conditions": json.dumps(conditions),
     }
     return list(session.connection().scalars(SELECT_MATCHING_IDS, parameters))
@@ -109,7 +114,9 @@ def fetch_matching_ids(session: Session, rules: PickRules, last_day: dt.date) ->
 def build_condition(collection: CollectionRules) -> dict[str, object]:
     score_terms = [f"$.{key} >= {score}" for key, score in collection.min_scores.items()]
     return {
-        **collection.model_dump(include={"min_appearances", "max_stars", "max_days_since_debut"}),
+        **collection.model_dump(
+            include={"size", "min_appearances", "max_stars", "max_days_since_debut"}
+        ),
         "score_predicate": " && ".join(score_terms) or None,
         "like_patterns": ["%" + re.sub(r"\W", "_", word) + "%" for word in collection.keywords],
         "keyword_pattern": build_keyword_pattern(collection.keywords),

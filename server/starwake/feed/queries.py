@@ -1,8 +1,10 @@
 """The session and the queries that several feed routes share."""
 
 import datetime as dt
+from collections.abc import Iterator
+from contextlib import contextmanager
 
-from sqlalchemy import ColumnElement, all_, and_, exists, literal
+from sqlalchemy import ColumnElement, all_, and_, bindparam, exists, literal
 from sqlmodel import Session, col, func, select
 
 from starwake.database import get_engine
@@ -36,14 +38,23 @@ IS_CURRENT_RANK = and_(
     col(TrendingListItem.list_language).in_(CURRENT_DAILY_LISTS),
 )
 
+# Building a statement takes longer than running it, so the busiest routes build theirs once.
+SELECT_LATEST_DAY = select(func.max(ObservedDay.date))
+SELECT_LIST_LANGUAGES = select(TrendingList.list_language).where(
+    TrendingList.period == bindparam("period"), TrendingList.list_language != ALL_LANGUAGES
+)
 
-def open_snapshot() -> Session:
-    """Return a session whose queries all see one state, even while an ingestion commits.
+
+@contextmanager
+def open_snapshot() -> Iterator[Session]:
+    """Yield a session whose queries all see one state, even while an ingestion commits.
 
     Routes open it themselves. A dependency would keep its connection while waiting for a second
     thread, which deadlocks once every thread is waiting for a connection.
     """
-    return Session(get_engine().execution_options(isolation_level="REPEATABLE READ"))
+    with Session(get_engine()) as session:
+        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        yield session
 
 
 def is_daily_entry(
@@ -57,20 +68,12 @@ def is_list_observed(list_language: str) -> ColumnElement[bool]:
     return literal(list_language) != all_(col(ObservedDay.unread_lists))
 
 
-def fetch_latest_day(session: Session, *conditions: ColumnElement[bool]) -> dt.date | None:
-    return session.exec(select(func.max(ObservedDay.date)).where(*conditions)).one()
-
-
-def fetch_previous_day(session: Session, list_language: str, day: dt.date) -> dt.date | None:
-    return fetch_latest_day(session, is_list_observed(list_language), col(ObservedDay.date) < day)
+def fetch_latest_day(session: Session) -> dt.date | None:
+    return session.exec(SELECT_LATEST_DAY).one()
 
 
 def fetch_list_languages(session: Session, period: Period) -> list[str]:
-    languages = session.exec(
-        select(TrendingList.list_language).where(
-            TrendingList.period == period, TrendingList.list_language != ALL_LANGUAGES
-        )
-    )
+    languages = session.exec(SELECT_LIST_LANGUAGES, params={"period": period})
     return sorted(languages, key=str.lower)
 
 

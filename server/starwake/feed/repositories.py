@@ -2,20 +2,21 @@
 
 import datetime as dt
 
+from sqlalchemy import all_, bindparam
 from sqlmodel import Session, col, select
 
 from starwake.errors import ApiError
 from starwake.feed import schemas
 from starwake.feed.queries import (
-    IS_CURRENT_RANK,
     IS_LIST_OUTDATED,
+    SELECT_LATEST_DAY,
     fetch_latest_day,
-    fetch_previous_day,
     get_window_start,
     is_daily_entry,
 )
 from starwake.models import (
     ALL_LANGUAGES,
+    ObservedDay,
     Period,
     Repository,
     RepositoryName,
@@ -24,12 +25,36 @@ from starwake.models import (
     TrendingListItem,
 )
 
+SELECT_REPOSITORY = (
+    select(Repository).join(RepositoryName).where(RepositoryName.name == bindparam("name"))
+)
+
+# Subqueries of SELECT_RECENT_RANKS, correlated with its TrendingList row.
+CURRENT_RANK = select(TrendingListItem.rank).where(
+    TrendingListItem.repository_id == bindparam("repository_id"),
+    TrendingListItem.period == TrendingList.period,
+    TrendingListItem.list_language == TrendingList.list_language,
+)
+PREVIOUS_DAY = SELECT_LATEST_DAY.correlate(TrendingList).where(
+    ObservedDay.date < TrendingList.date,
+    col(TrendingList.list_language) != all_(col(ObservedDay.unread_lists)),
+)
+PREVIOUS_RANK = select(TrendingEntry.rank).where(
+    TrendingEntry.repository_id == bindparam("repository_id"),
+    TrendingEntry.period == TrendingList.period,
+    TrendingEntry.list_language == TrendingList.list_language,
+    TrendingEntry.date == PREVIOUS_DAY.scalar_subquery(),
+)
+SELECT_RECENT_RANKS = select(CURRENT_RANK.scalar_subquery(), PREVIOUS_RANK.scalar_subquery()).where(
+    TrendingList.period == Period.DAILY,
+    TrendingList.list_language == bindparam("list_language"),
+    ~IS_LIST_OUTDATED,
+)
+
 
 def fetch_repository(session: Session, full_name: str) -> Repository:
     """Find a repository by its current name or a former one, in any letter case."""
-    repository = session.exec(
-        select(Repository).join(RepositoryName).where(RepositoryName.name == full_name.lower())
-    ).first()
+    repository = session.exec(SELECT_REPOSITORY, params={"name": full_name.lower()}).first()
     if repository is None:
         raise ApiError(404, "This repository has not been on a trending list.")
     return repository
@@ -60,26 +85,11 @@ def fetch_insight(session: Session, repository: Repository) -> schemas.RepoInsig
 
 def fetch_recent_ranks(session: Session, repository: Repository) -> tuple[int | None, int | None]:
     """Return the ranks on the current daily list and on that list's previous observed day."""
-    list_language = repository.rank_list_language or ALL_LANGUAGES
-    list_day = session.exec(
-        select(col(TrendingList.date)).where(
-            TrendingList.period == Period.DAILY,
-            TrendingList.list_language == list_language,
-            ~IS_LIST_OUTDATED,
-        )
-    ).first()
-    if list_day is None:
-        return None, None
-    current_rank = session.exec(
-        select(TrendingListItem.rank)
-        .join(Repository, IS_CURRENT_RANK)
-        .where(Repository.id == repository.id)
-    ).first()
-    previous_day = fetch_previous_day(session, list_language, list_day)
-    if previous_day is None:
-        return current_rank, None
-    ranks = fetch_ranks_by_day(session, repository, previous_day)
-    return current_rank, ranks.get(previous_day)
+    parameters = {
+        "repository_id": repository.id,
+        "list_language": repository.rank_list_language or ALL_LANGUAGES,
+    }
+    return session.exec(SELECT_RECENT_RANKS, params=parameters).first() or (None, None)
 
 
 def fetch_ranks_by_day(

@@ -19,6 +19,8 @@ PUBLIC_CACHE_CONTROL = "public, max-age=0, s-maxage=30"
 MAX_CACHE_BYTES = 8 * 1024 * 1024
 ENTRY_OVERHEAD_BYTES = 2048
 MIN_COMPRESSED_BYTES = 1024
+# Compressing a smaller body takes less time than handing it to a thread.
+MIN_THREADED_BYTES = 32 * 1024
 ACCEPTS_GZIP = re.compile(rb"gzip(?!\s*;\s*q=0(?![.0]*[1-9]))")
 
 RawHeaders = list[tuple[bytes, bytes]]
@@ -136,7 +138,10 @@ class ResponseCacheMiddleware:
         start, *chunks = messages
         body = b"".join(chunk.get("body", b"") for chunk in chunks)
         original = Representation(start["status"], start["headers"], body)
-        response = await to_thread.run_sync(prepare_response, key, original)
+        if len(body) < MIN_THREADED_BYTES:
+            response = prepare_response(key, original)
+        else:
+            response = await to_thread.run_sync(prepare_response, key, original)
         if response.is_cacheable and response.size_bytes <= self.responses.maxsize:
             self.responses[key] = response
         return response

@@ -1,10 +1,35 @@
 """The served trending lists."""
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from starwake.feed import schemas
 from starwake.feed.queries import fetch_list_languages
 from starwake.models import Period, RankingSource, Repository, TrendingList, TrendingListItem
+
+# The columns are the fields of schemas.TrendingItem.
+SELECT_ITEMS = (
+    select(TrendingListItem.rank)
+    .add_columns(
+        col(TrendingListItem.rank_change),
+        col(TrendingListItem.is_first_appearance),
+        col(TrendingListItem.period_stars).label("stars_today"),
+        col(Repository.full_name).label("repo_full_name"),
+        col(Repository.github_id).label("repo_id"),
+        col(Repository.summary),
+        col(Repository.language),
+        col(Repository.stars),
+        col(Repository.scores),
+        col(Repository.total_score),
+        col(Repository.is_provisional),
+    )
+    .join(Repository)
+    .where(
+        col(TrendingListItem.period) == bindparam("period"),
+        col(TrendingListItem.list_language) == bindparam("list_language"),
+    )
+    .order_by(col(TrendingListItem.rank))
+)
 
 
 def fetch_trending(session: Session, period: Period, language: str) -> schemas.Trending:
@@ -12,13 +37,9 @@ def fetch_trending(session: Session, period: Period, language: str) -> schemas.T
     available_languages = fetch_list_languages(session, period)
     display_names = {name.lower(): name for name in available_languages}
     list_language = display_names.get(language.lower(), language)
-    trending_list = session.get(TrendingList, {"period": period, "list_language": list_language})
-    rows = session.exec(
-        select(TrendingListItem, Repository)
-        .join(Repository)
-        .where(TrendingListItem.period == period, TrendingListItem.list_language == list_language)
-        .order_by(col(TrendingListItem.rank))
-    )
+    list_key = {"period": period, "list_language": list_language}
+    trending_list = session.get(TrendingList, list_key)
+    rows = session.connection().execute(SELECT_ITEMS, list_key).all()
     return schemas.Trending(
         period=period,
         language=list_language or None,
@@ -26,22 +47,5 @@ def fetch_trending(session: Session, period: Period, language: str) -> schemas.T
         updated_at=trending_list.updated_at if trending_list else None,
         ranking_source=trending_list.ranking_source if trending_list else RankingSource.GITHUB,
         available_languages=available_languages,
-        items=[build_trending_item(item, repository) for item, repository in rows],
-    )
-
-
-def build_trending_item(item: TrendingListItem, repository: Repository) -> schemas.TrendingItem:
-    return schemas.TrendingItem(
-        repo_full_name=repository.full_name,
-        repo_id=repository.github_id,
-        summary=repository.summary,
-        rank=item.rank,
-        rank_change=item.rank_change,
-        is_first_appearance=item.is_first_appearance,
-        language=repository.language,
-        stars=repository.stars,
-        stars_today=item.period_stars,
-        scores=schemas.Scores.model_validate(repository.scores),
-        total_score=repository.total_score,
-        is_provisional=repository.is_provisional,
+        items=[schemas.TrendingItem.model_validate(row._asdict()) for row in rows],
     )
