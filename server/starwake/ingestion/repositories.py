@@ -49,3 +49,18 @@ def store_facts(repository: Repository, facts: RepositoryFacts, read_at: dt.date
     }
     repository.is_provisional = analysis.is_provisional
     repository.updated_at = read_at
+
+
+def reanalyze_provisional_repositories(session: Session) -> None:
+    """Apply this release's rules to the repositories that are not enriched, from their rows."""
+    for repository in session.exec(select(Repository).where(col(Repository.enriched_at).is_(None))):
+        facts = RepositoryFacts(
+            full_name=repository.full_name,
+            as_of=repository.recorded_on,
+            description=repository.description,
+            language=repository.language,
+            stars=repository.stars,
+            forks=repository.forks,
+            stars_gained_30_days=repository.stars_gained_30_days,
+        )
+        store_facts(repository, facts, repository.updated_at)

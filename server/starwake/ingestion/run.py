@@ -23,6 +23,7 @@ from starwake.ingestion.enrichment import enrich_batch, select_stale_names
 from starwake.ingestion.identity import apply_identity
 from starwake.ingestion.lists import ListSnapshot, store_lists
 from starwake.ingestion.pages import PageResults, read_pages
+from starwake.ingestion.repositories import reanalyze_provisional_repositories
 from starwake.models import IngestionRun, RankingSource, RunStatus
 
 logger = logging.getLogger(__name__)
@@ -50,6 +51,7 @@ def run_ingestion(session: Session, settings: Settings, sleep: Sleep = time.slee
             publish_lists(session, pages, run)
             if api is not None:
                 enrich_repositories(session, api, run)
+            reanalyze_provisional_repositories(session)
             publish_computed_lists(session, pages, now.date())
 
     if not run.errors:

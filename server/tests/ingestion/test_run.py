@@ -1,6 +1,7 @@
 import pytest
+from sqlalchemy import update
 
-from starwake.models import Period, RankingSource, RunStatus, TrendingEntry
+from starwake.models import Period, RankingSource, Repository, RunStatus, TrendingEntry
 from tests.github.pages import build_row, render_page
 from tests.ingestion.helpers import (
     build_line,
@@ -224,3 +225,14 @@ def test_later_read_of_the_same_day_proves_the_absence(github, ingest, import_li
     ingest()
 
     assert load_repository().streak_days == 0
+
+
+def test_run_replaces_the_analysis_of_an_earlier_release(engine, ingest, import_lines):
+    import_lines(build_line(days_ago=200), build_line("acme/other"))
+    expected_repository = load_repository()
+    with engine.begin() as connection:
+        connection.execute(update(Repository).values(summary="Outdated.", evidence={}))
+
+    ingest()
+
+    assert load_repository() == expected_repository
