@@ -7,6 +7,7 @@ from sqlmodel import AutoString
 
 from starwake.database import get_engine
 from starwake.models import Repository
+from starwake.operator_errors import report_operator_errors
 
 
 def render_item(kind: str, item: object, _context: object) -> str | Literal[False]:
@@ -14,7 +15,7 @@ def render_item(kind: str, item: object, _context: object) -> str | Literal[Fals
     return "sa.String()" if kind == "type" and isinstance(item, AutoString) else False
 
 
-with get_engine().connect() as connection:
+with report_operator_errors(), get_engine().connect() as connection:
     context.configure(
         connection=connection, target_metadata=Repository.metadata, render_item=render_item
     )

@@ -3,15 +3,10 @@
 import gc
 import logging
 import signal
-from collections.abc import Iterator
-from contextlib import contextmanager
 from pathlib import Path
-from typing import Annotated, NoReturn
+from typing import Annotated
 
 import typer
-from psycopg.errors import UndefinedTable
-from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from starwake.analysis_command import analyze_repository_command
 from starwake.config import get_settings
@@ -22,6 +17,7 @@ from starwake.ingestion.lock import LockUnavailableError, open_locked_session
 from starwake.ingestion.run import run_ingestion
 from starwake.ingestion.worker import run_worker
 from starwake.models import RunStatus
+from starwake.operator_errors import exit_with_error, report_operator_errors
 from starwake.repository_directory import RepositoryDirectoryError
 
 app = typer.Typer(
@@ -31,31 +27,6 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.command("analyze-repository")(analyze_repository_command)
-
-
-def exit_with_error(message: str) -> NoReturn:
-    typer.echo(f"Error: {message}", err=True)
-    raise typer.Exit(1)
-
-
-@contextmanager
-def report_errors() -> Iterator[None]:
-    """Turn each error that an operator can fix into one line and exit status 1."""
-    try:
-        yield
-    except (HistoryFileError, RepositoryDirectoryError) as error:
-        exit_with_error(f"{error}. Nothing was imported.")
-    except LockUnavailableError as error:
-        exit_with_error(str(error))
-    except ValidationError as error:
-        problem = error.errors()[0]
-        exit_with_error(f"invalid setting {str(problem['loc'][0]).upper()}: {problem['msg']}")
-    except OperationalError as error:
-        exit_with_error(f"cannot use the database in DATABASE_URL: {error.orig}".splitlines()[0])
-    except ProgrammingError as error:
-        if not isinstance(error.orig, UndefinedTable):
-            raise
-        exit_with_error("the database is not migrated. Run `alembic upgrade head` in server/.")
 
 
 def configure_logging() -> None:
@@ -69,7 +40,7 @@ def configure_logging() -> None:
 def ingest_command() -> None:
     """Read the trending lists once and enrich their repositories. Exits with 1 on any failure."""
     configure_logging()
-    with report_errors(), open_locked_session(get_engine()) as session:
+    with report_operator_errors(LockUnavailableError), open_locked_session(get_engine()) as session:
         status = run_ingestion(session, get_settings()).status
     if status != RunStatus.SUCCEEDED:
         raise typer.Exit(1)
@@ -81,7 +52,7 @@ def worker_command() -> None:
     configure_logging()
     # A run is safe to kill, and KeyboardInterrupt would wait for the thread that runs it.
     signal.signal(signal.SIGINT, signal.SIG_DFL)
-    with report_errors():
+    with report_operator_errors():
         run_worker(get_engine(), get_settings())
 
 
@@ -102,8 +73,11 @@ def import_history_command(
     """Backfill past trending lists, so that a new deployment starts with timelines."""
     # The rows live until the process exits, so collections would only traverse them again.
     gc.disable()
-    with report_errors():
-        result = import_history(get_engine(), file, repositories)
+    try:
+        with report_operator_errors(LockUnavailableError):
+            result = import_history(get_engine(), file, repositories)
+    except (HistoryFileError, RepositoryDirectoryError) as error:
+        exit_with_error(f"{error}. Nothing was imported.")
     if not result.has_changes:
         typer.echo(f"Read {result.row_count:,} rows. The database already holds them.")
         return

@@ -4,8 +4,11 @@ from functools import cache
 from pathlib import Path
 from typing import Annotated
 
+from psycopg import ProgrammingError
+from psycopg.conninfo import make_conninfo
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
 
 DEFAULT_TRENDING_LANGUAGES = (
     "Python",
@@ -74,6 +77,21 @@ class Settings(BaseSettings):
         if scheme not in {"postgres", "postgresql", "postgresql+psycopg"}:
             raise ValueError("must start with postgresql://")
         return f"postgresql+psycopg://{address}"
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, url: str) -> str:
+        """No message quotes the address, because a misread one holds part of the password."""
+        try:
+            parsed_url = make_url(url)
+            make_conninfo(**dict.fromkeys(parsed_url.query, ""))
+        except ValueError:
+            raise ValueError("the port must be a number") from None
+        except ProgrammingError as error:
+            raise ValueError(str(error).strip()) from None
+        if "@" in (parsed_url.host or ""):
+            raise ValueError("write each @ in the password as %40")
+        return url
 
     @field_validator("github_web_url", "github_api_url")
     @classmethod

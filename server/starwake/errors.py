@@ -7,9 +7,12 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 
+from starwake.database import NotMigratedError
+
 logger = logging.getLogger(__name__)
 
 DATABASE_UNAVAILABLE_ERRORS = (
+    NotMigratedError,
     sqlalchemy.exc.InterfaceError,
     sqlalchemy.exc.OperationalError,
     sqlalchemy.exc.TimeoutError,
@@ -23,6 +26,10 @@ class ApiError(Exception):
         super().__init__(detail)
         self.status_code = status_code
         self.body = {"detail": detail, **fields}
+
+
+def log_database_error(error: Exception) -> None:
+    logger.warning("Database unavailable: %s", getattr(error, "orig", error))
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -45,7 +52,7 @@ def register_error_handlers(app: FastAPI) -> None:
         return JSONResponse({"detail": detail}, 422)
 
     async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
-        logger.warning("Database unavailable: %s", getattr(error, "orig", error))
+        log_database_error(error)
         return JSONResponse({"detail": "The database is unavailable."}, 503, {"Retry-After": "5"})
 
     for error_class in DATABASE_UNAVAILABLE_ERRORS:

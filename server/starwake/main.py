@@ -10,10 +10,11 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starwake.config import Settings, get_settings
 from starwake.errors import register_error_handlers
 from starwake.feed import routes as feed_routes
-from starwake.feed.pick_rules import DEFAULT_PICKS_PATH, load_pick_rules
+from starwake.feed.pick_rules import DEFAULT_PICKS_PATH, PicksFileError, load_pick_rules
 from starwake.feed.response_cache import ResponseCacheMiddleware
 from starwake.oauth import routes as oauth_routes
 from starwake.oauth.rate_limit import RateLimiter
+from starwake.operator_errors import report_operator_errors
 
 MAX_REQUEST_BODY_BYTES = 4096
 
@@ -53,6 +54,7 @@ def create_app(settings: Settings) -> FastAPI:
 
 
 disable_client_address_logs()
-app = create_app(get_settings())
+with report_operator_errors(PicksFileError):
+    app = create_app(get_settings())
 # Excludes imported objects from full collections, which would stall the current request.
 gc.freeze()

@@ -85,7 +85,8 @@ def test_health_reports_an_unavailable_database(client, proxy):
     assert (response.status_code, response.json()["database"]) == (503, "unavailable")
 
 
-def test_log_of_a_failed_query_holds_no_repository_name(log_path):
+@pytest.fixture
+def unmigrated_server(log_path):
     with (
         create_temporary_database("starwake_test") as unmigrated_url,
         log_path.open("w") as log_file,
@@ -93,10 +94,22 @@ def test_log_of_a_failed_query_holds_no_repository_name(log_path):
             "starwake.main:app", environment={"DATABASE_URL": unmigrated_url}, log_file=log_file
         ) as server,
     ):
-        httpx.get(f"{server.url}/insight/acme/widget")
+        yield server
+
+
+@pytest.mark.parametrize("path", ["/health", "/trending"])
+def test_unmigrated_database_gives_503_and_logs_the_remedy(unmigrated_server, log_path, path):
+    response = httpx.get(unmigrated_server.url + path)
+
+    assert response.status_code == 503
+    assert "alembic upgrade head" in log_path.read_text()
+
+
+def test_log_of_a_failed_query_holds_no_repository_name(unmigrated_server, log_path):
+    httpx.get(f"{unmigrated_server.url}/insight/acme/widget")
 
     log = log_path.read_text()
-    assert "UndefinedTable" in log
+    assert "does not exist" in log
     assert "acme/widget" not in log
 
 

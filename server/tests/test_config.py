@@ -11,9 +11,26 @@ def test_database_url_gets_the_psycopg_driver(scheme):
     assert settings.database_url == "postgresql+psycopg://user:secret@localhost/starwake"
 
 
-def test_invalid_database_url_is_rejected_without_showing_its_password():
-    with pytest.raises(ValidationError, match="postgresql://") as error:
-        Settings(database_url="mysql://user:secret@localhost/starwake")
+@pytest.mark.parametrize(
+    "address",
+    ["user:top%40secret@[::1]:5433/starwake?sslmode=require", "/starwake?host=/run/postgresql"],
+)
+def test_database_url_keeps_its_address_and_options(address):
+    assert Settings(database_url=f"postgresql://{address}").database_url.endswith(address)
+
+
+@pytest.mark.parametrize(
+    ("url", "expected_cause"),
+    [
+        ("mysql://user:secret@localhost/starwake", "postgresql://"),
+        ("postgresql://user:secret/starwake", "port"),
+        ("postgresql://user:top@secret@localhost/starwake", "%40"),
+        ("postgresql://user:secret@localhost/starwake?sslmod=require", 'option "sslmod"'),
+    ],
+)
+def test_invalid_database_url_is_rejected_without_showing_its_password(url, expected_cause):
+    with pytest.raises(ValidationError, match=expected_cause) as error:
+        Settings(database_url=url)
 
     assert "secret" not in str(error.value)
 

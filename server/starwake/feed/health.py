@@ -4,7 +4,7 @@ import datetime as dt
 
 from sqlmodel import func, select
 
-from starwake.errors import DATABASE_UNAVAILABLE_ERRORS
+from starwake.errors import DATABASE_UNAVAILABLE_ERRORS, log_database_error
 from starwake.feed import schemas
 from starwake.feed.queries import open_snapshot
 from starwake.models import IngestionRun, RunStatus
@@ -17,7 +17,8 @@ def fetch_health() -> schemas.Health:
     try:
         with open_snapshot() as session:
             ingested_at: dt.datetime | None = session.exec(statement).one()
-    except DATABASE_UNAVAILABLE_ERRORS:
+    except DATABASE_UNAVAILABLE_ERRORS as error:
+        log_database_error(error)
         return schemas.Health(
             database="unavailable", last_ingestion_at=None, last_ingestion_age_seconds=None
         )

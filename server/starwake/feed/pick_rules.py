@@ -16,6 +16,10 @@ Limit = Annotated[int, Field(ge=0, le=1_000_000_000)]
 ScoreKey = Literal["pain", "clarity", "value", "momentum30", "activity", "freshness"]
 
 
+class PicksFileError(ValueError):
+    """The picks file cannot be read, or is invalid."""
+
+
 class PicksFileModel(BaseModel):
     model_config = ConfigDict(extra="forbid", frozen=True, str_strip_whitespace=True)
 
@@ -54,4 +58,4 @@ def load_pick_rules(path: Path) -> PickRules:
     try:
         return PickRules.model_validate(tomllib.loads(path.read_text(encoding="utf-8-sig")))
     except (OSError, ValueError) as error:
-        raise ValueError(f"Invalid picks file {path}: {error}") from None
+        raise PicksFileError(f"Invalid picks file {path}: {error}") from None

@@ -21,6 +21,8 @@ URL_TEMPLATES = [
     "/trending?period={}",
     "/trending?language={}",
     "/insight/acme/x{}",
+    "/deepdive/x{}/widget",
+    "/ranks/x{0}/x{0}",
     "/ranks/acme/widget?days={}",
     "/brief?date={}",
 ]
@@ -78,6 +80,12 @@ def test_extreme_date_gives_an_empty_brief(client, date):
     assert client.get(f"/brief?date={date}").json()["items"] == []
 
 
+@pytest.fixture
+def listed_repository(session):
+    add_entry(session, add_repository(session))
+
+
+@pytest.mark.usefixtures("listed_repository")
 @pytest.mark.parametrize("template", URL_TEMPLATES)
 @settings(suppress_health_check=[HealthCheck.function_scoped_fixture])
 @given(value=st.text() | st.binary() | st.integers().map(str) | st.dates().map(str))
