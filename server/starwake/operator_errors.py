@@ -20,10 +20,10 @@ def exit_with_error(message: str) -> NoReturn:
 @contextmanager
 def report_operator_errors(*error_classes: type[Exception]) -> Iterator[None]:
     """Turn a settings error, a database error or one of `error_classes` into one line, and exit."""
-    descriptive_error_classes = (NotMigratedError, *error_classes)
+    error_classes += (NotMigratedError,)
     try:
         yield
-    except descriptive_error_classes as error:
+    except error_classes as error:
         exit_with_error(str(error))
     except ValidationError as error:
         if error.title != Settings.__name__:

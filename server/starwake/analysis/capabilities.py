@@ -20,7 +20,7 @@ MIN_PREDICATE_WORDS = 3
 CAPABILITY_VERB = compile_phrases(
     """supports?, provides?, offers?, allows?, lets, enables?, includes?, features, can, handles,
     gives, has an?, comes with, ships with, works, acts as, uses, reduces, designed to(?! be),
-    makes it easy""",
+    makes it easy, leverages, combines, exposes, produces, delivers, brings, covers, bundles""",
     "支持, 提供, 可以, 지원",
 )
 CAPABILITY_SUBJECT = re.compile(
@@ -42,7 +42,7 @@ SERIES_SEPARATOR = re.compile(r"(,? (?:and|or) (?=[a-z]+s )|, (?:and |or )?)")
 # A word in -s is a plural noun if a preposition follows, as in "files and messages with friends".
 PREDICATE = re.compile(
     r"(?:works|runs|comes|ships|integrates|scales|syncs|connects) "
-    r"|(?!(?:as|its|this|plus|was|is|less)\b)[a-z]+[^s\W]s (?!(?:for|and|of|with|by|in|per) )\w"
+    r"|(?!(?:as|its|this|plus|was|is|less)\b)[a-z]+[^s\W]s (?!(?:for|and|of|with|by|in|per|to) )\w"
 )
 ENUMERATION = re.compile(r"(?: with|featuring|including| —|:) ([^—:,]{3,60}, [^—:]+)")
 CHINESE_ENUMERATION = re.compile(
@@ -52,7 +52,8 @@ NOUN_PHRASE = re.compile(
     r"(?!(?:then|only|it|more|making|with|without|no|any|start)\b)\S+(?: \S+){0,6}"
 )
 PAIRED_ABILITIES = re.compile(r"(?:allows|lets|enables) (?:you|users) [^,]+, and [^,]+")
-RELATIVE_CLAUSE = re.compile(r" (?:that|which) (?=[a-z]+s )")
+DEFINING_CLAUSE = re.compile(r" (?:is|are) (?:also )?(?:an?|the|your|one) ")
+RELATIVE_CLAUSE = re.compile(r" (?:that|which) (?=[a-z]+s |can )")
 
 
 def split_named_features(sentence: str) -> list[str]:
@@ -86,7 +87,8 @@ def describe_sentence(sentence: str, name: ProjectName) -> list[str]:
     if CAPABILITY_SUBJECT.match(sentence):
         return split_named_features(sentence) or [sentence]
     predicate = name.find_predicate(sentence)
-    if name.is_defined_by(sentence):  # "Acme is a tool that parses logs" gives "parses logs".
+    # "Acme is a tool that parses logs" gives "parses logs".
+    if name.is_subject_of(sentence) and DEFINING_CLAUSE.search(sentence):
         predicate = "".join(RELATIVE_CLAUSE.split(sentence, maxsplit=1)[1:])
     series = split_named_features(predicate) or split_predicates(predicate)
     if not series and PAIRED_ABILITIES.fullmatch(predicate):
@@ -106,7 +108,7 @@ def describe_enumeration(sentence: str) -> list[str]:
         return []
     phrases = list(takewhile(NOUN_PHRASE.fullmatch, re.split(r",? and |, ", match[1].rstrip("."))))
     # Single words are mostly names, as in "with React, Vue and Svelte".
-    is_descriptive = sum(count_words(phrase) > 1 for phrase in phrases) * 2 >= len(phrases)
+    is_descriptive = sum(" " in phrase for phrase in phrases) * 2 >= len(phrases)
     is_enumeration = is_descriptive and len(phrases) >= MIN_ENUMERATION_LENGTH
     return format_items(phrases) if is_enumeration else []
 

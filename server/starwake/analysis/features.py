@@ -45,7 +45,7 @@ FOREIGN_INTRODUCTION = compile_phrases(
     "other, alternatives, similar, none of, need, steps, ways, versions, causes", "原因, 需要, 步骤"
 )
 STEP_NUMBER = re.compile(r"\d")
-NOT_A_CATALOG = re.compile(r"(?:for|build|\w+ing) ", re.I)  # "For agents", "Writing plugins"
+NOT_A_CATALOG = re.compile(r"(?:for|why|build|\w+ing) ", re.I)  # "For agents", "Writing plugins"
 IDENTIFIER = re.compile(r"[a-z]+[A-Z._]\w{3}|\.\w|--\w")  # Opens an entry of an API reference.
 # Where the project runs is a requirement, and not a feature.
 SUPPORTED = re.compile(

@@ -47,6 +47,7 @@ FILLER_ADVERB = re.compile(
     r"(?<=\w) (?:seamlessly|effortlessly|beautifully|with ease)\b(?! and)"
     r"|(?:^|(?<=: ))(?:seamlessly|effortlessly) (?!and)"
     r"|(?:^|(?<=\byou )|(?<=\bto )|(?<=\bcan ))(?:quickly and )?easily (?:and (?=\w+ly )|(?!and|&))"
+    r"|,? made (?:easy|simple)(?=[.!]?$)"
     rf"|,? with (?:great|{PRAISE}) \w+(?: (?!and|for)\w+)?(?=[.!]?$)",
     re.I,
 )
@@ -84,7 +85,7 @@ CHINESE_FILLER = re.compile(
 # text, because re.IGNORECASE is several times slower over many alternatives.
 ANY_FILLER = re.compile(
     rf"{WORD_START}(?:{FILLER}|{PRAISE}|{INTENSIFIER}|modern|easily|super|crazy|dead"
-    rf"|with (?:ease|great))|{CHINESE_FILLER.pattern}"
+    rf"|with (?:ease|great)|made (?:easy|simple))|{CHINESE_FILLER.pattern}"
 )
 LEFTOVER_COMMA = re.compile(r"^((?:(?:an?|the) )?[\w-]+),(?= and )", re.I)
 MAX_ADJACENT_FILLER_COUNT = 3

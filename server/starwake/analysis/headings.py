@@ -67,6 +67,7 @@ HOUSEKEEPING = compile_phrases(
     inspired by, learning \w+$, release notes, roadmap, to-?do, planned, upcoming, future,
     coming soon, experimental, limitations?, known issues, non-goals, disclaimer, related,
     other projects, see also, resources, links, references?$, documentation$, recommendation,
+    ^recommended \w+, (?:sister|similar) projects, prior art, (?:and|&) privacy$,
     structure, layout, tech(?:nology)? stack, built with, benchmarks?, comparison, vs, requests?$,
     flags, pricing, (?:pro|premium|paid|enterprise|cloud) (?:features|edition|version|plan),
     for (?:enterprise|business)\w*, (?:when|is|does) not, not (?:for|a|to), something else""",

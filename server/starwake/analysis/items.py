@@ -1,6 +1,7 @@
 """Turns list items, table rows and sub-headings into clean sentences."""
 
 import re
+from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from itertools import chain, zip_longest
 
@@ -59,7 +60,9 @@ LESSON = re.compile(r"^(?:lesson|chapter|week|day|unit|module) \d|^第.{1,3}[章
 CAPITALIZED_LABEL = re.compile(r"^(?=[A-Z ]+:)[A-Z ]*\b(?:THE|THIS|IT|YOUR?|WHY|WHAT|HOW|STEP)\b")
 REQUIREMENT = re.compile(r"^[\w.]+ \d[\d.]*\+?(?: or [\w. +]+)?\.?$|\([Pp]orts? \d+")
 PRICE = re.compile(r"^[^:]*\b(?:free forever|forever free|free (?:trial|tier|plan))\b", re.I)
+PROBLEM_LABEL = re.compile(r"^(?:the )?(?:problem|fix)(?::| is| for this)", re.I)
 REMARKS = (
+    PROBLEM_LABEL,
     BENCHMARK_RESULT,
     LIMITATION,
     CROSS_REFERENCE,
@@ -73,6 +76,7 @@ EDITION_LABEL = re.compile(
     re.I,
 )
 DANGLING_END = re.compile(r",? (?:and|or|including|such as):?$")
+CHECK_MARK = re.compile(r"\s*(?:[✅✔✓☑]|:(?:white|heavy)_check_mark:)")
 COMMAND_ARGUMENT = re.compile(r" \[[^\[\]]*\]")
 DETAIL_COLUMN = compile_phrases(
     "description, details?, what, does, purpose, summary, covers, benefits?",
@@ -163,6 +167,25 @@ def is_side_by_side(listing: Listing) -> bool:
     return sentence_count * 3 > len(first_cells) * 2 and not PROBLEM.search(listing.header[0])
 
 
+def expand_group(item: Passage) -> list[Passage]:
+    """Replace a bare label with its nested items, if each has a title and an explanation."""
+    children = item.children[:MAX_LISTING_ROW_COUNT]
+    is_group = count_words(item.text) <= MAX_LABEL_WORDS and all(
+        child.title and count_words(child.text) > MIN_DETAIL_WORDS for child in children
+    )
+    return children if children and is_group else [item]
+
+
+def find_checked_labels(rows: list[list[Passage]]) -> list[str]:
+    """Read a comparison table. The column with the most check marks is taken as the project's."""
+    columns = defaultdict(list)
+    for row in rows:
+        for index, cell in enumerate(row[1:]):
+            if CHECK_MARK.match(cell.raw_text) and count_words(row[0].text) > 1:
+                columns[index].append(row[0].text)
+    return max(columns.values(), key=len, default=[])
+
+
 def describe_listing(listing: Listing) -> list[str]:
     if listing.is_table_of_contents or any(map(REFERENCE_COLUMN.fullmatch, listing.header)):
         return []
@@ -170,8 +193,10 @@ def describe_listing(listing: Listing) -> list[str]:
     if is_side_by_side(listing):
         return [cell.text for cells in rows for cell in cells]
     if listing.is_table:
-        return [text for cells in rows for text in describe_row(listing.header, cells)]
-    return [describe_passage(item) for (item,) in rows if not item.is_mostly_code]
+        texts = [text for cells in rows for text in describe_row(listing.header, cells)]
+        return texts or find_checked_labels(rows)
+    items = (member for (item,) in rows for member in expand_group(item))
+    return [describe_passage(item) for item in items if not item.is_mostly_code]
 
 
 def describe_titled_paragraphs(section: Section) -> list[str]:
@@ -261,7 +286,8 @@ def collect_items(groups: Iterable[list[str]], min_count: int, max_count: int) -
     items: dict[str, str] = {}
     for group in groups:
         for item in group:
-            items.setdefault(get_comparison_key(item), item)
+            # A README can describe one labelled item twice, in a table and in a section.
+            items.setdefault(get_comparison_key(item.partition(": ")[0]), item)
         if len(items) >= min_count:
             break
     return list(items.values())[:max_count]

@@ -3,7 +3,7 @@
 import re
 
 from starwake.analysis.text import WORD, count_words, get_comparison_key
-from starwake.analysis.wording import PRODUCT_NOUN, is_noun_phrase
+from starwake.analysis.wording import ACTION_VERB, ARTICLE, PRODUCT_NOUN, is_noun_phrase
 
 # Each expression captures a subject and ends where the part worth keeping starts.
 DEFINITION = re.compile(
@@ -20,7 +20,7 @@ QUALIFIED_LABEL = re.compile(
 )
 PREDICATE = re.compile(
     r"(?P<subject>.{1,40}?)(?: \([^()]{1,80}\))? (?:is |是 ?|"
-    r"(?=(?!(?:was|has|as|its|this|plus)\b)[a-z]+s (?!(?:for|and|of|in|by)\b)))"
+    r"(?=(?!(?:was|has|as|its|this|plus)\b)[a-z]+s (?!(?:for|and|of|in|by|only|that|which)\b)))"
 )
 # A product name that differs from the repository's: "Acme Studio - A parser".
 OTHER_NAME_LABEL = re.compile(
@@ -33,7 +33,9 @@ SELF_REFERENCE = re.compile(
     re.I,
 )
 # "Acme markup language", but not "Acme for Android" or "Acme client".
-APPOSITION = re.compile(r"(?!(?:for|on|in|with|and|to|by)\b)\w\S* (?!(?:for|of|and|to)\b)\w")
+APPOSITION = re.compile(
+    r"(?!(?:for|on|in|with|and|to|by|your)\b)\w[^\s,]* (?!(?:for|of|in|and|to|that)\b)\w"
+)
 TITLE = re.compile(r"[A-Z\d]\S*(?: \S+){4}")
 GREETING = re.compile(r"(?:welcome to|introducing|meet|it['’]s(?= an? )) |欢迎来到", re.I)
 CONTAINER_VERB = re.compile(r"^(?:contains|consists of|hosts|holds) ")
@@ -46,10 +48,21 @@ VERSION = re.compile(r"v?\d{1,3}b?")
 MIN_PARTIAL_MATCH_LENGTH = 3
 MAX_CLAUSE_COUNT = 5
 MIN_REMAINDER_WORDS = 2
+# In a shorter phrase the name can be the topic, as in "JavaScript Style Guide".
+MIN_APPOSITION_WORDS = 3
 
 
 def get_subject(match: re.Match[str]) -> str:
     return match["subject"] or match["chinese_subject"]
+
+
+def find_phrase_after_other_name(sentence: str) -> str:
+    """Return "A parser" for "Acme Studio - A parser", or else ""."""
+    label = OTHER_NAME_LABEL.match(sentence)
+    if not label or PRODUCT_NOUN.search(label.group()):
+        return ""
+    remainder = sentence[label.end() :]
+    return remainder if is_noun_phrase(remainder) else ""
 
 
 class ProjectName:
@@ -82,29 +95,52 @@ class ProjectName:
         """Turn "Acme is a parser", "Acme: a parser" and "Acme parses" into their predicates."""
         if greeting := GREETING.match(sentence):
             sentence = sentence[greeting.end() :]
+        return (
+            self.find_remainder(sentence)
+            or find_phrase_after_other_name(sentence)
+            or self.find_apposition(sentence)
+            or sentence
+        )
+
+    def find_remainder(self, sentence: str) -> str:
+        """Return what follows the name where it is a subject or a label, or else ""."""
         for pattern in (DEFINITION, QUALIFIED_LABEL, LABEL, PREDICATE):
             match = pattern.match(sentence)
-            if not match:
+            if not match or not self.is_named_by(match):
                 continue
-            subject = get_subject(match)
-            is_other_name = pattern is DEFINITION and (
-                PROPER_NAME.match(subject) or get_comparison_key(subject).startswith(self.key)
-            )
-            if self.is_reference(subject) or is_other_name:
-                remainder = sentence[match.end() :]
-                if SELF_REFERENCE.match(subject):
-                    remainder = CONTAINER_VERB.sub("", remainder)
-                if count_words(remainder) >= MIN_REMAINDER_WORDS:
-                    return self.remove_prefix(remainder) if pattern is LABEL else remainder
-        label = OTHER_NAME_LABEL.match(sentence)
-        if label and not PRODUCT_NOUN.search(label.group()):
-            remainder = sentence[label.end() :]
-            if is_noun_phrase(remainder):
-                return remainder
+            remainder = sentence[match.end() :]
+            if SELF_REFERENCE.match(get_subject(match)):
+                remainder = CONTAINER_VERB.sub("", remainder)
+            if count_words(remainder) >= MIN_REMAINDER_WORDS:
+                # A label can precede a sentence that repeats it: "Acme: Acme is a parser".
+                return (self.find_remainder(remainder) if pattern is LABEL else "") or remainder
+        return ""
+
+    def is_named_by(self, match: re.Match[str]) -> bool:
+        """Return whether the subject of `match` is the project, and not the start of a phrase."""
+        subject, remainder = get_subject(match), match.string[match.end() :]
+        key = get_comparison_key(subject)
+        if match.re is DEFINITION and (PROPER_NAME.match(subject) or key.startswith(self.key)):
+            return True
+        if match.group().endswith(", ") and key != self.key and not ARTICLE.match(remainder):
+            return False
+        if match.group() == f"{subject} " and self.is_noun(remainder.partition(" ")[0]):
+            return False
+        return self.is_reference(subject)
+
+    def is_noun(self, word: str) -> bool:
+        """Tell a plural from a verb: "Acme plugins that…", but "Acme stores…"."""
+        is_known_noun = word in self.words or PRODUCT_NOUN.fullmatch(word)
+        return bool(is_known_noun) and not ACTION_VERB.match(f"{word} ")
+
+    def find_apposition(self, sentence: str) -> str:
+        """Return "static site generator" for "Acme static site generator", or else ""."""
         first_word, _, remainder = sentence.partition(" ")
         is_apposition = get_comparison_key(first_word) == self.key and APPOSITION.match(remainder)
-        can_stand_alone = PRODUCT_NOUN.search(remainder) or TITLE.match(remainder)
-        return remainder if is_apposition and can_stand_alone else sentence
+        can_stand_alone = TITLE.match(remainder) or (
+            PRODUCT_NOUN.search(remainder) and len(remainder.split()) >= MIN_APPOSITION_WORDS
+        )
+        return remainder if is_apposition and can_stand_alone else ""
 
     def is_subject_of(self, text: str) -> bool:
         matches = (DEFINITION.match(text), PREDICATE.match(text))

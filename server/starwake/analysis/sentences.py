@@ -22,12 +22,16 @@ from starwake.analysis.wording import (
     PRODUCT_NOUN,
     adds_information,
     count_specific_words,
+    is_noun_phrase,
     is_statement,
+    is_tagline,
 )
 
 MAX_SUMMARY_LENGTH = 140
 MAX_POINTER_WORDS = 6
+MIN_LABELLED_STATEMENT_WORDS = 4
 MIN_ENGLISH_WORDS = 3
+MAX_BRIEF_SENTENCE_WORDS = 5
 SUFFICIENT_WORD_COUNT = 10  # Past this, a further sentence adds detail and not meaning.
 
 SEGMENT_BOUNDARY = re.compile(r" [|｜•]+ |｜|\s//\s| [-—–] (?=[A-Z]\w+ is an? )")
@@ -37,7 +41,7 @@ TRANSLATION_BOUNDARY = re.compile(
     rf"|(?<=[.!])\s*(?=[{CJK_RANGE}])"
 )
 ENGLISH_HEAD = re.compile(
-    rf"([^{CJK_RANGE}]{{25,}}?[a-z.)])(?: ?[/|(（—–-]+ ?|[ ,，]+)(?=\w*[{CJK_RANGE}])"
+    rf"([^{CJK_RANGE}]{{25,}}?[a-z.)])(?: ?[/|·(（—–-]+ ?|[ ,，]+)(?=\w*[{CJK_RANGE}])"
 )
 LINK_ASIDE = re.compile(
     rf" ?[(（\[][^()（）\[\]]{{0,60}}?{URL.pattern}[^()（）\[\]]{{0,60}}[)）\]]", re.I
@@ -54,6 +58,9 @@ POINTER_END = re.compile(
 # What remains when a link or a tag ended the sentence.
 DANGLING_END = re.compile(r" (?:(?:in|on|for|of) the|of)$")
 CLAUSE_BOUNDARY = re.compile(r"[，；;]|, | [-—–]+ ")
+RELATIVE_CLAUSE = re.compile(r" (?:which|that) (?!.* (?:which|that) )[^,]*(?<!:)$")
+LINK_LABEL = re.compile(r"\b(?:docs?|documentation|demo|download|link|look|more|here|our)\b", re.I)
+AUTHORS_ASIDE = re.compile(r", our [^,]+$")
 OPAQUE_TOKEN = re.compile(r"\b[A-Za-z0-9]{32,}\b")  # A wallet address or a hash.
 
 
@@ -69,10 +76,15 @@ def remove_links(sentence: str) -> str:
         return head
     if not POINTER_END.search(head):
         return head if count_words(head) > 1 else ""
-    shortened_head = remove_last_clause(head)
-    if shortened_head or count_words(head) <= MAX_POINTER_WORDS:
+    if shortened_head := remove_last_clause(head):
         return shortened_head
-    return POINTER_END.sub("", head)
+    phrase = POINTER_END.sub("", RELATIVE_CLAUSE.sub("", head.rstrip()))
+    names_project = (
+        count_words(phrase) >= MIN_LABELLED_STATEMENT_WORDS
+        and is_noun_phrase(phrase)
+        and not LINK_LABEL.search(head)
+    )
+    return phrase if names_project or count_words(head) > MAX_POINTER_WORDS else ""
 
 
 def remove_notice(sentence: str) -> str:
@@ -103,7 +115,7 @@ def extract_sentences(text: str, name: ProjectName) -> list[str]:
         for mixed_sentence in split_sentences(segment):
             for sentence in split_translations(mixed_sentence):
                 sentence = remove_notice(remove_links(sentence)).strip(EDGE_PUNCTUATION)
-                sentence = DANGLING_END.sub("", sentence)
+                sentence = DANGLING_END.sub("", AUTHORS_ASIDE.sub("", sentence))
                 sentences.append(remove_filler(name.remove_prefix(sentence)))
     return prefer_english(
         [text for text in sentences if count_specific_words(text, frozenset())], name
@@ -119,13 +131,17 @@ def prefer_english(sentences: list[str], name: ProjectName) -> list[str]:
     has_english_half = (
         count_specific_words(english_text, frozenset()) > MIN_ENGLISH_WORDS
         and count_specific_words(english_text, name.words) > 1
+        and count_words(english_text) * 4 > count_words(" ".join(other))
     )
     has_english_statement = any(is_statement(sentence, name.words) for sentence in english)
     return english if has_english_statement or has_english_half else other
 
 
 def join_sentences(sentences: Sequence[str]) -> str:
-    """Return the first sentence, and as many following ones as are needed and fit whole."""
+    """Return the first sentence, and as many following ones as are needed and fit.
+
+    After a first sentence of a few words, the next can lose its last clauses to fit.
+    """
     summary = fit_sentence(sentences[0], MAX_SUMMARY_LENGTH)
     for sentence in map(format_sentence, sentences[1:]):
         if count_words(summary) >= SUFFICIENT_WORD_COUNT or not summary:
@@ -134,7 +150,10 @@ def join_sentences(sentences: Sequence[str]) -> str:
         if is_repeated or not adds_information(sentence):
             continue
         separator = "" if summary.endswith("。") else " "
-        if len(summary + separator + sentence) > MAX_SUMMARY_LENGTH:
+        free_length = MAX_SUMMARY_LENGTH - len(summary + separator)
+        if count_words(summary) <= MAX_BRIEF_SENTENCE_WORDS or is_tagline(summary):
+            sentence = fit_sentence(sentence, free_length)
+        if not sentence or len(sentence) > free_length or sentence.endswith("…"):
             break
         summary += separator + sentence
     return summary

@@ -15,13 +15,16 @@ from starwake.analysis.wording import (
     ACTION_VERB,
     INSTRUCTION,
     PRODUCT_NOUN,
+    adds_information,
     count_specific_words,
     get_specific_words,
     is_empty_claim,
     is_notice,
     is_noun_phrase,
+    is_only_comparison,
     is_slogan,
     is_statement,
+    is_tagline,
 )
 
 MAX_DESCRIPTION_LENGTH = 1000
@@ -39,6 +42,7 @@ UNDESCRIBED_SUMMARY = "Neither its description nor its README says what it does.
 
 ADJECTIVE_LIST = re.compile(r"[\w-]+, [\w-]+,? ")
 LEADING_ADVERB = re.compile(r"^(?:Now|Today),? ")
+DEFINITION_OPENING = re.compile(r"(?:an?|the|free|open[ -]source|self-hosted),? ", re.I)
 CONTINUATION = re.compile(
     r"(?:[\w-]+s|built|based|powered|written|made|free|no|with|and|all|now|available|compatible) ",
     re.I,
@@ -68,8 +72,22 @@ def summarize_statements(sentences: list[str], name: ProjectName) -> str:
     if ADJECTIVE_LIST.match(first) and not PRODUCT_NOUN.search(first):
         first = next(filter(is_noun_phrase, statements), first)
     index = sentences.index(first)
-    is_continuation = index == 1 and CONTINUATION.match(first) and not is_slogan(sentences[0])
-    return join_sentences(sentences[0 if is_continuation else index :])
+    if index == 1 and CONTINUATION.match(first) and not is_slogan(sentences[0]):
+        index = 0
+    summary = join_sentences(sentences[index:])
+    is_alone = summary == join_sentences([sentences[index]])
+    rest = sentences[index + 1 :]
+    if is_alone and rest and explains_more(rest[0], summary, name):
+        return join_sentences(rest)
+    return summary
+
+
+def explains_more(sentence: str, opening: str, name: ProjectName) -> bool:
+    """Return whether `sentence` should replace `opening` where the two do not fit together."""
+    if not is_statement(sentence, name.words) or not adds_information(sentence):
+        return False
+    is_definition = bool(DEFINITION_OPENING.match(sentence)) and is_noun_phrase(sentence)
+    return is_only_comparison(opening) or (is_tagline(opening) and is_definition)
 
 
 def iterate_opening_texts(outline: Outline, name: ProjectName) -> Iterator[str]:
@@ -164,6 +182,10 @@ def read_description(description: str | None, name: ProjectName) -> list[str]:
 
 def complete_summary(text: str, readme_statement: str) -> str:
     """Return a fuller summary if `text` is brief and `readme_statement` adds to it, or else ""."""
+    if is_only_comparison(text) and is_noun_phrase(readme_statement):
+        return "" if is_only_comparison(readme_statement) else readme_statement
+    if readme_statement.startswith(f"{text} "):
+        return readme_statement
     if count_specific_words(text, frozenset()) > MAX_BRIEF_WORDS:
         return ""
     words, readme_words = get_specific_words(text), get_specific_words(readme_statement)

@@ -14,6 +14,7 @@ NON_LATIN_LETTER = re.compile(r"[^\W\d_\x00-\u024f\u1e00-\u1eff]")
 # The scheme has no word boundary: archived descriptions lose the space before a link.
 URL = re.compile(r"(?:(?:https?|ftp)://|www\.)[^\s<>()，。；）\u3400-\u9fff]*(?<![.,;:!?])", re.I)
 
+EMOTICON = re.compile(r"(?<!\S)(?:[:;]-?[)D]|<3)(?!\S)")
 SHORTCODE = re.compile(r":[a-z0-9_+-]{1,40}:")
 WITH_HEART = re.compile(
     " with [❤♥💙💜💚💖]"
@@ -44,7 +45,7 @@ SENTENCE_BOUNDARY = re.compile(
     r"(?<=[。！？])(?![”」）)])\s*"
     r"|(?<=[.!?])(?<!\be\.g\.)(?<!\bi\.e\.)(?<!\bvs\.)(?<!\bincl\.)(?<!\b[A-Z]\.)(?<!\b(?:Dr|Mr|St)\.)"
     r"(?<!\ba\.k\.a\.)(?<!\bInc\.)(?<!\bBros\.)\s+(?![a-z]|\d+\))"
-    r"|(?<=[a-z]{5}\.)(?<!approx\.)\s+"
+    r"|(?<=[a-z]{4}\.)(?<!approx\.)(?<!\b(?:incl|excl|misc|resp)\.)\s+"
 )
 PARENTHETICAL = re.compile(r" \([^()]*\)(?!\w)|（[^（）]*）")
 # A cut before one of these leaves a complete phrase.
@@ -93,7 +94,7 @@ def remove_emoji(text: str) -> str:
 
 def clean_text(text: str) -> str:
     """Return `text` on one line without emoji or markup. URLs are kept."""
-    text = remove_emoji(html.unescape(text))
+    text = remove_emoji(EMOTICON.sub("", html.unescape(text)))
     if MARKUP_CHARACTER.search(text):
         for pattern, replacement in MARKUP_REPLACEMENTS:
             text = pattern.sub(replacement, text)

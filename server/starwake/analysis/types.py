@@ -34,10 +34,6 @@ class RepositoryFacts:
     manifests: Mapping[str, str] = field(default_factory=dict)  # File name to text.
     is_enriched: bool = False
 
-    @property
-    def name(self) -> str:
-        return self.full_name.rpartition("/")[2]
-
 
 @dataclass(frozen=True)
 class DeepDive:

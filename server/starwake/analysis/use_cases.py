@@ -5,10 +5,11 @@ from collections.abc import Iterable, Iterator
 
 from starwake.analysis import headings
 from starwake.analysis.capabilities import get_sentences
+from starwake.analysis.example_prompts import PROMPT_CAPTION, describe_prompts
 from starwake.analysis.features import MAX_SEARCHED_SECTION_COUNT, describe_task_headings
 from starwake.analysis.headings import Outline
 from starwake.analysis.items import collect_items, describe_listing, describe_section, format_items
-from starwake.analysis.patterns import compile_phrases
+from starwake.analysis.patterns import compile_phrases, join_phrases
 from starwake.analysis.project_name import ProjectName
 from starwake.analysis.readme import Listing, Section
 from starwake.analysis.text import clean_text, count_words, get_comparison_key
@@ -19,13 +20,17 @@ MIN_USE_CASE_COUNT = 2
 MIN_USE_CASE_WORDS = 3
 MAX_EXAMPLE_COUNT = 20
 
-AUDIENCE = "(?:people|teams|developers|users|researchers|engineers|students|creators|anyone|those)"
+AUDIENCE = join_phrases(
+    """people, teams, developers, users, researchers, engineers, students, creators, anyone, those,
+    designers, founders, marketers, scientists, analysts, writers, businesses, organizations"""
+)
 TARGET = f"(?:{AUDIENCE}|applications|workloads|projects|workflows|environments)"
 # A use case can be cut out of its sentence at one of these.
 PURPOSE_CLAUSE = compile_phrases(
     rf"""(?:ideal|perfect|great|useful|handy|suitable|well[ -]suited) (?:for|(?:when|if) you),
     (?:designed|built|made|meant|intended) for (?:(?:[\w-]+ ){{0,2}}{TARGET}|\w{{3,}}ing),
-    helps (?:you|{AUDIENCE}), aimed at, can (?:also )?be used (?:to|for),
+    whether you(?:'re|’re| are), helps (?:you|{AUDIENCE}), aimed at,
+    can (?:also )?be used (?:to|for),
     use (?:it|this) (?:to|for|when), for {AUDIENCE} (?:who|that|\w{{3,}}ing)""",
 )
 PURPOSE_SENTENCE = compile_phrases(
@@ -33,14 +38,14 @@ PURPOSE_SENTENCE = compile_phrases(
     is for (?:you|{AUDIENCE})""",
     "(?<![更不])适合, 适用于, 可用于",
 )
+USAGE_ADVICE = re.compile(r"\b[Uu]se (?P<tool>\S+(?: \S+)?) to (?=\w)")
+DEFINED_TASK = re.compile(rf" for (?=(?:\w+ly )?\w{{3,}}ing[ ,])| to (?={ACTION_VERB.pattern})")
 GOAL_COLUMN = compile_phrases(
     """what you(?:'re| are)? (?:do|doing|want|need to), (?:i|you) (?:want|need) to, if you, goal,
     you (?:wonder|ask), ^scenario$""",
     "场景, 你想",
 )
-PROMPT_CAPTION = compile_phrases(
-    "ask, try, tell, prompts?, examples?", "例如, 比如, 示例, 告诉, 试试"
-)
+LICENSE_TERMS = compile_phrases("licen[sc]ed?")
 NEGATION = compile_phrases(r"not, \w+n['’]t", "不适")
 # Goals of a reader who is finding their way around the repository.
 ORIENTATION = compile_phrases(
@@ -48,12 +53,8 @@ ORIENTATION = compile_phrases(
     report an? (?:bug|issue)""",
     "安装",
 )
-QUOTED_REQUEST = re.compile(r'["“「]([^"“”「」]+)["”」]$')
-REQUEST_OPENING = re.compile(r"(?:Make|Design|Tell me|I (?:want|need)) |帮我|把|请(?!注意)")
-OPERATING_REQUEST = re.compile(r"(?:Run|Use|Read|Fetch) ")
-# A code block that holds one sentence and no code.
-WRITTEN_REQUEST = re.compile(r"[A-Z][a-z]+(?: [\w'’,.?-]+){4,30}\s*$")
-CODE_COMMENT = re.compile(r"^(?:#|//) (.+)$", re.M)
+# A comment above a command names a task. One above a statement names a step of a program.
+COMMAND_COMMENT = re.compile(r"^(?:#|//) (.+)\n[^=(\n]*$", re.M)
 
 
 def get_affirmations(section: Section) -> list[str]:
@@ -68,7 +69,10 @@ def is_open_ended(sentence: str) -> bool:
 def find_purpose(sentence: str, name: ProjectName) -> str:
     """Reduce "A server, perfect for small teams" to "perfect for small teams"."""
     clause = PURPOSE_SENTENCE.search(sentence) or PURPOSE_CLAUSE.search(sentence)
-    if not clause or is_open_ended(sentence) or NEGATION.search(sentence[: clause.end()]):
+    if not clause or is_open_ended(sentence):
+        return ""
+    opening = sentence[: clause.end()]
+    if NEGATION.search(opening) or LICENSE_TERMS.search(opening):
         return ""
     is_whole = clause.re is PURPOSE_SENTENCE
     return name.remove_prefix(sentence) if is_whole else sentence[clause.start() :]
@@ -78,20 +82,19 @@ def describe_purposes(sentences: Iterable[str], name: ProjectName) -> list[str]:
     return format_items(find_purpose(sentence, name) for sentence in sentences)
 
 
-def describe_requests(section: Section) -> list[str]:
-    """Return the example prompts that are quoted or typed in a code block."""
-    cells = [row[0] for listing in section.listings for row in listing.rows if row]
-    passages = (section.paragraphs + cells)[:MAX_EXAMPLE_COUNT]
-    quotations = (QUOTED_REQUEST.match(passage.text) for passage in passages)
-    requests = [match[1] for match in quotations if match]
-    if PROMPT_CAPTION.search(" ".join([section.title, *get_sentences(section)])):
-        requests += [code.strip() for code in section.code_blocks if WRITTEN_REQUEST.match(code)]
-    return list(filter(is_request, format_items(map(clean_text, requests[:MAX_EXAMPLE_COUNT]))))
+def find_stated_task(sentence: str, name: ProjectName) -> str:
+    """Return the task in "Use Acme to find leaks" or "Acme is a tool for finding leaks"."""
+    if is_open_ended(sentence):
+        return ""
+    if (advice := USAGE_ADVICE.search(sentence)) and name.is_prefix_of(advice["tool"]):
+        return "" if NEGATION.search(sentence[: advice.start()]) else sentence[advice.end() :]
+    if name.is_defined_by(sentence) and (task := DEFINED_TASK.search(sentence)):
+        return sentence[task.end() :]
+    return ""
 
 
-def is_request(text: str) -> bool:
-    is_imperative = ACTION_VERB.match(text) or REQUEST_OPENING.match(text)
-    return bool(is_imperative) and not OPERATING_REQUEST.match(text)
+def describe_stated_tasks(section: Section, name: ProjectName) -> list[str]:
+    return format_items(find_stated_task(sentence, name) for sentence in get_sentences(section))
 
 
 def describe_goals(section: Section, listing: Listing) -> list[str]:
@@ -119,7 +122,9 @@ def describe_examples(section: Section) -> list[str]:
         captions += [text for listing in section.listings for text in describe_listing(listing)]
         if len(section.code_blocks) > 1:
             captions += [paragraph.text for paragraph in section.paragraphs[:MAX_EXAMPLE_COUNT]]
-    captions += [comment for code in section.code_blocks for comment in CODE_COMMENT.findall(code)]
+    captions += [
+        comment for code in section.code_blocks for comment in COMMAND_COMMENT.findall(code)
+    ]
     return list(filter(is_task, format_items(map(clean_text, captions[:MAX_EXAMPLE_COUNT]))))
 
 
@@ -142,7 +147,7 @@ def iterate_use_case_groups(
     for section in outline.find_sections(headings.EXAMPLES):
         yield describe_examples(section)
     for section in outline.sections[:MAX_SEARCHED_SECTION_COUNT]:
-        yield describe_requests(section)
+        yield describe_prompts(section)
     for section in outline.find_sections(headings.TUTORIAL):
         yield describe_task_headings(section)
     for section in outline.opening_sections + outline.find_sections(headings.MOTIVATION):
@@ -158,11 +163,14 @@ def is_use_case(item: str, features: list[str]) -> bool:
     return is_substantial and not is_repeated and not ORIENTATION.search(item)
 
 
+def select_use_cases(groups: Iterable[list[str]], features: list[str]) -> list[str]:
+    use_case_groups = ([item for item in group if is_use_case(item, features)] for group in groups)
+    return collect_items(use_case_groups, MIN_USE_CASE_COUNT, MAX_USE_CASE_COUNT)
+
+
 def extract_use_cases(
     outline: Outline, name: ProjectName, description: list[str], features: list[str]
 ) -> list[str]:
-    groups = (
-        [item for item in group if is_use_case(item, features)]
-        for group in iterate_use_case_groups(outline, name, description)
-    )
-    return collect_items(groups, MIN_USE_CASE_COUNT, MAX_USE_CASE_COUNT)
+    stated_tasks = (describe_stated_tasks(section, name) for section in outline.opening_sections)
+    use_cases = select_use_cases(iterate_use_case_groups(outline, name, description), features)
+    return use_cases or select_use_cases(stated_tasks, features)

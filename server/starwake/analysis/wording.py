@@ -7,12 +7,15 @@ from starwake.analysis.text import CJK_CHARACTER, WORD, count_words, is_latin_sc
 
 NOT_AGENT_NOUN = join_phrases(
     r"""[a-z]*(?:other|ever|power), together, better, faster, smarter, after, under, super, former,
-    developer, creator, author, maintainer, contributor, customer, beginner, order, number"""
+    developer, creator, author, maintainer, contributor, customer, beginner, order, number,
+    consider, deliver, discover, remember, gather, offer, easier, cheaper, simpler, safer, rather,
+    whether, either, major, superior"""
 )
 # Nouns that name a kind of project. The last expression covers "parser", "emulator" and the like.
 PRODUCT_NOUN = compile_phrases(
     rf"""librar(?:y|ies), lib, frameworks?, [a-z]*tools?, tooling, [a-z]*kits?, toolchain, toolset,
-    toolbox, apps?, applications?, platform, engine, servers?, client, sdks?, apis?, cli, tui, gui,
+    toolbox, apps?, applications?, (?<!cross-)platform,
+    engine, servers?, client, sdks?, apis?, cli, tui, gui,
     ui, plug-?ins?, extensions?, add-?ons?, mods?, packages?, modules?, gem, crate, database,
     system, os, language, runtime, shell, terminal, proxy, gateway, agents?, assistant, [a-z]*bot,
     models?, skills?, scripts?, utilit(?:y|ies), implementations?, bindings?, port, firmware,
@@ -23,6 +26,7 @@ PRODUCT_NOUN = compile_phrases(
     harness, pipeline, workspace, ide, cms, crm, erp, orm, vpn, wallet, daemon, distribution,
     environment, algorithms?, config(?:uration)?s?, dotfiles, icons?, fonts?, boilerplate, sandbox,
     panel, management, automation, actions?, workflows?, infrastructure, solution, [a-z]+ilation,
+    wiki, notepad, marketplace, keyboard, control plane, (?:help|support) ?desk,
     (?!{NOT_AGENT_NOUN}\b)[a-z]{{3,}}[eo]r""",
     """工具, 框架, 平台, 系统, 系統, 库, 应用, 软件, 客户端, 插件, 引擎, 助手, 模型, 教程, 器, 服务,
     脚本, 合集, 指南, ツール, アプリ, ライブラリ, 도구, 앱, 라이브러리""",
@@ -41,7 +45,7 @@ ACTION_VERB = re.compile(
         merge, plan, query, refactor, research, resize, review, schedule, validate,
         transfer, transform, translate, turn, use, view, visuali[sz]e, watch, write"""
     )
-    + r"(?:e?s)? ",
+    + r"(?:e?s)?,? ",
     re.I,
 )
 # A caption that opens with one of these is about operating the project, not about its purpose.
@@ -72,10 +76,11 @@ NOTICE = compile_phrases(
     ^backed by, not affiliated, the waitlist, (?:is|are) now (?:available|live|out), \d+% off""",
     r"""^see(?::| (?!\w+ your)), ^feel free,
     ^(?:visit|check out|refer|try|sign up|contact (?:us|me))\b,
-    ^(?:note|warning|important|news|new|update|contact) ?[:!],
+    ^(?:note|warning|important|news|new|updates?|contact) ?[:!],
     ^(?:docs?|documentation|website|homepage|demo|discord|telegram|download)s?(?: here| at)?\W*$,
     ^(?:pronounced|formerly|previously|made with|(?:maintained|supported|created|developed) by)\b,
-    ^\W*(?:\w+ )?20\d\d\b\S*:, 欢迎(?!来到), 歡迎, 赞助, 交流群, 加群, [Qq]群, 公众号, 官网,
+    ^\W*(?:\w+ )?20\d\d\b\S*:, 欢迎(?!来到), 歡迎, 赞助, 交流群, 加群, [Qq]群, 官网,
+    (?:关注|同名|作者).{0,6}公众号, 公众号\s?[:：「【],
     求\s?star, 点个, 停止维护, 仅供学习, 免责""",
 )
 # Steps to install or configure the project.
@@ -89,7 +94,8 @@ INSTRUCTION = compile_phrases(
 SLOGAN = compile_phrases(
     r"""you(?:'ll| will)? (?:ever )?need, you (?:like|love|deserve), your dreams,
     re-?imagin(?:ed|ation), re-?invented, redefined, done right, made (?:simple|easy), simplified,
-    just works, that works, for (?:everyone|humans|the rest of us), the future of, speed of thought,
+    just works, that works(?! (?:with|on|in|out|offline|across)\b),
+    for (?:everyone|humans|the rest of us), the future of, speed of thought,
     your way, make it yours, ^own it, ^stop \w+ing, say (?:goodbye|hello), welcome to, superpowers,
     nothing you, why""",
     r"[?？]$, 集大成",
@@ -102,6 +108,7 @@ PROMISE = re.compile(
         (?:(?:\S+ ){1,4}(?:to|that) )?mak(?:es?|ing) (?:your|you) (?:\S+ ){0,3}
             ?(?:smarter|better|great|awesome|shine|fun|happy|magical)\W*$,
         your (?:own|next|new|favou?rite)(?: \S+){1,3}$, (?:less|fewer) \w+\W+more \w+\W*$,
+        (?:never )?stop \w+ing\W*$, you (?:will )?(?:like|love) \S+$,
         the (?:only|last) (?:\S+ ){1,3}you(?:\S+| will)? (?:ever )?need\W*$"""
     )
     + "[^:—–]*$",
@@ -133,10 +140,13 @@ GENERIC_WORDS = frozenset(
 )
 GENERIC_PHRASE = re.compile("read-only|官方|仓库|开源|项目")
 
+ARTICLE = re.compile(r"(?:an?|the|your) ", re.I)
 SUBORDINATE_OPENING = re.compile(
     r"(?:if|on|when|as|after|since|while|for|we|i|our|you|available) ", re.I
 )
 MAX_MODIFIER_WORDS = 8
+MAX_TAGLINE_WORDS = 7
+MAX_COMPARISON_WORDS = 7
 MIN_STATEMENT_WORDS = 7
 
 
@@ -161,6 +171,18 @@ def is_empty_claim(sentence: str) -> bool:
 
 def is_slogan(sentence: str) -> bool:
     return bool(PROMISE.match(sentence) or SLOGAN.search(sentence))
+
+
+def is_tagline(sentence: str) -> bool:
+    """Return whether `sentence` is a few words that do not name the kind of project."""
+    names_kind = PRODUCT_NOUN.search(sentence) and not sentence.startswith("Your ")
+    return not names_kind and count_words(sentence) <= MAX_TAGLINE_WORDS
+
+
+def is_only_comparison(sentence: str) -> bool:
+    """Return whether `sentence` explains the project only to those who know another product."""
+    nouns = {noun.casefold() for noun in PRODUCT_NOUN.findall(sentence)}
+    return nouns == {"alternative"} and len(sentence.split()) <= MAX_COMPARISON_WORDS
 
 
 def adds_information(sentence: str) -> bool:

@@ -74,7 +74,8 @@ def test_item_that_is_no_finished_feature_is_left_out(item):
 
 
 @pytest.mark.parametrize(
-    "heading", ["Installation", "Sponsors", "Roadmap", "Planned features", "The problem"]
+    "heading",
+    ["Installation", "Sponsors", "Roadmap", "Planned features", "The problem", "Recommended ovens"],
 )
 def test_lists_in_other_sections_are_not_features(heading):
     items = "".join(f"- **Item {index}**: is explained in several words\n" for index in range(3))
@@ -217,6 +218,8 @@ def test_negation_after_an_audience_clause_keeps_it():
     "body",
     [
         "It is not ideal for large restaurants.",
+        "It has a license suitable for commercial kitchens.",
+        "Do not use Quill to plan medical diets.",
         "Timers are useful when they ring on time.",
         "## Start\n| I want to | Page |\n|-|-|\n| Set up my device | Guide |",
         "## Scope\nIt skips rare use cases. We value:\n- Code that is simple",
@@ -233,3 +236,67 @@ def test_use_cases_are_limited_to_five():
 
 def test_readme_without_use_cases_has_none():
     assert get_use_cases(f"# Quill\n## Features\n{FEATURE_LIST}") == []
+
+
+def test_group_label_gives_way_to_its_explained_items():
+    readme = "## Features\n- Cooking\n  - **Scaling**: adjusts every quantity to the party"
+    assert get_features(readme) == ["Scaling: adjusts every quantity to the party."]
+
+
+def test_comparison_table_gives_the_rows_of_its_most_checked_column():
+    readme = """
+        ## Features
+        | | Paper | Quill |
+        |-|-|-|
+        | Unit conversion | ❌ | ✅ |
+        | Shopping lists | ❌ | ✅ |
+        | Needs no power | ✅ | ❌ |
+    """
+    assert get_features(readme) == ["Unit conversion.", "Shopping lists."]
+
+
+def test_labelled_feature_is_listed_once():
+    readme = "## Features\n- Scaling: fits any party\n- Scaling: adjusts every quantity"
+    assert get_features(readme) == ["Scaling: fits any party."]
+
+
+def test_enumeration_of_versioned_names_is_not_a_feature_list():
+    assert get_features("# Quill\n\nAn engine for models: Chef-1.5, Baker-2B and Cook-3") == []
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [
+        ("Use Quill to plan weekly meals.", "Plan weekly meals."),
+        ("Quill is a small tool to plan weekly meals.", "Plan weekly meals."),
+        ("Quill is a small tool for planning weekly meals.", "Planning weekly meals."),
+    ],
+)
+def test_use_case_comes_from_a_stated_task(sentence, expected):
+    assert get_use_cases(f"# Quill\n\n{sentence}") == [expected]
+
+
+def test_stated_task_is_not_added_to_other_use_cases():
+    readme = "# Quill\n\nUse Quill to plan weekly meals. It is ideal for small bakeries."
+    assert get_use_cases(readme) == ["Ideal for small bakeries."]
+
+
+@pytest.mark.parametrize(
+    "example",
+    [
+        "```\n{}\n\n{}\n```",
+        '```\n"{}"\n→ Uses the planner\n"{}"\n```',
+        '| Start | Ask |\n|-|-|\n| Monday | "{}" |\n| Friday | "{}" |',
+    ],
+)
+def test_each_prompt_of_a_block_or_a_table_is_a_use_case(example):
+    prompts = ["Plan a week of dinners.", "Write a shopping list for six."]
+    assert get_use_cases(f"# Quill\n## Prompts\n\n{example.format(*prompts)}") == prompts
+
+
+@pytest.mark.parametrize(
+    ("code", "expected"), [("quill menu.md", ["Print the whole menu."]), ("print(menu)", [])]
+)
+def test_comment_is_a_use_case_only_above_a_command(code, expected):
+    readme = f"# Quill\n## Examples\n```\n# print the whole menu\n{code}\n```"
+    assert get_use_cases(readme) == expected

@@ -12,6 +12,7 @@ def get_features(heading, items):
     "item",
     [
         "WHY THIS WORKS: Heat browns the crust.",
+        "The problem: Crusts burn.",
         "Lesson 2: Stocks and sauces.",
         "Node.js 22+ or Deno.",
         "Redis: Cache (port 6379).",

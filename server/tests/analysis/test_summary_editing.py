@@ -141,3 +141,75 @@ def test_product_name_that_differs_from_the_repository_is_removed(label):
 def test_brief_description_is_kept_over_a_statement_that_must_be_cut():
     readme = "A recipe generator of " + "illustrated " * 20
     assert analyze_readme(readme, description="A recipe generator").summary == "A recipe generator."
+
+
+def test_name_is_removed_only_once():
+    assert summarize_description("Core Quill — Quill protocol implementation in C") == (
+        "Quill protocol implementation in C."
+    )
+
+
+@pytest.mark.parametrize(
+    "description",
+    [
+        "Sample Quill files only, with no demo programs.",
+        "Quill plugins that print recipes.",
+        "Quill Style Guide.",
+        "Automated Quill, using TypeScript and Playwright.",
+    ],
+)
+def test_name_that_is_part_of_a_phrase_is_kept(description):
+    assert summarize_description(description) == description
+
+
+@pytest.mark.parametrize(
+    "ending",
+    [
+        ":",
+        ": https://example.com",
+        " which uses the data provided by https://example.com",
+        ", our pride and joy",
+        " :)",
+    ],
+)
+def test_statement_outlives_its_link_or_aside(ending):
+    assert summarize_description(f"A recipe parser for Go{ending}") == "A recipe parser for Go."
+
+
+def test_label_of_a_link_is_no_summary():
+    assert not analyze_facts(description="Full API documentation: https://example.com").has_summary
+
+
+def test_topic_of_a_slogan_is_kept():
+    assert summarize_description("Recipe scaling made easy") == "Recipe scaling."
+
+
+def test_verb_in_er_does_not_name_a_kind_of_project():
+    assert summarize_description(f"Consider it done. {STATEMENT}") == STATEMENT
+
+
+def test_second_sentence_loses_a_clause_to_follow_a_brief_one():
+    description = f"Recipe toolkit. {HEAD}, providing {'many useful things ' * 4}"
+    assert summarize_description(description) == f"Recipe toolkit. {HEAD}."
+
+
+@pytest.mark.parametrize("opening", ["Organize everything, everywhere.", "An Inkwell alternative."])
+def test_tagline_or_comparison_gives_way_to_a_definition_that_needs_its_room(opening):
+    definition = f"A generator of {'illustrated ' * 9}cookbooks."
+    assert summarize_description(f"{opening} {definition}") == definition
+
+
+def test_comparison_gives_way_to_the_readme():
+    description = "An open-source cross-platform alternative to Inkwell"
+    assert analyze_readme(STATEMENT, description=description).summary == STATEMENT
+
+
+def test_readme_that_repeats_the_description_continues_it():
+    description = "Connects your kitchen to every local shop."
+    readme = f"{description} Orders what a recipe needs."
+    assert analyze_readme(readme, description=description).summary == readme
+
+
+def test_english_aside_does_not_replace_a_much_longer_text():
+    text = "集找菜、备菜、做菜于一体的菜谱平台，支持云端收藏同步、离线缓存和购物清单。"
+    assert summarize_description(f"{text}100% Kotlin/Compose Multiplatform") == text
