@@ -6,11 +6,11 @@ import Text from '../../components/text';
 import {useStore} from '../../hooks/use_store';
 import {GUTTER} from '../../theme/tokens';
 import ProSettings from '../pro/pro_settings';
-import ReminderSettings from '../pro/reminder_settings';
-import BackupRows from '../stars/backup_rows';
 import AboutSettings from './about_settings';
 import AccountSettings from './account_settings';
+import BackupSettings from './backup_settings';
 import CacheSettings from './cache_settings';
+import ReminderSettings from './reminder_settings';
 
 const THEME_OPTIONS = [
   {value: 'system', label: 'System'},
@@ -34,7 +34,7 @@ function Settings() {
       <GroupHeader title="Notifications" />
       <ReminderSettings />
       <GroupHeader title="Your data" />
-      <BackupRows />
+      <BackupSettings />
       <GroupHeader title="Storage" />
       <CacheSettings />
       <GroupHeader title="Account" />

@@ -67,7 +67,7 @@ async function importBackup(store) {
 }
 
 /** The export and import rows of Settings. */
-function BackupRows() {
+function BackupSettings() {
   const store = useStore();
   const exporting = useWrite(() => exportBackup(store), {isLocal: true});
   const importing = useWrite(() => importBackup(store), {isLocal: true});
@@ -101,4 +101,4 @@ function BackupRows() {
   );
 }
 
-export default observer(BackupRows);
+export default observer(BackupSettings);

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {TEST_TOKENS} from '../../../dev/test_logins';
-import BackupRows from '../../../src/screens/stars/backup_rows';
+import BackupSettings from '../../../src/screens/settings/backup_settings';
 import {createBackup} from '../../../src/stores/backup';
 import {serializeBackup} from '../../../src/utils/backup_file';
 import {createTestStore} from '../../support/create_test_store';
@@ -39,7 +39,7 @@ beforeEach(async () => {
   });
   await otherDevice.watchlist.watch({repoFullName: 'acme/pagefold'});
   backup = createBackup(otherDevice);
-  ({store} = await renderComponent(servers, <BackupRows />, {
+  ({store} = await renderComponent(servers, <BackupSettings />, {
     token: TEST_TOKENS.main,
   }));
 });
