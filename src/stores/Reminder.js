@@ -38,7 +38,11 @@ const Reminder = types
       self.setStatus({isPermissionDenied: permission === 'denied'});
       if (permission === 'granted') {
         await notifier.scheduleDaily(getSettings().reminderTime);
-        await getSettings().update({reminderOn: true});
+        const isSaved = await getSettings().update({reminderOn: true});
+        // After a restart the toggle would be off, with the notification still scheduled.
+        if (!isSaved) {
+          await turnOff();
+        }
       }
     }
 

@@ -1,7 +1,8 @@
 import {flow, getRoot, types} from 'mobx-state-tree';
+import {isClockTime} from '../utils/reminder_time';
 import {createRecordStorage} from './create_record_storage';
 
-export const CACHE_LIMIT_RANGE_MB = {minimum: 50, maximum: 1000};
+const CACHE_LIMIT_RANGE_MB = {minimum: 50, maximum: 1000};
 const RECORD_ID = 'current';
 
 const SettingValues = types.model('SettingValues', {
@@ -11,9 +12,7 @@ const SettingValues = types.model('SettingValues', {
   ),
   reminderOn: false,
   reminderTime: types.optional(
-    types.refinement(types.string, time =>
-      /^([01]\d|2[0-3]):[0-5]\d$/.test(time),
-    ),
+    types.refinement(types.string, isClockTime),
     '09:00',
   ),
   cacheLimitMb: types.optional(
@@ -44,13 +43,18 @@ const Settings = SettingValues.named('Settings').actions(self => {
       Object.assign(self, (yield records.loadAll())[RECORD_ID]);
     }),
 
-    /** Applies `changes` at once. A failed save is shown, and they last until the app closes. */
+    /**
+     * Applies `changes` at once, and resolves with true when they are saved. A
+     * failed save is shown, and they last until the app closes.
+     */
     update: flow(function* (changes) {
       Object.assign(self, changes);
       try {
         yield records.save(RECORD_ID, self.toJSON());
+        return true;
       } catch (error) {
         getRoot(self).messages.showError(error);
+        return false;
       }
     }),
   };

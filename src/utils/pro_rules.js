@@ -1,7 +1,7 @@
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MONTHS_PER_YEAR = 12;
 
-export const OFFLINE_GRACE_DAYS = 7;
+const OFFLINE_GRACE_DAYS = 7;
 // Allows for a correction of the device's clock after the store answered.
 const CLOCK_CORRECTION_MS = 60 * 60 * 1000;
 

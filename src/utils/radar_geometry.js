@@ -1,7 +1,7 @@
 import {MAXIMUM_SCORE, SCORE_DIMENSIONS} from './scores';
 
 /** Returns the point of `score` on an axis, relative to the centre. Axis 0 points up. */
-export function getRadarPoint(axisIndex, score, radius) {
+function getRadarPoint(axisIndex, score, radius) {
   const angle = (2 * Math.PI * axisIndex) / SCORE_DIMENSIONS.length;
   const distance = (radius * score) / MAXIMUM_SCORE;
   return {x: distance * Math.sin(angle), y: -distance * Math.cos(angle)};

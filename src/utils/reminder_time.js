@@ -6,6 +6,11 @@ const STEP_MS = STEP_MINUTES * MINUTE_MS;
 const SEARCH_LIMIT_MS = 3 * MINUTES_PER_DAY * MINUTE_MS;
 const MAX_DAYLIGHT_SHIFT_MINUTES = 120;
 
+/** True for HH:mm. */
+export function isClockTime(text) {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
 /** On Android, Hermes formats the hour after midnight as 24. */
 function parseMinuteOfDay(time) {
   const [hour, minute] = time.match(/\d+/g).map(Number);
@@ -44,7 +49,7 @@ export function getNextOccurrence(
   time,
   {after, timeZone, replacesSkippedTime = false},
 ) {
-  if (!/^([01]\d|2[0-3]):[0-5]\d$/.test(time)) {
+  if (!isClockTime(time)) {
     throw new RangeError(`time must be HH:mm, but is "${time}"`);
   }
   const clock = new Intl.DateTimeFormat('en-GB', {

@@ -1,4 +1,4 @@
-export const MAX_QUERY_LENGTH = 256;
+const MAX_QUERY_LENGTH = 256;
 const MAX_OPERATOR_COUNT = 5;
 // A quoted phrase stays within its token.
 const TOKEN = /(?:"[^"]*"|\S)+/g;

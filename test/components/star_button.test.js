@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {TEST_TOKENS} from '../../dev/test_logins';
 import StarButton from '../../src/components/star_button';
 import {renderComponent} from '../support/render_app';
+import {pressControl} from '../support/screen_actions';
 import {setUpTestServers} from '../support/test_servers';
 
 const servers = setUpTestServers();
@@ -15,19 +16,15 @@ function renderButton(options) {
   });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
-}
-
 async function typeReason(reason = REASON) {
-  await pressButton('Star with reason');
+  await pressControl('Star with reason');
   fireEvent.changeText(await screen.findByLabelText('Reason'), reason);
 }
 
 test('Star stars the repository on GitHub', async () => {
   await renderButton();
 
-  await pressButton('Star');
+  await pressControl('Star');
 
   await screen.findByText('Starred');
   expect(servers.github.isStarred(NAME)).toBe(true);
@@ -37,7 +34,7 @@ test('an existing star is shown and can be removed', async () => {
   servers.github.addStar(NAME);
   await renderButton();
 
-  await pressButton('Unstar');
+  await pressControl('Unstar');
 
   await screen.findByText('Star');
   expect(servers.github.isStarred(NAME)).toBe(false);
@@ -56,7 +53,7 @@ test('a refused star saves no note and keeps the typed reason', async () => {
   const {store} = await renderButton({token: TEST_TOKENS.noScopes});
   await typeReason();
 
-  await pressButton('Star and save');
+  await pressControl('Star and save');
 
   await screen.findByText('Your sign-in lacks permission');
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue(REASON);
@@ -67,11 +64,11 @@ test('a reason that could not be stored is saved by the next attempt', async () 
   const {store, services} = await renderButton();
   await typeReason();
   services.storage.isFull = true;
-  await pressButton('Star and save');
+  await pressControl('Star and save');
   await screen.findByText(/Could not save on this device/);
   services.storage.isFull = false;
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   await waitFor(() =>
     expect(store.stars.notes.items).toMatchObject([{reason: REASON}]),
@@ -84,7 +81,7 @@ test('an unsaved reason survives a restart', async () => {
   await act(async () => screen.unmount());
 
   await renderButton({services});
-  await pressButton('Star with reason');
+  await pressControl('Star with reason');
 
   expect(await screen.findByLabelText('Reason')).toHaveDisplayValue(REASON);
 });

@@ -4,8 +4,8 @@ import {renderApp} from './render_app';
 import {shortenRequestTimeout} from './request_timeout';
 import {expectText, pressControl} from './screen_actions';
 
-const UNCONFIRMED_MESSAGE = 'GitHub did not confirm this';
-const FAULT_MESSAGES = [
+export const UNCONFIRMED_MESSAGE = 'GitHub did not confirm this';
+export const FAULT_MESSAGES = [
   ['drop_connection', UNCONFIRMED_MESSAGE],
   ['server_error', UNCONFIRMED_MESSAGE],
   ['malformed_json', UNCONFIRMED_MESSAGE],

@@ -54,10 +54,22 @@ export async function fetchCurrentRepoFullName(api, repoId) {
   return (await api.fetchBody(request)).full_name;
 }
 
+/** The note is saved or deleted only after this, so a lost reply is settled by reading the star. */
+function setStarred(api, repoFullName, isStarred) {
+  return api.write({
+    method: isStarred ? 'PUT' : 'DELETE',
+    path: getStarPath(repoFullName),
+    findResult: async () => {
+      const status = await api.fetchBody(createStarStatusRequest(repoFullName));
+      return Boolean(status) === isStarred;
+    },
+  });
+}
+
 export function starRepository(api, repoFullName) {
-  return api.write({method: 'PUT', path: getStarPath(repoFullName)});
+  return setStarred(api, repoFullName, true);
 }
 
 export function unstarRepository(api, repoFullName) {
-  return api.write({method: 'DELETE', path: getStarPath(repoFullName)});
+  return setStarred(api, repoFullName, false);
 }

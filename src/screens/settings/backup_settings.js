@@ -32,11 +32,18 @@ function describeImport(result) {
 }
 
 async function exportBackup(store) {
-  await store.services.share.shareTextFile({
-    fileName: `starwake-${formatDate(Date.now(), 'yyyy-MM-dd')}.json`,
-    text: serializeBackup(createBackup(store)),
-    mimeType: 'application/json',
-  });
+  try {
+    await store.services.share.shareTextFile({
+      fileName: `starwake-${formatDate(Date.now(), 'yyyy-MM-dd')}.json`,
+      text: serializeBackup(createBackup(store)),
+      mimeType: 'application/json',
+    });
+  } catch (cause) {
+    throw new Error(
+      'Nothing was exported. Check this device’s free storage and try again.',
+      {cause},
+    );
+  }
 }
 
 async function readBackup(file) {
@@ -52,13 +59,14 @@ async function readBackup(file) {
 }
 
 async function importBackup(store) {
-  const file = await store.services.filePicker.pickFile();
-  if (!file) {
-    return;
-  }
   try {
-    const result = await mergeBackup(store, await readBackup(file));
-    store.messages.showToast({text: describeImport(result)});
+    const file = await store.services.filePicker.pickFile().catch(() => {
+      throw new BackupError('The file could not be opened');
+    });
+    if (file) {
+      const result = await mergeBackup(store, await readBackup(file));
+      store.messages.showToast({text: describeImport(result)});
+    }
   } catch (error) {
     throw error instanceof BackupError
       ? new Error(`Nothing was imported. ${error.message}.`)

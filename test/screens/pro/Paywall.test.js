@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildDeepDive} from '../../support/feed_fixtures';
 import {renderApp} from '../../support/render_app';
+import {pressControl} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
 import {createTestServices} from '../../support/test_services';
 
@@ -13,15 +14,11 @@ function renderPaywall({billingState, params, isPro} = {}) {
   return renderApp(servers, {route: 'Paywall', params, services});
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
-
 test('buys the plan that is selected, at the price of the store', async () => {
   const {store} = await renderPaywall();
 
   fireEvent.press(await screen.findByRole('radio', {name: /Monthly/}));
-  await pressButton('Subscribe for $2.99 a month');
+  await pressControl('Subscribe for $2.99 a month');
 
   await screen.findByText('Starwake Pro is active');
   expect(store.pro.entitlement.productId).toBe('starwake.pro.monthly');
@@ -32,7 +29,7 @@ test('a purchase opens the screen that the user was opening', async () => {
   const next = {name: 'DeepDive', params: {repoFullName: 'acme/pagefold'}};
   await renderPaywall({params: {next}});
 
-  await pressButton(/^Subscribe for/);
+  await pressControl(/^Subscribe for/);
 
   expect(await screen.findByText('Core features')).toBeOnTheScreen();
 });
@@ -46,7 +43,7 @@ test.each([
     billingState: {purchaseOutcome: outcome},
   });
 
-  await pressButton(/^Subscribe for/);
+  await pressControl(/^Subscribe for/);
 
   expect(await screen.findByText(text)).toBeOnTheScreen();
   expect(store.pro.isPro).toBe(false);
@@ -56,7 +53,7 @@ test('the approval of a pending purchase closes the Paywall', async () => {
   const {services, navigation} = await renderPaywall({
     billingState: {purchaseOutcome: 'pending'},
   });
-  await pressButton(/^Subscribe for/);
+  await pressControl(/^Subscribe for/);
   await screen.findByText(/waiting for approval/);
 
   await act(async () => services.billing.completePurchase());
@@ -69,7 +66,7 @@ test('the approval of a pending purchase closes the Paywall', async () => {
 test('says when there is nothing to restore', async () => {
   await renderPaywall();
 
-  await pressButton('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(await screen.findByText(/^Nothing to restore/)).toBeOnTheScreen();
 });
@@ -77,7 +74,7 @@ test('says when there is nothing to restore', async () => {
 test('a failed restore does not claim that there is nothing to restore', async () => {
   await renderPaywall({billingState: {isReachable: false}});
 
-  await pressButton('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(await screen.findByText(/^Could not reach/)).toBeOnTheScreen();
 });
@@ -87,7 +84,7 @@ test('Retry loads the prices once the store is reachable', async () => {
   await screen.findByText('Prices are not available');
 
   services.billing.isReachable = true;
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Save 44%')).toBeOnTheScreen();
 });
@@ -118,7 +115,7 @@ test('Retry resumes a paused Pro once the store is reachable', async () => {
   await screen.findByText('Prices are not available');
 
   billing.isReachable = true;
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Starwake Pro is active')).toBeOnTheScreen();
 });
@@ -126,7 +123,7 @@ test('Retry resumes a paused Pro once the store is reachable', async () => {
 test('a subscriber is offered management instead of a second purchase', async () => {
   const {services} = await renderPaywall({isPro: true});
 
-  await pressButton('Manage subscription');
+  await pressControl('Manage subscription');
 
   expect(services.billing.manageCount).toBe(1);
   expect(screen.queryByText(/^Subscribe/)).toBeNull();
