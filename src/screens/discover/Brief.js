@@ -2,6 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import {createBriefRequest} from '../../api/feed';
 import Button from '../../components/controls/button';
+import {ActionBar} from '../../components/controls/form';
 import IconButton from '../../components/controls/icon_button';
 import ResourceView from '../../components/states/resource_view';
 import {LinesSkeleton} from '../../components/states/skeleton';
@@ -35,14 +36,15 @@ function Brief({navigation, route}) {
       <ResourceView
         resource={resource}
         skeleton={<LinesSkeleton lineCount={8} />}>
-        {brief => <BriefCard brief={brief} />}
+        {brief => <BriefCard headlines={brief.items} />}
       </ResourceView>
       {Boolean(requestedDate) && nextDate !== null && (
-        <Button
-          variant="link"
-          label="Go to the latest brief"
-          onPress={() => navigation.setParams({date: undefined})}
-        />
+        <ActionBar>
+          <Button
+            label="Go to the latest brief"
+            onPress={() => navigation.setParams({date: undefined})}
+          />
+        </ActionBar>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {Fragment} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {
   createBriefRequest,
   createLanguagesRequest,
@@ -24,6 +24,7 @@ import PickCollection from './pick_collection';
 import {EMPTY_WATCHLIST, useWatchEntries} from './use_watch_entries';
 import WatchRow from './watch_row';
 
+const HEADLINE_COUNT = 4;
 const WATCH_ROW_COUNT = 5;
 
 function Section({title, detail, resource, children}) {
@@ -36,6 +37,30 @@ function Section({title, detail, resource, children}) {
         skeleton={<LinesSkeleton lineCount={5} />}>
         {children}
       </ResourceView>
+    </>
+  );
+}
+
+function BriefExcerpt({brief: {items, previousDate}, onOpen}) {
+  return (
+    <>
+      <BriefCard headlines={items.slice(0, HEADLINE_COUNT)} />
+      <View style={styles.links}>
+        {items.length > HEADLINE_COUNT && (
+          <Button
+            variant="link"
+            label={`All ${items.length} headlines`}
+            onPress={onOpen}
+          />
+        )}
+        {previousDate && (
+          <Button
+            variant="link"
+            label="Earlier days"
+            onPress={() => onOpen({date: previousDate})}
+          />
+        )}
+      </View>
     </>
   );
 }
@@ -86,7 +111,7 @@ function Discover({navigation}) {
   const hasOnlyErrors = [brief, languages, picks].every(
     each => !each.hasData && each.error,
   );
-  const {date, previousDate} = brief.data ?? {};
+  const date = brief.data?.date;
   const watchlistSection = (
     <WatchlistSection
       entries={entries}
@@ -117,19 +142,17 @@ function Discover({navigation}) {
               title="Daily brief"
               detail={date && formatBriefDate(date)}
               resource={brief}>
-              {data => <BriefCard brief={data} />}
+              {data => (
+                <BriefExcerpt
+                  brief={data}
+                  onOpen={params => navigation.push('Brief', params)}
+                />
+              )}
             </Section>
-            {previousDate && (
-              <Button
-                variant="link"
-                label="Earlier days"
-                onPress={() => navigation.push('Brief', {date: previousDate})}
-              />
-            )}
             {watchlistSection}
             <Section
               title="Languages"
-              detail="last 7 days, and change"
+              detail="last 7 days"
               resource={languages}>
               {data => <LanguageBars trends={data.items} />}
             </Section>
@@ -142,5 +165,14 @@ function Discover({navigation}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  links: {
+    columnGap: 16,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+});
 
 export default observer(Discover);

@@ -46,15 +46,15 @@ function Headline({headline: {kind, title, repoFullName}}) {
   );
 }
 
-/** @param {{brief: import('../../api/feed_types').DailyBrief}} props */
-export default function BriefCard({brief}) {
+/** @param {{headlines: import('../../api/feed_types').Headline[]}} props */
+export default function BriefCard({headlines}) {
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      {brief.items.map(headline => (
+      {headlines.map(headline => (
         <Headline key={headline.repoFullName} headline={headline} />
       ))}
-      {brief.items.length === 0 && (
+      {headlines.length === 0 && (
         <EmptyState
           isCompact
           title="No brief yet"

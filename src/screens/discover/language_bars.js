@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Button from '../../components/controls/button';
 import Touchable from '../../components/controls/touchable';
 import RankChange, {describeChange} from '../../components/rank_change';
@@ -13,7 +13,6 @@ import {useTheme} from '../../theme/use_theme';
 import {formatCount} from '../../utils/numbers';
 
 const COLLAPSED_ROW_COUNT = 5;
-const NAME_WIDTH = 88;
 
 function LanguageBar({
   trend: {language, count, change, hasList},
@@ -21,7 +20,6 @@ function LanguageBar({
 }) {
   const navigation = useNavigation();
   const {colors} = useTheme();
-  const {fontScale} = useWindowDimensions();
   const {settings, messages} = useStore();
   const comparison =
     change === null ? '' : `, ${describeChange(change)} on the week before`;
@@ -40,28 +38,26 @@ function LanguageBar({
       aria-label={`${language}, ${formatCount(count, 'appearance')}${comparison}`}
       onPress={showTrending}
       style={styles.row}>
-      <Text
-        variant="summary"
-        style={[styles.name, {width: NAME_WIDTH * fontScale}]}>
-        {language}
-      </Text>
-      <View style={styles.track}>
+      <View style={styles.labels}>
+        <Text variant="summary" style={styles.name}>
+          {language}
+        </Text>
+        <RankChange change={change} />
+        <Text variant="meta" weight="semibold">
+          {count}
+        </Text>
+      </View>
+      <View style={[styles.track, {backgroundColor: colors.fill}]}>
         <View
           style={[
             styles.bar,
             {
               backgroundColor: getLanguageColor(language),
               borderColor: colors.swatchOutline,
-              width: `${(85 * count) / maximumCount}%`,
+              width: `${(100 * count) / maximumCount}%`,
             },
           ]}
         />
-        <Text variant="meta" color="muted">
-          {count}
-        </Text>
-      </View>
-      <View style={styles.change}>
-        <RankChange change={change} />
       </View>
     </Touchable>
   );
@@ -99,20 +95,13 @@ export default function LanguageBars({trends}) {
 
 const styles = StyleSheet.create({
   row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: 8,
+    gap: 4,
     minHeight: TARGET_SIZE,
     paddingHorizontal: GUTTER,
+    paddingVertical: 6,
   },
-  name: {maxWidth: '50%'},
-  track: {alignItems: 'center', flex: 1, flexDirection: 'row', gap: 8},
-  bar: {
-    borderRadius: 5,
-    borderWidth: 1,
-    flexShrink: 1,
-    height: 10,
-    minWidth: 4,
-  },
-  change: {alignItems: 'flex-end', minWidth: 28},
+  labels: {alignItems: 'center', flexDirection: 'row', gap: 10},
+  name: {flex: 1},
+  track: {borderRadius: 4},
+  bar: {borderRadius: 4, borderWidth: 1, height: 8, minWidth: 8},
 });

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlatList, View} from 'react-native';
+import {FlatList, useWindowDimensions, View} from 'react-native';
 import Touchable from '../../components/controls/touchable';
 import LanguageLabel from '../../components/language_label';
 import RepositoryName from '../../components/repository_name';
@@ -8,15 +8,20 @@ import {GUTTER, RADIUS} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import {formatTotalScore} from '../../utils/scores';
 
+const CARD_WIDTH = 248;
+
 function PickCard({pick: {repoFullName, summary, language, totalScore}}) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const {width: windowWidth, fontScale} = useWindowDimensions();
+  // The next card stays partly in view.
+  const width = Math.min(CARD_WIDTH * fontScale, windowWidth - 3 * GUTTER);
   return (
     <Touchable
       onPress={() => navigation.push('Insight', {repoFullName})}
-      style={styles.card}>
+      style={[styles.card, {width}]}>
       <RepositoryName repoFullName={repoFullName} />
-      <Text variant="summary" numberOfLines={4} style={styles.summary}>
+      <Text variant="summary" style={styles.summary}>
         {summary}
       </Text>
       <View style={styles.facts}>
@@ -70,7 +75,6 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     gap: 6,
     padding: 14,
-    width: 248,
   },
   summary: {flexGrow: 1},
   facts: {flexDirection: 'row'},

@@ -44,6 +44,20 @@ test('an earlier brief can be opened', async () => {
   expect(await screen.findByText('pagefold returns')).toBeOnTheScreen();
 });
 
+test('the headlines after the fourth are one tap away', async () => {
+  const items = ['a', 'b', 'c', 'd', 'e'].map(name => ({
+    kind: 'debut',
+    title: `${name} enters the list`,
+    repoFullName: `acme/${name}`,
+  }));
+  servers.feed.setFixture('/brief', buildBrief('2027-01-10', '', {items}));
+  await renderApp(servers, {route: 'DiscoverTab'});
+
+  fireEvent.press(await screen.findByRole('button', {name: 'All 5 headlines'}));
+
+  expect(await screen.findByText('e enters the list')).toBeOnTheScreen();
+});
+
 test('tapping a language filters Trending', async () => {
   await renderApp(servers, {route: 'DiscoverTab'});
 
@@ -96,7 +110,9 @@ test('a change is no longer highlighted once the user has looked', async () => {
   await navigate('TrendingTab');
   await navigate('DiscoverTab');
 
-  await waitFor(() => expect(screen.queryByText('1 changed')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('1 changed')).not.toBeOnTheScreen(),
+  );
 });
 
 test('a watched name never reaches the feed', async () => {
