@@ -33,14 +33,14 @@ const ActiveSubscription = observer(function ActiveSubscription() {
   );
 });
 
-function getStandingOutcome({isPurchasePending, isPaused}) {
+function getPersistentOutcome({isPurchasePending, isPaused}) {
   if (isPurchasePending) {
     return 'pending';
   }
   return isPaused ? 'paused' : null;
 }
 
-const Offer = observer(function Offer() {
+const Offer = observer(function Offer({title}) {
   const {pro, services} = useStore();
   const {storeName} = services.billing;
   const {products, hasFailed, load} = useProducts();
@@ -66,7 +66,7 @@ const Offer = observer(function Offer() {
 
   const footer = (
     <>
-      <OutcomeNotice outcome={outcome ?? getStandingOutcome(pro)} />
+      <OutcomeNotice outcome={outcome ?? getPersistentOutcome(pro)} />
       <Button
         variant="primary"
         label={
@@ -78,18 +78,11 @@ const Offer = observer(function Offer() {
         isDisabled={!product || restoring.isPending}
         onPress={purchasing.run}
       />
-      <Button
-        variant="link"
-        label="Restore purchases"
-        isPending={restoring.isPending}
-        isDisabled={purchasing.isPending}
-        onPress={restoring.run}
-      />
     </>
   );
   return (
     <Form footer={footer}>
-      <ProBenefits title="See the whole story" />
+      <ProBenefits title={title} />
       {product && (
         <PlanOptions
           products={products}
@@ -113,6 +106,13 @@ const Offer = observer(function Offer() {
             you cancel in {storeName} 24 hours or more before the renewal.
           </Text>
         )}
+        <Button
+          variant="link"
+          label="Restore purchases"
+          isPending={restoring.isPending}
+          isDisabled={purchasing.isPending}
+          onPress={restoring.run}
+        />
         <PaywallLinks showsManageLink />
       </View>
     </Form>
@@ -139,7 +139,11 @@ function Paywall({navigation, route}) {
     }
   }, [shouldContinue, messages, navigation, next]);
 
-  return pro.isPro ? <ActiveSubscription /> : <Offer />;
+  const title =
+    next?.name === 'DeepDive'
+      ? 'Today’s free deep dives are used'
+      : 'See the whole story';
+  return pro.isPro ? <ActiveSubscription /> : <Offer title={title} />;
 }
 
 const styles = StyleSheet.create({centered: {textAlign: 'center'}});

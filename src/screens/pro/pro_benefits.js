@@ -1,7 +1,7 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, Line, Polyline} from 'react-native-svg';
 import {TIMELINE_DAY_COUNT} from '../../api/feed';
-import Icon from '../../components/icon';
+import BenefitList from '../../components/benefit_list';
 import Text from '../../components/text';
 import {FREE_DAILY_DEEP_DIVES} from '../../stores/DeepDives';
 import {RADIUS} from '../../theme/tokens';
@@ -20,6 +20,8 @@ const BENEFITS = [
   },
 ];
 
+// In a shorter window, the illustration would push the plans out of view.
+const MIN_ILLUSTRATED_HEIGHT = 640;
 const GRID_LINE_YS = [20, 52, 84];
 const RANK_RUNS = [
   '22,84 34,64 46,72 58,58',
@@ -61,25 +63,18 @@ function TimelineIllustration() {
 
 export default function ProBenefits({title}) {
   const styles = useStyles();
+  const {height, fontScale} = useWindowDimensions();
   return (
     <>
-      <View style={styles.illustration}>
-        <TimelineIllustration />
-      </View>
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
+        <View style={styles.illustration}>
+          <TimelineIllustration />
+        </View>
+      )}
       <Text variant="title" role="heading">
         {title}
       </Text>
-      {BENEFITS.map(benefit => (
-        <View key={benefit.title} accessible style={styles.benefit}>
-          <Icon name={benefit.icon} size={24} color="accentText" />
-          <View style={styles.benefitText}>
-            <Text weight="semibold">{benefit.title}</Text>
-            <Text variant="summary" color="muted">
-              {benefit.text}
-            </Text>
-          </View>
-        </View>
-      ))}
+      <BenefitList benefits={BENEFITS} />
     </>
   );
 }
@@ -90,6 +85,4 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.card,
     paddingHorizontal: 8,
   },
-  benefit: {alignItems: 'center', flexDirection: 'row', gap: 14},
-  benefitText: {flex: 1},
 }));

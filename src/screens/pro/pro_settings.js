@@ -28,7 +28,7 @@ function ProSettings() {
         iconColor="accentText"
         title="Starwake Pro"
         subtitle={describeSubscription(pro, storeName)}
-        value={pro.isPro ? 'Active' : 'Free'}
+        value={pro.isPro ? 'Active' : undefined}
         onPress={() => navigation.push('Paywall')}
       />
       {pro.isPro && (

@@ -12,7 +12,7 @@ export function describeSubscription(pro, storeName) {
   if (!pro.isPro) {
     return pro.isPaused
       ? `Paused until ${storeName} can be reached`
-      : 'The 180-day timeline and unlimited deep dives';
+      : 'You are on the Free plan';
   }
   const planText = findPlan(entitlement.productId).title;
   if (!pro.isStoreReachable) {
@@ -29,7 +29,8 @@ export function describeOutcome(outcome, storeName) {
     cancelled: 'Cancelled. You were not charged.',
     paused: `Your Pro is paused until ${storeName} can be reached. You do not need to subscribe again.`,
     pending: `Your purchase is waiting for approval or payment. Pro starts as soon as ${storeName} confirms it.`,
-    purchaseFailed: `The purchase did not complete. Check your connection and your payment method in ${storeName}, then try again.`,
+    purchaseFailed:
+      'The purchase did not complete. Check your connection and payment method.',
     restored: PRO_ACTIVE_TEXT,
     nothingToRestore: `Nothing to restore. This account has no active Pro subscription in ${storeName}.`,
     restoreFailed: `Could not reach ${storeName}. Check your connection and try again.`,

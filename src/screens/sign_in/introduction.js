@@ -1,7 +1,10 @@
-import {View} from 'react-native';
-import Icon from '../../components/icon';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import BenefitList from '../../components/benefit_list';
+import BrandMark from '../../components/brand_mark';
 import Text from '../../components/text';
-import {createThemedStyles} from '../../theme/use_theme';
+
+// The window height that the whole screen fills. A third of any more goes above it.
+const FILLED_HEIGHT = 600;
 
 const BENEFITS = [
   {
@@ -22,30 +25,17 @@ const BENEFITS = [
 ];
 
 export default function Introduction() {
-  const styles = useStyles();
+  const {height, fontScale} = useWindowDimensions();
+  const paddingTop = Math.max(0, (height - FILLED_HEIGHT * fontScale) / 3);
   return (
-    <View style={styles.introduction}>
+    <View style={[styles.introduction, {paddingTop}]}>
       <View style={styles.heading}>
-        <View style={styles.mark}>
-          <Icon name="star-fill" size={36} color="onAccent" />
-        </View>
+        <BrandMark size={80} />
         <Text variant="title" role="heading" style={styles.centered}>
           Bring your GitHub to Starwake
         </Text>
       </View>
-      {BENEFITS.map(({icon, title, text}) => (
-        <View key={title} accessible style={styles.benefit}>
-          <View style={styles.badge}>
-            <Icon name={icon} size={20} color="accentText" />
-          </View>
-          <View style={styles.benefitText}>
-            <Text weight="semibold">{title}</Text>
-            <Text variant="summary" color="muted">
-              {text}
-            </Text>
-          </View>
-        </View>
-      ))}
+      <BenefitList benefits={BENEFITS} />
       <Text variant="meta" color="muted" style={styles.centered}>
         Starwake is independent of GitHub.
       </Text>
@@ -53,19 +43,8 @@ export default function Introduction() {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  introduction: {gap: 20, paddingHorizontal: 4},
-  heading: {alignItems: 'center', gap: 16, paddingBottom: 8, paddingTop: 20},
-  mark: {
-    alignItems: 'center',
-    backgroundColor: colors.accent,
-    borderRadius: 20,
-    height: 72,
-    justifyContent: 'center',
-    width: 72,
-  },
+const styles = StyleSheet.create({
+  introduction: {gap: 20},
+  heading: {alignItems: 'center', gap: 16, paddingBottom: 8},
   centered: {textAlign: 'center'},
-  benefit: {alignItems: 'center', flexDirection: 'row', gap: 12},
-  badge: {backgroundColor: colors.accentTint, borderRadius: 12, padding: 12},
-  benefitText: {flex: 1},
-}));
+});

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {getNewTokenUrl} from '../../api/oauth';
 import Button from '../../components/controls/button';
 import Form from '../../components/controls/form';
@@ -29,21 +28,13 @@ function TokenForm({onSignedIn, onUseOAuth}) {
   return (
     <Form
       footer={
-        <>
-          <Button
-            label="Sign in with token"
-            variant="primary"
-            isPending={signIn.isPending}
-            isDisabled={!hasToken}
-            onPress={signIn.run}
-          />
-          <Button
-            label="Use OAuth instead"
-            variant="link"
-            isDisabled={signIn.isPending}
-            onPress={onUseOAuth}
-          />
-        </>
+        <Button
+          label="Sign in with token"
+          variant="primary"
+          isPending={signIn.isPending}
+          isDisabled={!hasToken}
+          onPress={signIn.run}
+        />
       }>
       <TextField
         {...VERBATIM_INPUT_PROPS}
@@ -69,12 +60,15 @@ function TokenForm({onSignedIn, onUseOAuth}) {
         icon="link-external"
         label="Create a token on GitHub"
         onPress={() => openInBrowser(getNewTokenUrl(config.githubWebUrl))}
-        style={styles.createToken}
+      />
+      <Button
+        label="Use OAuth instead"
+        variant="link"
+        isDisabled={signIn.isPending}
+        onPress={onUseOAuth}
       />
     </Form>
   );
 }
-
-const styles = StyleSheet.create({createToken: {alignSelf: 'flex-start'}});
 
 export default observer(TokenForm);

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
+import BrandMark from '../../components/brand_mark';
 import MeasuredView from '../../components/charts/measured_view';
 import RadarChart from '../../components/charts/radar_chart';
-import Icon from '../../components/icon';
 import InsightHeading from '../../components/insight_heading';
 import Text from '../../components/text';
 import TrendingRecord from '../../components/trending_record';
@@ -23,7 +23,7 @@ export default function ReportCard({insight, ref}) {
         <TrendingRecord insight={insight} />
       </View>
       <View style={[styles.padded, styles.footer]}>
-        <Icon name="flame" color="accent" />
+        <BrandMark size={20} />
         <Text variant="meta" weight="bold" style={styles.brand}>
           Starwake
         </Text>
@@ -45,6 +45,11 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: 18,
   },
   padded: {paddingHorizontal: 16},
-  footer: {alignItems: 'center', flexDirection: 'row', gap: 6},
-  brand: {flex: 1},
+  footer: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+  },
+  brand: {flexGrow: 1},
 }));

@@ -34,6 +34,12 @@ test('a purchase opens the screen that the user was opening', async () => {
   expect(await screen.findByText('Core features')).toBeOnTheScreen();
 });
 
+test('says why it opened instead of a deep dive', async () => {
+  await renderPaywall({params: {next: {name: 'DeepDive'}}});
+
+  expect(screen.getByText(/free deep dives are used/)).toBeOnTheScreen();
+});
+
 test.each([
   ['cancelled', /You were not charged/],
   ['pending', /waiting for approval or payment/],
