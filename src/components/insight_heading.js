@@ -1,33 +1,17 @@
 import {View} from 'react-native';
 import {RADIUS} from '../theme/tokens';
 import {createThemedStyles} from '../theme/use_theme';
-import {splitRepoFullName} from '../utils/repository_names';
 import {formatTotalScore} from '../utils/scores';
-import Avatar from './avatar';
+import RepositoryTitle from './repository_title';
 import Text from './text';
-
-// A longer name would take three or four lines at the title's size.
-const LONG_NAME_LENGTH = 16;
 
 /** The repository's name, total score and summary. */
 export default function InsightHeading({insight}) {
   const styles = useStyles();
-  const {owner, name} = splitRepoFullName(insight.repoFullName);
   const totalScore = formatTotalScore(insight.totalScore);
   return (
     <View style={styles.heading}>
-      <View style={styles.identity}>
-        <Avatar login={owner} size={44} />
-        <View style={styles.names}>
-          <Text variant="meta" color="muted">
-            {owner}
-          </Text>
-          <Text
-            variant={name.length > LONG_NAME_LENGTH ? 'section' : 'title'}
-            role="heading">
-            {name}
-          </Text>
-        </View>
+      <RepositoryTitle repoFullName={insight.repoFullName}>
         <View
           accessible
           aria-label={`Total score ${totalScore}`}
@@ -41,7 +25,7 @@ export default function InsightHeading({insight}) {
             </Text>
           )}
         </View>
-      </View>
+      </RepositoryTitle>
       <Text selectable variant="rowTitle">
         {insight.summary}
       </Text>
@@ -51,8 +35,6 @@ export default function InsightHeading({insight}) {
 
 const useStyles = createThemedStyles(colors => ({
   heading: {gap: 12},
-  identity: {alignItems: 'center', flexDirection: 'row', gap: 12},
-  names: {flex: 1},
   total: {
     alignItems: 'center',
     backgroundColor: colors.accentTint,

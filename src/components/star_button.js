@@ -81,7 +81,13 @@ const StarControls = observer(function StarControls({
  *
  * @param {{variant?: 'primary' | 'secondary'}} props
  */
-function StarButton({repoFullName, repoId, variant = 'primary', style}) {
+function StarButton({
+  repoFullName,
+  repoId,
+  isPrivate,
+  variant = 'primary',
+  style,
+}) {
   const {session, messages} = useStore();
   const navigation = useNavigation();
   const lookup = useResource(
@@ -89,7 +95,11 @@ function StarButton({repoFullName, repoId, variant = 'primary', style}) {
       ? createRepositoryRequest(repoFullName)
       : null,
   );
-  const repository = {repoId: repoId ?? lookup.data?.id, repoFullName};
+  const repository = {
+    repoId: repoId ?? lookup.data?.id,
+    repoFullName,
+    isPrivate,
+  };
 
   if (session.isSignedIn && repository.repoId) {
     return (
@@ -97,7 +107,7 @@ function StarButton({repoFullName, repoId, variant = 'primary', style}) {
     );
   }
 
-  function resolveObstacle() {
+  function signInOrRetryLookup() {
     if (session.isSignedIn) {
       messages.showError(lookup.error);
       lookup.refresh();
@@ -113,7 +123,7 @@ function StarButton({repoFullName, repoId, variant = 'primary', style}) {
       accessibilityLabel={session.isSignedIn ? 'Star' : 'Sign in to star'}
       variant={variant}
       isPending={session.isSignedIn && !lookup.error}
-      onPress={resolveObstacle}
+      onPress={signInOrRetryLookup}
       style={style}
     />
   );

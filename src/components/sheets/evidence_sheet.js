@@ -16,22 +16,26 @@ function DimensionEvidence({dimension, score, lines}) {
   return (
     <View accessible style={styles.dimension}>
       <View style={styles.heading}>
-        <Text weight="semibold" style={styles.label}>
-          {dimension.label}
-          {'  '}
-          <Text variant="meta" weight="regular" color="muted">
+        <View style={styles.label}>
+          <Text weight="semibold">{dimension.label}</Text>
+          <Text variant="meta" color="muted">
             {dimension.question}
           </Text>
-        </Text>
+        </View>
         <Text weight="bold">{score}</Text>
       </View>
       <View style={styles.track}>
         <View style={[styles.bar, {width}]} />
       </View>
       {lines.map(line => (
-        <Text key={line} variant="summary">
-          {line}
-        </Text>
+        <View key={line} style={styles.line}>
+          <Text variant="summary" color="muted">
+            •
+          </Text>
+          <Text variant="summary" style={styles.lineText}>
+            {line}
+          </Text>
+        </View>
       ))}
     </View>
   );
@@ -76,7 +80,15 @@ export default function EvidenceSheet({isOpen, onClose, resource}) {
 const useStyles = createThemedStyles(colors => ({
   dimension: {gap: 2},
   heading: {flexDirection: 'row', gap: 12},
-  label: {flex: 1},
+  label: {
+    alignItems: 'baseline',
+    columnGap: 8,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  line: {flexDirection: 'row', gap: 6},
+  lineText: {flex: 1},
   track: {backgroundColor: colors.fill, borderRadius: 2, marginVertical: 3},
   bar: {backgroundColor: colors.accent, borderRadius: 2, height: 4},
 }));

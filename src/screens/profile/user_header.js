@@ -5,6 +5,7 @@ import Avatar from '../../components/avatar';
 import GroupHeader from '../../components/cells/group_header';
 import ListRow from '../../components/cells/list_row';
 import Divider from '../../components/divider';
+import Icon from '../../components/icon';
 import IconLabel from '../../components/icon_label';
 import Text from '../../components/text';
 import {useOpenInBrowser} from '../../hooks/use_open_url';
@@ -34,8 +35,9 @@ function WebsiteRow({address}) {
       <Divider />
       <ListRow
         icon="link"
-        title="Website"
-        value={bareAddress}
+        role="link"
+        title={bareAddress}
+        trailing={<Icon name="link-external" />}
         onPress={() => openInBrowser(url)}
       />
     </>

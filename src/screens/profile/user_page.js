@@ -5,11 +5,26 @@ import {
   createUserRequest,
 } from '../../api/github/users';
 import RepositoryRow from '../../components/cells/repository_row';
+import {TitleSkeleton} from '../../components/repository_title';
 import ResourceList from '../../components/states/resource_list';
 import ResourceView from '../../components/states/resource_view';
+import {SkeletonBlock, SkeletonFrame} from '../../components/states/skeleton';
 import {useResource} from '../../hooks/use_resource';
 import {useIsViewer} from './use_is_viewer';
 import UserHeader from './user_header';
+
+function UserSkeleton() {
+  return (
+    <SkeletonFrame>
+      <TitleSkeleton avatarSize={64} />
+      <SkeletonBlock width="90%" />
+      <SkeletonBlock width="60%" />
+      <SkeletonBlock height={36} />
+      <SkeletonBlock height={36} />
+      <SkeletonBlock height={36} />
+    </SkeletonFrame>
+  );
+}
 
 function renderRepository({item}) {
   return <RepositoryRow repository={item} />;
@@ -24,7 +39,7 @@ function UserPage({login}) {
     user.hasData ? createUserRepositoriesRequest(user.data, {isViewer}) : null,
   );
   if (!user.hasData) {
-    return <ResourceView resource={user} />;
+    return <ResourceView resource={user} skeleton={<UserSkeleton />} />;
   }
   return (
     <ResourceList

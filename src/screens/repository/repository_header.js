@@ -72,6 +72,7 @@ function RepositoryHeader({repository, bytesByLanguage}) {
         <StarButton
           repoFullName={repoFullName}
           repoId={repoId}
+          isPrivate={repository.private}
           style={styles.action}
         />
         {summary && (

@@ -1,18 +1,20 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {createDeepDiveRequest} from '../../api/feed';
+import Button from '../../components/controls/button';
 import Icon from '../../components/icon';
-import RepositoryName from '../../components/repository_name';
+import RepositoryTitle from '../../components/repository_title';
 import SectionTitle from '../../components/section_title';
 import EmptyState from '../../components/states/empty_state';
 import ResourceView from '../../components/states/resource_view';
+import {RowsSkeleton} from '../../components/states/skeleton';
 import Tag from '../../components/tag';
 import Text from '../../components/text';
 import {useResource} from '../../hooks/use_resource';
 import {useStore} from '../../hooks/use_store';
 import {FREE_DAILY_DEEP_DIVES} from '../../stores/DeepDives';
-import {GUTTER} from '../../theme/tokens';
+import {GUTTER, TYPOGRAPHY} from '../../theme/tokens';
 
 function hasContent({coreFeatures, useCases}) {
   return coreFeatures.length + useCases.length > 0;
@@ -35,13 +37,17 @@ function TechStack({names}) {
 }
 
 function SentenceList({title, icon, sentences, emptyText}) {
+  const lineHeight =
+    TYPOGRAPHY.body.lineHeight * useWindowDimensions().fontScale;
   return (
     <>
       <SectionTitle title={title} />
       <View style={styles.section}>
         {sentences.map(sentence => (
           <View key={sentence} style={styles.sentence}>
-            <Icon name={icon} color="accentText" style={styles.bullet} />
+            <View style={[styles.bullet, {height: lineHeight}]}>
+              <Icon name={icon} color="accentText" />
+            </View>
             <Text selectable style={styles.sentenceText}>
               {sentence}
             </Text>
@@ -53,7 +59,7 @@ function SentenceList({title, icon, sentences, emptyText}) {
   );
 }
 
-function Findings({deepDive}) {
+function Findings({deepDive, action}) {
   return (
     <>
       <SentenceList
@@ -71,6 +77,7 @@ function Findings({deepDive}) {
       <Text variant="meta" color="muted" style={styles.source}>
         Taken from the project’s README and manifests.
       </Text>
+      <Button {...action} style={styles.action} />
     </>
   );
 }
@@ -110,12 +117,17 @@ function DeepDive({navigation, route}) {
   const allowanceText = pro.isPro
     ? null
     : `${deepDives.getRemainingCount()} of ${FREE_DAILY_DEEP_DIVES} free deep dives left today`;
+  const openAction = {
+    icon: 'repo',
+    label: 'Open repository',
+    onPress: () => navigation.push('Repository', {repoFullName}),
+  };
   return (
-    <ResourceView resource={resource}>
+    <ResourceView resource={resource} skeleton={<RowsSkeleton rowCount={5} />}>
       {deepDive => (
         <>
           <View style={styles.heading}>
-            <RepositoryName repoFullName={deepDive.repoFullName} />
+            <RepositoryTitle repoFullName={deepDive.repoFullName} />
             {allowanceText && (
               <Text variant="meta" color="muted">
                 {allowanceText}
@@ -124,7 +136,7 @@ function DeepDive({navigation, route}) {
           </View>
           <TechStack names={deepDive.techStack} />
           {isShowingContent ? (
-            <Findings deepDive={deepDive} />
+            <Findings deepDive={deepDive} action={openAction} />
           ) : (
             <EmptyState
               icon="book"
@@ -134,10 +146,7 @@ function DeepDive({navigation, route}) {
                   : 'Its README lists no features or use cases'
               }
               message={allowanceText && 'This did not use a free deep dive.'}
-              action={{
-                label: 'Open repository',
-                onPress: () => navigation.push('Repository', {repoFullName}),
-              }}
+              action={openAction}
             />
           )}
         </>
@@ -147,13 +156,14 @@ function DeepDive({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
-  heading: {gap: 4, paddingHorizontal: GUTTER, paddingTop: 16},
+  heading: {gap: 8, paddingHorizontal: GUTTER, paddingTop: 16},
   section: {gap: 10, paddingHorizontal: GUTTER},
   tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   sentence: {flexDirection: 'row', gap: 10},
-  bullet: {marginTop: 3},
+  bullet: {justifyContent: 'center'},
   sentenceText: {flex: 1},
   source: {paddingHorizontal: GUTTER, paddingTop: 24},
+  action: {marginHorizontal: GUTTER, marginTop: 12},
 });
 
 export default observer(DeepDive);

@@ -9,10 +9,16 @@ import IconButton from '../../components/controls/icon_button';
 import ScreenHeader from '../../components/header/screen_header';
 import WatchButton from '../../components/header/watch_button';
 import InsightHeading from '../../components/insight_heading';
+import {TitleSkeleton} from '../../components/repository_title';
 import EvidenceSheet from '../../components/sheets/evidence_sheet';
+import StarReason from '../../components/star_reason';
 import ResourceBanner from '../../components/states/resource_banner';
 import ResourceView from '../../components/states/resource_view';
-import {LinesSkeleton} from '../../components/states/skeleton';
+import {
+  LinesSkeleton,
+  SkeletonBlock,
+  SkeletonFrame,
+} from '../../components/states/skeleton';
 import TrendingRecord from '../../components/trending_record';
 import {useRefreshControl} from '../../hooks/use_refresh_control';
 import {useResource} from '../../hooks/use_resource';
@@ -21,10 +27,23 @@ import {GUTTER} from '../../theme/tokens';
 import InsightActions from './insight_actions';
 import RankHistory from './rank_history';
 
+function InsightSkeleton() {
+  return (
+    <SkeletonFrame>
+      <TitleSkeleton />
+      <SkeletonBlock />
+      <SkeletonBlock width="45%" />
+      <SkeletonBlock height={44} />
+      <SkeletonBlock width={192} height={192} style={styles.radarSkeleton} />
+      <SkeletonBlock height={56} />
+    </SkeletonFrame>
+  );
+}
+
 /** `params.item` is the trending row, which is drawn until the insight has loaded. */
 function Insight({navigation, route}) {
   const {repoFullName, item} = route.params;
-  const {pro} = useStore();
+  const {pro, stars} = useStore();
   const resource = useResource(createInsightRequest(repoFullName));
   const ranks = useResource(
     pro.isPro ? createRanksRequest(repoFullName) : null,
@@ -34,7 +53,7 @@ function Insight({navigation, route}) {
   const insight = resource.data ?? item;
 
   if (!insight) {
-    return <ResourceView resource={resource} />;
+    return <ResourceView resource={resource} skeleton={<InsightSkeleton />} />;
   }
   return (
     <>
@@ -58,6 +77,7 @@ function Insight({navigation, route}) {
         contentContainerStyle={styles.page}>
         <View style={styles.top}>
           <InsightHeading insight={insight} />
+          <StarReason reason={stars.notes.getRecord(insight.repoId)?.reason} />
           <InsightActions insight={insight} />
         </View>
         <MeasuredView margin={4}>
@@ -97,6 +117,7 @@ const styles = StyleSheet.create({
   page: {paddingBottom: 24},
   top: {gap: 12, paddingBottom: 8, paddingHorizontal: GUTTER, paddingTop: 16},
   evidenceLink: {alignSelf: 'center'},
+  radarSkeleton: {alignSelf: 'center', borderRadius: 96, marginVertical: 28},
   record: {paddingHorizontal: GUTTER},
 });
 

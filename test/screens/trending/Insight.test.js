@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {TEST_TOKENS} from '../../../dev/test_logins';
 import {buildInsight, buildTrendingItem} from '../../support/feed_fixtures';
 import {renderApp} from '../../support/render_app';
 import {setUpTestServers} from '../../support/test_servers';
@@ -34,6 +35,17 @@ test('the best rank names its language list', async () => {
   await renderInsight();
 
   expect(await screen.findByLabelText('Best in Rust: #4')).toBeOnTheScreen();
+});
+
+test('the reason for the star is shown with the summary', async () => {
+  const {store} = await renderInsight({token: TEST_TOKENS.main});
+
+  await store.stars.saveNote(buildInsight(), {
+    reason: 'for invoices',
+    groupId: null,
+  });
+
+  expect(await screen.findByText('for invoices')).toBeOnTheScreen();
 });
 
 test('provisional scores are labelled', async () => {
