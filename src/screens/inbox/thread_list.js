@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {createNotificationsRequest} from '../../api/github/notifications';
 import GroupHeader from '../../components/cells/group_header';
 import IconButton from '../../components/controls/icon_button';
@@ -29,8 +29,13 @@ function renderRow({item}) {
   );
 }
 
+// It takes no height: FlashList ignores a change of one point, and the next row would cover it.
 function RowSeparator({leadingItem, trailingItem}) {
-  return leadingItem.thread && trailingItem.thread ? <Divider /> : null;
+  return leadingItem.thread && trailingItem.thread ? (
+    <View style={styles.separator}>
+      <Divider />
+    </View>
+  ) : null;
 }
 
 const MarkAllReadButton = observer(function MarkAllReadButton() {
@@ -120,6 +125,7 @@ function ThreadList() {
 
 const styles = StyleSheet.create({
   filter: {marginHorizontal: GUTTER, marginVertical: 8},
+  separator: {bottom: 0, left: 0, position: 'absolute', right: 0},
 });
 
 export default observer(ThreadList);

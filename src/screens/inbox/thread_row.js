@@ -4,6 +4,7 @@ import {useRef} from 'react';
 import {View} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import CodeSpans from '../../components/code_spans';
 import ActionMenu from '../../components/controls/action_menu';
 import Icon from '../../components/icon';
 import Text from '../../components/text';
@@ -112,15 +113,15 @@ function ThreadRow({thread}) {
           <View style={styles.text}>
             <Text
               weight={thread.isUnread ? 'semibold' : 'regular'}
-              numberOfLines={2}>
-              {thread.title}
+              numberOfLines={3}>
+              <CodeSpans text={thread.title} />
             </Text>
             <Text variant="meta" color="muted">
               {subject}
             </Text>
           </View>
           <View style={styles.status}>
-            <Text variant="meta" color="muted">
+            <Text variant="meta" color="muted" maxFontSizeMultiplier={1.3}>
               {formatAge(thread.updatedAt)}
             </Text>
             {thread.isUnread && <View style={styles.unreadMark} />}

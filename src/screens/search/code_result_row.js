@@ -47,14 +47,9 @@ function CodeResultRow({result}) {
       <View style={styles.heading}>
         <Icon name="file" size={18} />
         <View style={styles.names}>
-          <Text color="muted" numberOfLines={2}>
-            {directory}
-            <Text variant="inherit" weight="semibold">
-              {name}
-            </Text>
-          </Text>
-          <Text variant="meta" color="muted" numberOfLines={1}>
-            {repoFullName}
+          <Text weight="semibold">{name}</Text>
+          <Text variant="meta" color="muted" numberOfLines={2}>
+            {[repoFullName, directory].filter(Boolean).join(' · ')}
           </Text>
         </View>
       </View>

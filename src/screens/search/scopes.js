@@ -14,8 +14,9 @@ export const SCOPES = {
     icon: 'code',
     singular: 'file',
     plural: 'files',
-    advice:
-      'Narrow a search with repo:owner/name, path:src or extension:js. GitHub searches files under 384 KB on default branches, and ignores punctuation.',
+    advice: 'Narrow a search with repo:owner/name, path:src or extension:js.',
+    limits:
+      'GitHub searches files under 384 KB on default branches, and ignores punctuation.',
   },
   issues: {
     label: 'Issues',

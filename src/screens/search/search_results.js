@@ -24,7 +24,7 @@ const ROW_RENDERERS = {
 
 function SearchResults({scope, query}) {
   const resource = useResource(createSearchRequest(scope, query));
-  const {icon, singular, plural, advice} = SCOPES[scope];
+  const {icon, singular, plural, limits = ''} = SCOPES[scope];
   const totalCount = resource.data?.total_count ?? 0;
   const isIncomplete = resource.pages.some(
     ({entry}) => entry.body.incomplete_results,
@@ -64,7 +64,7 @@ function SearchResults({scope, query}) {
         empty={{
           icon,
           title: `No ${plural} found`,
-          message: `Check the spelling, or use fewer words. ${advice}`,
+          message: `Check the spelling, or use fewer words. ${limits}`.trim(),
         }}
       />
     </>

@@ -47,7 +47,7 @@ function AccountSettings() {
           <Avatar login={account.login} url={account.avatarUrl} size={18} />
         }
         title={account.login}
-        value={account.authMethod === 'oauth' ? 'OAuth' : 'Access token'}
+        subtitle={`Signed in with ${account.authMethod === 'oauth' ? 'OAuth' : 'an access token'}`}
       />
       <Divider />
       <ListRow
