@@ -1,4 +1,5 @@
 const {TEST_TOKENS} = require('../../dev/test_logins');
+const {signInWithOAuth} = require('../e2e/support/sign_in');
 const {expect, test} = require('./support/fixtures');
 
 test('Inbox', async ({app, page, capture}) => {
@@ -30,6 +31,27 @@ test('Inbox with a fine-grained token', async ({app, capture}) => {
   await capture('inbox_fine_grained');
 });
 
+test('Inbox and Profile while loading', async ({app, github, capture}) => {
+  github.injectFault({
+    path: '/notifications',
+    fault: 'timeout',
+    times: Infinity,
+  });
+  await app.open({token: TEST_TOKENS.main});
+  await app.navigate('InboxTab');
+  await capture('inbox_loading');
+
+  github.injectFault({path: '/user', fault: 'timeout'});
+  await app.navigate('ProfileTab');
+  await capture('profile_loading');
+});
+
+test('Inbox without the scope', async ({app, capture}) => {
+  await app.open({token: TEST_TOKENS.noScopes});
+  await app.navigate('InboxTab');
+  await capture('inbox_no_permission');
+});
+
 test('Inbox and Profile signed out', async ({app, capture}) => {
   await app.open();
   await app.navigate('InboxTab');
@@ -52,6 +74,10 @@ test('Profile', async ({app, github, page, capture}) => {
   await app.navigate('User', {login: 'acme'});
   await expect(page.getByText('legacy-converter').last()).toBeVisible();
   await capture('organization');
+
+  await page.getByRole('button', {name: /^Followers/}).click();
+  await expect(page.getByText('No followers yet')).toBeVisible();
+  await capture('followers_empty');
 
   github.injectFault({path: '/users/contoso', fault: 'server_error'});
   await app.navigate('User', {login: 'contoso'});
@@ -76,4 +102,17 @@ test('Settings', async ({app, page, capture}) => {
   await page.getByRole('button', {name: /^Clear cache/}).click();
   await page.getByText(/independent of GitHub/).scrollIntoViewIfNeeded();
   await capture('settings_storage');
+
+  await page.getByRole('button', {name: /^Cache limit/}).click();
+  await capture('settings_cache_limit');
+});
+
+test('signing out offline', async ({app, page, capture}) => {
+  await app.open();
+  await app.navigate('SignIn');
+  await signInWithOAuth(page);
+  await app.setOffline(true);
+  await app.navigate('Settings');
+  await page.getByRole('button', {name: 'Sign out'}).click();
+  await capture('settings_sign_out_offline');
 });

@@ -1,5 +1,7 @@
 const {expect, test} = require('./support/fixtures');
 
+const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
+
 function setBillingState(page, state) {
   return page.evaluate(changes => {
     Object.assign(window.starwakeDev.services.billing, changes);
@@ -48,4 +50,27 @@ test('the reminder without permission', async ({app, page, capture}) => {
   await page.getByRole('switch', {name: 'Daily reminder'}).click();
   await expect(page.getByText(/^Notifications are off/)).toBeVisible();
   await capture('settings_reminder_denied');
+});
+
+test('the Paywall while prices load', async ({app, page, capture}) => {
+  await app.open();
+  await page.evaluate(() => {
+    window.starwakeDev.services.billing.products = () => new Promise(() => {});
+  });
+  await app.navigate('Paywall', {next: {name: 'DeepDive'}});
+  await capture('paywall_loading');
+});
+
+test('a paused subscription', async ({app, page, capture}) => {
+  await app.open({isPro: true});
+  await app.navigate('Settings');
+  await expect(page.getByText('Active')).toBeVisible();
+  await setBillingState(page, {isReachable: false});
+  await page.clock.setSystemTime(Date.now() + EIGHT_DAYS_MS);
+  await page.evaluate(() => window.starwakeDev.store.pro.verifyEntitlement());
+  await capture('settings_paused');
+
+  await app.navigate('Paywall');
+  await expect(page.getByText(/^Your Pro is paused/)).toBeVisible();
+  await capture('paywall_paused');
 });

@@ -31,3 +31,25 @@ test('code search, signed out', async ({app, page, capture}) => {
   await expect(page.getByText('Sign in to search code')).toBeVisible();
   await capture('search_signed_out');
 });
+
+test('incomplete, loading and rate-limited results', async ({
+  app,
+  github,
+  page,
+  capture,
+}) => {
+  github.injectFault({path: /search/, fault: 'incomplete_results'});
+  await app.open();
+  await app.navigate('Search', {query: 'page'});
+  await expect(page.getByText(/results may be missing/)).toBeVisible();
+  await capture('search_incomplete');
+
+  github.injectFault({path: /search/, fault: 'timeout'});
+  await submitSearch(page, 'font');
+  await capture('search_loading');
+
+  github.injectFault({path: /search/, fault: 'rate_limit'});
+  await submitSearch(page, 'table');
+  await expect(page.getByText(/^It resets at/)).toBeVisible();
+  await capture('search_rate_limited');
+});

@@ -112,3 +112,41 @@ test('Deep dive past the free allowance', async ({app, page, capture}) => {
   await expect(page.getByRole('button', {name: 'See Pro'})).toBeVisible();
   await capture('deep_dive_locked');
 });
+
+test('Discover, Insight and Deep dive while loading', async ({
+  app,
+  feed,
+  page,
+  capture,
+}) => {
+  await app.open();
+  await page.route(`${feed.url}/**`, () => {});
+  await app.navigate('DiscoverTab');
+  await capture('discover_loading');
+
+  await app.navigate('Insight', PAGEFOLD);
+  await capture('insight_loading');
+
+  await app.navigate('DeepDive', PAGEFOLD);
+  await capture('deep_dive_loading');
+});
+
+test('a provisional analysis', async ({app, feed, page, capture}) => {
+  await page.route(`${feed.url}/*/acme/pagefold`, async route => {
+    const response = await route.fetch();
+    const changes = {isProvisional: true, coreFeatures: [], useCases: []};
+    await route.fulfill({
+      response,
+      json: {...(await response.json()), ...changes},
+    });
+  });
+  await app.open();
+  await app.navigate('DeepDive', PAGEFOLD);
+  await expect(page.getByText(/not been analyzed/)).toBeVisible();
+  await capture('deep_dive_empty');
+
+  await app.navigate('Insight', PAGEFOLD);
+  await expect(page.getByText('Provisional')).toBeVisible();
+  await app.setOffline(true);
+  await capture('insight_provisional_offline');
+});
