@@ -1,5 +1,6 @@
+import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {Fragment, useState} from 'react';
+import {useState} from 'react';
 import {ScrollView} from 'react-native';
 import IconButton from '../../components/controls/icon_button';
 import Divider from '../../components/divider';
@@ -10,13 +11,21 @@ import {useStore} from '../../hooks/use_store';
 import GroupNameSheet from './group_name_sheet';
 import GroupRow from './group_row';
 
+function countStarsByGroupId(notes) {
+  const counts = new Map();
+  for (const {groupId} of notes.filter(note => !note.isOrphaned)) {
+    counts.set(groupId, (counts.get(groupId) ?? 0) + 1);
+  }
+  return counts;
+}
+
 function StarGroups() {
   const {stars, session} = useStore();
   // `group` stays set while the sheet slides away.
   const [editor, setEditor] = useState({isOpen: false, group: null});
   const openEditor = (group = null) => setEditor({isOpen: true, group});
   const groups = stars.groups.items;
-  const starredNotes = stars.notes.items.filter(note => !note.isOrphaned);
+  const starCounts = countStarsByGroupId(stars.notes.items);
 
   if (!session.isSignedIn) {
     return (
@@ -35,8 +44,13 @@ function StarGroups() {
       <ScreenHeader>
         <IconButton icon="plus" label="New group" onPress={openEditor} />
       </ScreenHeader>
-      <ScrollView>
-        {groups.length === 0 && (
+      <FlashList
+        data={groups}
+        keyExtractor={group => group.id}
+        ItemSeparatorComponent={Divider}
+        // Otherwise the list would scroll to follow a first row that moves down.
+        maintainVisibleContentPosition={{disabled: true}}
+        ListEmptyComponent={
           <EmptyState
             icon="file-directory"
             title="No groups yet"
@@ -47,22 +61,17 @@ function StarGroups() {
               onPress: openEditor,
             }}
           />
+        }
+        renderItem={({item: group, index}) => (
+          <GroupRow
+            group={group}
+            starCount={starCounts.get(group.id) ?? 0}
+            isFirst={index === 0}
+            isLast={index === groups.length - 1}
+            onRename={() => openEditor(group)}
+          />
         )}
-        {groups.map((group, index) => (
-          <Fragment key={group.id}>
-            <GroupRow
-              group={group}
-              starCount={
-                starredNotes.filter(note => note.groupId === group.id).length
-              }
-              isFirst={index === 0}
-              isLast={index === groups.length - 1}
-              onRename={() => openEditor(group)}
-            />
-            <Divider />
-          </Fragment>
-        ))}
-      </ScrollView>
+      />
       <GroupNameSheet
         isOpen={editor.isOpen}
         onClose={() => setEditor(({group}) => ({isOpen: false, group}))}
