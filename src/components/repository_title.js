@@ -1,5 +1,5 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {NARROW_WIDTH} from '../theme/tokens';
+import {StyleSheet, View} from 'react-native';
+import {useIsNarrow} from '../hooks/use_is_narrow';
 import {splitRepoFullName} from '../utils/repository_names';
 import Avatar from './avatar';
 import {SkeletonBlock} from './states/skeleton';
@@ -7,34 +7,37 @@ import Text from './text';
 
 // The longest name that fits one line at the title's size, beside a score.
 const SHORT_NAME_LENGTH = {narrow: 9, regular: 13};
-const LARGE_FONT_SCALE = 1.3;
 const AVATAR_SIZE = 44;
 
-/**
- * The owner's avatar and name, and the repository's name as the page's heading.
- * `children` follow it, and go below it rather than break a short name or large text.
- */
+/** The owner's avatar and login, the repository's name as the page's heading, and then `children`. */
 export default function RepositoryTitle({repoFullName, children}) {
   const {owner, name} = splitRepoFullName(repoFullName);
-  const {width, fontScale} = useWindowDimensions();
-  const isShort =
-    name.length <=
-    SHORT_NAME_LENGTH[width < NARROW_WIDTH ? 'narrow' : 'regular'];
-  const canWrap = isShort || fontScale > LARGE_FONT_SCALE;
+  const isNarrow = useIsNarrow();
+  const isShort = name.length <= SHORT_NAME_LENGTH.regular;
+  const fitsAsTitle = isNarrow
+    ? name.length <= SHORT_NAME_LENGTH.narrow
+    : isShort;
+  const hasOwnLine = isNarrow && !isShort;
+  const heading = (
+    <Text variant={fitsAsTitle ? 'title' : 'section'} role="heading">
+      {name}
+    </Text>
+  );
   return (
-    <View style={[styles.row, canWrap && styles.wrapping]}>
-      <View style={[styles.row, styles.identity]}>
-        <Avatar login={owner} size={AVATAR_SIZE} />
-        <View style={styles.names}>
-          <Text variant="meta" color="muted">
-            {owner}
-          </Text>
-          <Text variant={isShort ? 'title' : 'section'} role="heading">
-            {name}
-          </Text>
+    <View style={styles.title}>
+      <View style={[styles.row, isShort && styles.wrapping]}>
+        <View style={[styles.row, styles.identity]}>
+          <Avatar login={owner} size={AVATAR_SIZE} />
+          <View style={styles.names}>
+            <Text variant="meta" color="muted">
+              {owner}
+            </Text>
+            {!hasOwnLine && heading}
+          </View>
         </View>
+        {children}
       </View>
-      {children}
+      {hasOwnLine && heading}
     </View>
   );
 }
@@ -52,6 +55,7 @@ export function TitleSkeleton({avatarSize = AVATAR_SIZE}) {
 }
 
 const styles = StyleSheet.create({
+  title: {gap: 8},
   row: {alignItems: 'center', flexDirection: 'row', gap: 12},
   wrapping: {flexWrap: 'wrap'},
   identity: {flexGrow: 1, flexShrink: 1},

@@ -3,40 +3,42 @@ import {createThemedStyles} from '../theme/use_theme';
 import {formatCompactNumber, formatCount, formatNumber} from '../utils/numbers';
 import Text from './text';
 
-function getFigures(insight) {
-  return [
-    {label: 'Appearances', value: formatNumber(insight.appearances)},
-    {
-      label: insight.rankListLanguage
-        ? `Best in ${insight.rankListLanguage}`
-        : 'Best rank',
-      value: insight.bestRank === null ? 'None' : `#${insight.bestRank}`,
-    },
-    {label: 'Streak', value: formatCount(insight.streakDays, 'day')},
-    {
-      label: 'Stars gained',
-      value: `+${formatCompactNumber(insight.starsGainedTrending)}`,
-    },
-  ];
-}
-
-/** @param {{insight: import('../api/feed_types').RepoInsight}} props */
-export default function TrendingRecord({insight}) {
+function Figure({label, value}) {
   const styles = useStyles();
   return (
+    <View accessible aria-label={`${label}: ${value}`} style={styles.figure}>
+      <Text variant="section">{value}</Text>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * The four figures, which wrap in pairs.
+ *
+ * @param {{insight: import('../api/feed_types').RepoInsight}} props
+ */
+export default function TrendingRecord({insight}) {
+  const styles = useStyles();
+  const {bestRank, rankListLanguage} = insight;
+  return (
     <View style={styles.record}>
-      {getFigures(insight).map(({label, value}) => (
-        <View
-          key={label}
-          accessible
-          aria-label={`${label}: ${value}`}
-          style={styles.figure}>
-          <Text variant="section">{value}</Text>
-          <Text variant="caption" color="muted">
-            {label}
-          </Text>
-        </View>
-      ))}
+      <View style={styles.pair}>
+        <Figure label="Appearances" value={formatNumber(insight.appearances)} />
+        <Figure
+          label={rankListLanguage ? `Best in ${rankListLanguage}` : 'Best rank'}
+          value={bestRank === null ? 'None' : `#${bestRank}`}
+        />
+      </View>
+      <View style={styles.pair}>
+        <Figure label="Streak" value={formatCount(insight.streakDays, 'day')} />
+        <Figure
+          label="Stars gained"
+          value={`+${formatCompactNumber(insight.starsGainedTrending)}`}
+        />
+      </View>
     </View>
   );
 }
@@ -51,5 +53,6 @@ const useStyles = createThemedStyles(colors => ({
     gap: 6,
     paddingVertical: 12,
   },
-  figure: {alignItems: 'center', flexGrow: 1, gap: 2},
+  pair: {flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: 6},
+  figure: {alignItems: 'center', flexGrow: 1, flexShrink: 1, gap: 2},
 }));

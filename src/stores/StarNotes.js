@@ -1,4 +1,5 @@
 import {getRoot, types} from 'mobx-state-tree';
+import {isSameRepository} from '../utils/repository_names';
 import {createAccountCollection} from './models/AccountCollection';
 
 const StarNote = types.model('StarNote', {
@@ -37,6 +38,10 @@ const StarNotes = createAccountCollection({
       return self.records.filter(
         note => note.reason !== '' || groups.getRecord(note.groupId),
       );
+    },
+
+    findNote(repository) {
+      return self.records.find(note => isSameRepository(note, repository));
     },
   }))
   .actions(self => ({

@@ -1,16 +1,12 @@
 import {compareShallow, observable, runInAction} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
-import {normalizeRepoFullName} from '../utils/repository_names';
+import {
+  isSameRepository,
+  normalizeRepoFullName,
+} from '../utils/repository_names';
 import {createTaskQueue} from '../utils/task_queue';
 import {createRecordStorage} from './create_record_storage';
 import WatchItem from './models/WatchItem';
-
-function isSameRepository(first, second) {
-  return first.repoId && second.repoId
-    ? first.repoId === second.repoId
-    : normalizeRepoFullName(first.repoFullName) ===
-        normalizeRepoFullName(second.repoFullName);
-}
 
 // The id is fixed when the item is added, so a rename rewrites a single record.
 function createRecordId({repoId, repoFullName}) {

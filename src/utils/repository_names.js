@@ -7,3 +7,11 @@ export function splitRepoFullName(repoFullName) {
 export function normalizeRepoFullName(repoFullName) {
   return repoFullName.toLowerCase();
 }
+
+/** Compares names where an id is missing, as it is in the feed's imported history. */
+export function isSameRepository(first, second) {
+  return first.repoId && second.repoId
+    ? first.repoId === second.repoId
+    : normalizeRepoFullName(first.repoFullName) ===
+        normalizeRepoFullName(second.repoFullName);
+}

@@ -1,12 +1,12 @@
 import {isThisYear} from 'date-fns/isThisYear';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GUTTER, TARGET_SIZE} from '../../theme/tokens';
-import {createThemedStyles} from '../../theme/use_theme';
 import {formatDate} from '../../utils/dates';
 import ActionMenu from '../controls/action_menu';
 import Touchable from '../controls/touchable';
 import Icon from '../icon';
 import RepositoryName from '../repository_name';
+import StarReason from '../star_reason';
 import Text from '../text';
 
 /**
@@ -15,7 +15,6 @@ import Text from '../text';
  * @param {{row: import('../../utils/star_sections').StarRow, summary?: string}} props
  */
 export default function StarRow({row, summary, actions, onPress}) {
-  const styles = useStyles();
   const datePattern = isThisYear(new Date(row.starredAt))
     ? 'MMM d'
     : 'MMM yyyy';
@@ -48,11 +47,7 @@ export default function StarRow({row, summary, actions, onPress}) {
               {date}
             </Text>
           </View>
-          {row.reason !== '' && (
-            <View style={styles.reason}>
-              <Text variant="summary">{row.reason}</Text>
-            </View>
-          )}
+          <StarReason reason={row.reason} />
           {Boolean(summary) && (
             <Text variant="summary" color="muted" numberOfLines={3}>
               {summary}
@@ -67,16 +62,10 @@ export default function StarRow({row, summary, actions, onPress}) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   row: {gap: 6, paddingHorizontal: GUTTER, paddingVertical: 12},
   heading: {flexDirection: 'row', gap: 6, paddingRight: TARGET_SIZE - 14},
   lock: {marginTop: 5},
   date: {flexShrink: 0, marginLeft: 'auto', paddingTop: 2},
-  reason: {
-    backgroundColor: colors.note,
-    borderRadius: 8,
-    paddingHorizontal: 10,
-    paddingVertical: 7,
-  },
   menu: {position: 'absolute', right: 6, top: 1},
-}));
+});

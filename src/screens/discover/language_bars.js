@@ -43,7 +43,7 @@ function LanguageBar({
           {language}
         </Text>
         <RankChange change={change} />
-        <Text variant="meta" weight="semibold">
+        <Text variant="meta" weight="semibold" style={styles.count}>
           {count}
         </Text>
       </View>
@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
   },
   labels: {alignItems: 'center', flexDirection: 'row', gap: 10},
   name: {flex: 1},
+  count: {minWidth: 24, textAlign: 'right'},
   track: {borderRadius: 4},
   bar: {borderRadius: 4, borderWidth: 1, height: 8, minWidth: 8},
 });

@@ -8,7 +8,7 @@ import {GUTTER, RADIUS} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import {formatTotalScore} from '../../utils/scores';
 
-const CARD_WIDTH = 248;
+const CARD_WIDTH = 288;
 
 function PickCard({pick: {repoFullName, summary, language, totalScore}}) {
   const styles = useStyles();

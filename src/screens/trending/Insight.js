@@ -77,7 +77,7 @@ function Insight({navigation, route}) {
         contentContainerStyle={styles.page}>
         <View style={styles.top}>
           <InsightHeading insight={insight} />
-          <StarReason reason={stars.notes.getRecord(insight.repoId)?.reason} />
+          <StarReason reason={stars.notes.findNote(insight)?.reason} />
           <InsightActions insight={insight} />
         </View>
         <MeasuredView margin={4}>

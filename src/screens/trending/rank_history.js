@@ -7,6 +7,7 @@ import RankTimeline from '../../components/charts/rank_timeline';
 import Touchable from '../../components/controls/touchable';
 import Icon from '../../components/icon';
 import SectionTitle from '../../components/section_title';
+import EmptyState from '../../components/states/empty_state';
 import ResourceView from '../../components/states/resource_view';
 import {SkeletonBlock, SkeletonFrame} from '../../components/states/skeleton';
 import Text from '../../components/text';
@@ -37,6 +38,9 @@ function LockedTimeline() {
 }
 
 function renderTimeline({items}) {
+  if (items.every(({rank}) => rank === null)) {
+    return <EmptyState isCompact title={describeRankHistory(items)} />;
+  }
   return (
     <MeasuredView margin={GUTTER}>
       {width => (
@@ -55,11 +59,12 @@ function renderTimeline({items}) {
 function RankHistory({resource}) {
   const {pro} = useStore();
   const listLanguage = resource.data?.rankListLanguage;
+  const listName = listLanguage ? `${listLanguage} list` : 'All languages';
   return (
     <>
       <SectionTitle
         title="Rank history"
-        detail={`${listLanguage ? `${listLanguage} list · ` : ''}${TIMELINE_DAY_COUNT} days`}
+        detail={`${resource.hasData ? `${listName} · ` : ''}${TIMELINE_DAY_COUNT} days`}
       />
       {pro.isPro ? (
         <ResourceView

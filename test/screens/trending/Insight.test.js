@@ -37,16 +37,20 @@ test('the best rank names its language list', async () => {
   expect(await screen.findByLabelText('Best in Rust: #4')).toBeOnTheScreen();
 });
 
-test('the reason for the star is shown with the summary', async () => {
-  const {store} = await renderInsight({token: TEST_TOKENS.main});
+test.each([1, null])(
+  'the star’s reason is shown when the feed’s repoId is %s',
+  async repoId => {
+    servers.feed.setFixture(INSIGHT_URL, buildInsight({repoId}));
+    const {store} = await renderInsight({token: TEST_TOKENS.main});
 
-  await store.stars.saveNote(buildInsight(), {
-    reason: 'for invoices',
-    groupId: null,
-  });
+    await store.stars.saveNote(buildInsight(), {
+      reason: 'for invoices',
+      groupId: null,
+    });
 
-  expect(await screen.findByText('for invoices')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('for invoices')).toBeOnTheScreen();
+  },
+);
 
 test('provisional scores are labelled', async () => {
   servers.feed.setFixture(INSIGHT_URL, buildInsight({isProvisional: true}));
@@ -86,6 +90,19 @@ test('with Pro the timeline has a text equivalent', async () => {
       'Rank history. Listed on 2 days, best #2 on Jan 1, 2025',
     ),
   ).toBeOnTheScreen();
+});
+
+test('a timeline without a ranked day is a sentence, not an empty chart', async () => {
+  servers.feed.setFixture('/ranks/acme/pagefold', {
+    repoFullName: 'acme/pagefold',
+    rankListLanguage: null,
+    items: [{date: '2025-01-01', rank: null}],
+  });
+
+  await renderInsight({isPro: true});
+
+  await screen.findByText(/^Not on this list/);
+  expect(screen.queryByLabelText(/^Rank history/)).not.toBeOnTheScreen();
 });
 
 test('Watch stores the current rank and score', async () => {
