@@ -49,7 +49,7 @@ CHINESE_ENUMERATION = re.compile(
     r"(?:包含|包括|含|提供|具备) ?((?:[^，。、；：]{4,20}、){2,}[^，。、；：等]{4,20})"
 )
 NOUN_PHRASE = re.compile(
-    r"(?!(?:then|only|it|more|making|with|without|no|any|start)\b)\S+(?: \S+){0,6}"
+    r"(?!(?:or|then|only|it|more|making|with|without|no|any|start)\b)\S+(?: \S+){0,6}"
 )
 PAIRED_ABILITIES = re.compile(r"(?:allows|lets|enables) (?:you|users) [^,]+, and [^,]+")
 DEFINING_CLAUSE = re.compile(r" (?:is|are) (?:also )?(?:an?|the|your|one) ")

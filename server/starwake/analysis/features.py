@@ -148,6 +148,16 @@ def describe_task_headings(section: Section) -> list[str]:
     return [] if is_steps else tasks
 
 
+def is_catalog(section: Section, outline: Outline) -> bool:
+    """Return whether `section` lists what the whole project offers, as "Tools" does."""
+    return (
+        count_words(section.title) <= MAX_CATALOG_TITLE_WORDS
+        and not NOT_A_CATALOG.match(section.title)
+        and outline.is_top_level(section)
+        and not outline.is_within(section, headings.INSTALLATION)
+    )
+
+
 def iterate_listed_features(outline: Outline) -> Iterator[list[str]]:
     """Yield the features that the author lists, from the most reliable source to the least."""
     feature_sections = outline.find_sections(headings.FEATURES)
@@ -165,10 +175,7 @@ def iterate_listed_features(outline: Outline) -> Iterator[list[str]]:
     for section in feature_sections:
         yield describe_section(section)
     for section in outline.find_sections(headings.CATALOG):
-        is_catalog = count_words(
-            section.title
-        ) <= MAX_CATALOG_TITLE_WORDS and not NOT_A_CATALOG.match(section.title)
-        if is_catalog and not outline.is_within(section, headings.INSTALLATION):
+        if is_catalog(section, outline):
             yield describe_explained_items(section)
 
 

@@ -9,6 +9,7 @@ from starwake.analysis.readme import Readme, Section
 FEATURES = compile_phrases(
     """features?, highlights, capabilit(?:y|ies), functionality, at a glance, benefits, advantages,
     what (?:\\S+ ){1,3}(?:does|do|makes|get|offers|provides|gives), ^objectives$,
+    what (?:makes|sets) (?:\\S+ ){1,3}(?:different|special|unique|apart),
     what(?:'s|’s| is) (?:inside|included|in the box), funktionen, fonctionnalités, caract\\w+sticas,
     funcionalidades, funzionalità, tính năng, özellikler""",
     """功能, 特性, 特点, 特色, 亮点, 能力, 能做什么, 优势, 機能, 特徴, 特長, 기능, 특징, возможност,
@@ -25,13 +26,13 @@ OVERVIEW = compile_phrases(
 USE_CASES = compile_phrases(
     r"""use[ -]?cases?, scenarios, when (?:to|should \w+|would \w+) use,
     (?:use it|use this|used) for, what (?:you can|can you|can i) (?:build|make|create|ask),
-    ^applications$, ways (?:people|teams) use,
+    ^applications$, ways (?:people|teams) use, real[- ]world (?:examples|uses),
     casos de uso""",
     "场景, 場景, 用途, 用例, ユースケース, 활용, 사용 사례, сценари",
 )
 AUDIENCE = compile_phrases(
     r"""who(?:'s|’s| is)? (?:\S+ ){1,3}for, who should, is (?:\S+ ){1,2}(?:right )?for (?:you|me),
-    audience, (?:ideal|perfect|great|useful|good) for""",
+    audience, (?:ideal|perfect|great|useful|good) (?:for|when|if)""",
     "适合谁, 适合人群, 适用人群, 目标用户, 面向人群, 対象者, 対象ユーザー, 대상 사용자, для кого",
 )
 EXAMPLES = compile_phrases(
@@ -67,7 +68,9 @@ HOUSEKEEPING = compile_phrases(
     inspired by, learning \w+$, release notes, roadmap, to-?do, planned, upcoming, future,
     coming soon, experimental, limitations?, known issues, non-goals, disclaimer, related,
     other projects, see also, resources, links, references?$, documentation$, recommendation,
-    ^recommended \w+, (?:sister|similar) projects, prior art, (?:and|&) privacy$,
+    ^recommended \w+, (?:sister|similar) projects, prior art, (?:and|&) privacy$, ^telemetry$,
+    (?:previous|recent|latest) (?:updates|releases|changes), (?:version|release) history,
+    ^learn more$, ^more (?:on|about|info\w*),
     structure, layout, tech(?:nology)? stack, built with, benchmarks?, comparison, vs, requests?$,
     flags, pricing, (?:pro|premium|paid|enterprise|cloud) (?:features|edition|version|plan),
     for (?:enterprise|business)\w*, (?:when|is|does) not, not (?:for|a|to), something else""",

@@ -7,7 +7,7 @@ from itertools import chain, zip_longest
 
 from starwake.analysis.filler import remove_filler
 from starwake.analysis.headings import HOUSEKEEPING, INSTALLATION, PROBLEM, is_housekeeping
-from starwake.analysis.patterns import compile_phrases
+from starwake.analysis.patterns import compile_phrases, join_phrases
 from starwake.analysis.readme import SUMMARY_LEVEL, Listing, Passage, Section
 from starwake.analysis.text import (
     CJK_CHARACTER,
@@ -61,7 +61,17 @@ CAPITALIZED_LABEL = re.compile(r"^(?=[A-Z ]+:)[A-Z ]*\b(?:THE|THIS|IT|YOUR?|WHY|
 REQUIREMENT = re.compile(r"^[\w.]+ \d[\d.]*\+?(?: or [\w. +]+)?\.?$|\([Pp]orts? \d+")
 PRICE = re.compile(r"^[^:]*\b(?:free forever|forever free|free (?:trial|tier|plan))\b", re.I)
 PROBLEM_LABEL = re.compile(r"^(?:the )?(?:problem|fix)(?::| is| for this)", re.I)
+# Labels of a directory listing, a changelog, a list of questions and a list of pages.
+FOREIGN_LABEL = re.compile(
+    "^"
+    + join_phrases(
+        r"""[a-z][\w.-]*/[\w./-]*, \S+\.(?:md|txt|json|toml|ya?ml), v\d+\.\d\S*(?: \([^()]*\))?,
+        .*\?, (?i:get(?:ting)? started|docs|documentation|changelog|faq)"""
+    )
+    + "(?::| [-–—]) "
+)
 REMARKS = (
+    FOREIGN_LABEL,
     PROBLEM_LABEL,
     BENCHMARK_RESULT,
     LIMITATION,

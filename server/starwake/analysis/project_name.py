@@ -25,7 +25,7 @@ PREDICATE = re.compile(
 # A product name that differs from the repository's: "Acme Studio - A parser".
 OTHER_NAME_LABEL = re.compile(
     r"(?!(?i:deprecated|archived|unmaintained|obsolete))"
-    r"[\w.+-]+(?: [A-Z][\w.+-]*)?(?:[:,]| [-–—]) (?=[Aa]n? )"
+    r"[\w.+-]+(?: [A-Z][\w.+-]*)?(?:[:,]| [-–—]) (?=[Aa]n? |the )"
 )
 SELF_REFERENCE = re.compile(
     r"(?:this|the) (?:repo|repository|project|package|library|application|app|tool|plugin"

@@ -194,11 +194,15 @@ def read_listing(element: HtmlElement, introduction: Passage) -> Listing:
     return listing
 
 
-def open_section(sections: list[Section], title: str, level: int) -> None:
+def open_section(sections: list[Section], heading: Passage, level: int) -> None:
     parent = sections[-1]
     while parent.parent and parent.level >= level:
         parent = parent.parent
-    section = Section(title, level, parent)
+    section = Section(heading.text, level, parent)
+    # The <summary> of a collapsed block can hold a bold title and then its explanation.
+    if heading.title and count_words(heading.text) > MAX_TITLE_WORDS:
+        section.title = heading.title
+        section.paragraphs.append(Passage(heading.text.removeprefix(heading.title)))
     parent.subsections.append(section)
     sections.append(section)
 
@@ -221,7 +225,7 @@ def parse_readme(filename: str | None, text: str | None) -> Readme:
             sections[-1].code_blocks.append(block.text_content())
         elif block.tag in HEADING_LEVELS or block.tag == "summary":
             level = HEADING_LEVELS.get(block.tag, SUMMARY_LEVEL)
-            open_section(sections, read_passage(block).text, level)
+            open_section(sections, read_passage(block), level)
         else:
             sections[-1].listings.append(read_listing(block, introduction))
         introduction = Passage()

@@ -9,7 +9,7 @@ from itertools import islice
 from starwake.analysis.headings import OVERVIEW, Outline
 from starwake.analysis.project_name import ProjectName
 from starwake.analysis.sentences import extract_sentences, join_sentences
-from starwake.analysis.text import clean_text, count_words, split_sentences
+from starwake.analysis.text import clean_text, count_words, get_comparison_key, split_sentences
 from starwake.analysis.types import RepositoryFacts
 from starwake.analysis.wording import (
     ACTION_VERB,
@@ -215,7 +215,8 @@ def build_summary(
     sentences = [sentence for sentence in description if is_informative(sentence, name)]
     sentences.sort(key=is_slogan)
     if sentences and (text := join_sentences(sentences)):
-        return Summary(text, SummarySource.SLOGAN)
+        is_continued = get_comparison_key(readme_tagline).startswith(get_comparison_key(text))
+        return Summary(readme_tagline if is_continued else text, SummarySource.SLOGAN)
     if readme_tagline:
         return Summary(readme_tagline, SummarySource.README)
     if facts.is_enriched or facts.readme_text:

@@ -63,7 +63,7 @@ QUALIFIER_BOUNDARY = re.compile(
 )
 DANGLING_WORDS = re.compile(
     r"(?:[ ,]+(?:a|an|the|and|or|of|to|for|with|in|on|at|by|from|that|which|as|is|are|via|its"
-    r"|your|into|like|&|\+))+$",
+    r"|your|into|like|(?<=, )all|&|\+))+$",
     re.I,
 )
 EDGE_PUNCTUATION = " ,;:|·•*=~—–-→，、；：｜"

@@ -54,7 +54,9 @@ OPERATING_VERB = compile_phrases(
     check, keep, provide, help, creat(?:e|ing), connect, [gs]etting, updating, starting, working,
     booting, restoring, migrating""",
 )
-NOT_A_TASK = compile_phrases("is, are, will, demo, things, test app, mappings, shortcuts, ^watch")
+NOT_A_TASK = compile_phrases(
+    "is, are, will, this, demo, things, test app, mappings, shortcuts, ^watch"
+)
 GERUND_PHRASE = re.compile(
     r"(?!\w*thing|[Ee]xisting|During)\w{3,}ing \w|[\w-]+ \w{3,}ing(?: \(|\.?$)"
 )
@@ -81,7 +83,8 @@ NOTICE = compile_phrases(
     ^(?:pronounced|formerly|previously|made with|(?:maintained|supported|created|developed) by)\b,
     ^\W*(?:\w+ )?20\d\d\b\S*:, 欢迎(?!来到), 歡迎, 赞助, 交流群, 加群, [Qq]群, 官网,
     (?:关注|同名|作者).{0,6}公众号, 公众号\s?[:：「【],
-    求\s?star, 点个, 停止维护, 仅供学习, 免责""",
+    求\s?star, 点个, 停止维护, 仅供学习, 免责, ^注意[:：], 禁止.{0,4}商[业用], ^请(?:不要|勿),
+    ^(?:\S+ ){1,3}is (?:\w+ and )?(?:maintained|developed) by\b""",
 )
 # Steps to install or configure the project.
 INSTRUCTION = compile_phrases(
@@ -89,7 +92,8 @@ INSTRUCTION = compile_phrases(
     git clone, npx, curl -\w+, docker (?:run|pull), make sure, installation is,
     (?:follow|see) (?:the|these|our), the following, to get started""",
     r"""^(?:install|clone|cd|sign in|log in|restart|requires?|step \d)\b(?![-:,]),
-    ^to (?:install|use|run), ^(?:path|option|method) \w:, ^download (?:the|it|from)\b""",
+    ^to (?:install|use|run), ^(?:path|option|method) \w:, ^download (?:the|it|from)\b,
+    ^get (?:it (?:on|from)|the (?:\w+ )?(?:app|extension))\b""",
 )
 SLOGAN = compile_phrases(
     r"""you(?:'ll| will)? (?:ever )?need, you (?:like|love|deserve), your dreams,
@@ -119,7 +123,7 @@ FIRST_PERSON_OPENING = re.compile(r"(?:(?:[Bb]efore|[Ww]hen|[Aa]fter) )?(?:I|[Ww
 # After the first sentence: an aside, a credit, a comparison, a version, a chant ("Try it"), or
 # what is left of a link.
 REMARK = re.compile(
-    r"(?:if|we|i|as \w+ (?:to \w+ )?as|and it|(?:built |made |written )?by|v?\d+\.\d+\.\d+)\b"
+    r"(?:if|we|i|not|as \w+ (?:to \w+ )?as|and it|(?:built |made |written )?by|v?\d+\.\d+\.\d+)\b"
     r"|\w+ it(?: \w+){0,2}\W*$|your \w+, |it['’]s \w+\W*$|(?:\w+ ){1,3}(?:at|by)\W*$",
     re.I,
 )

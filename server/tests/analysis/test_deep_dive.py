@@ -16,7 +16,14 @@ def get_use_cases(text):
 
 
 @pytest.mark.parametrize(
-    "heading", ["## ✨ Features", "## What it does", "## 功能特性", "Quill supports:"]
+    "heading",
+    [
+        "## ✨ Features",
+        "## What it does",
+        "## 功能特性",
+        "Quill supports:",
+        "## What sets Quill apart",
+    ],
 )
 def test_features_come_from_an_announced_list(heading):
     assert get_features(f"# Quill\n\n{heading}\n\n{FEATURE_LIST}") == FEATURES
@@ -57,6 +64,13 @@ def test_features_are_limited_to_eight_across_all_groups():
         "Voice control (coming soon)",
         "Run `pip install quill`",
         "Sponsored by Example",
+        "scripts/: Helpers for the build",
+        "SKILL.md — the method",
+        "v0.6 (Demo): Added timers",
+        "Get it on Google Play",
+        "Getting started: Your first dinner",
+        "What happens next?: The oven heats up",
+        "注意：需要自行收集菜谱",
         "And much more!",
         "Guide at https://example.com",
         "`scale(recipe)`: Returns a scaled copy",
@@ -75,7 +89,15 @@ def test_item_that_is_no_finished_feature_is_left_out(item):
 
 @pytest.mark.parametrize(
     "heading",
-    ["Installation", "Sponsors", "Roadmap", "Planned features", "The problem", "Recommended ovens"],
+    [
+        "Installation",
+        "Sponsors",
+        "Roadmap",
+        "Planned features",
+        "The problem",
+        "Recommended ovens",
+        "Previous updates",
+    ],
 )
 def test_lists_in_other_sections_are_not_features(heading):
     items = "".join(f"- **Item {index}**: is explained in several words\n" for index in range(3))
@@ -184,6 +206,7 @@ def test_features_come_from_task_headings_under_usage():
     [
         "## Use cases\n- Share a family cookbook",
         "## Who is it for?\n- Share a family cookbook",
+        "It is useful when you:\n- Share a family cookbook",
         "## Examples\n### Share a family cookbook\n### Use a proxy",
         "## Start\n| I want to | Command |\n|-|-|\n| Share a family cookbook | `quill` |",
         'Ask your agent:\n\n- "Share a family cookbook"',
@@ -300,3 +323,20 @@ def test_each_prompt_of_a_block_or_a_table_is_a_use_case(example):
 def test_comment_is_a_use_case_only_above_a_command(code, expected):
     readme = f"# Quill\n## Examples\n```\n# print the whole menu\n{code}\n```"
     assert get_use_cases(readme) == expected
+
+
+@pytest.mark.parametrize(
+    ("headings", "expected_count"), [("## Tools", 3), ("## Tour\n### Tools", 0)]
+)
+def test_only_a_catalog_of_the_whole_project_holds_features(headings, expected_count):
+    assert len(get_features(f"# Quill\n{headings}\n{EXPLAINED_LIST}")) == expected_count
+
+
+def test_bold_title_of_a_collapsed_block_is_separated_from_its_explanation():
+    explanation = "Plans every dinner of a wedding weekend from one short list of guests."
+    block = f"<details><summary><b>Catering</b><br>{explanation}</summary></details>"
+    assert get_use_cases(f"# Quill\n## Use cases\n{block}") == [f"Catering: {explanation}"]
+
+
+def test_alternatives_in_a_sentence_are_not_an_enumeration():
+    assert get_features("# Quill\n\nA skill: plan any meal, snack, or party, or print one") == []

@@ -24,7 +24,15 @@ def test_outline_requirement_price_or_praise_is_not_a_feature(item):
     assert get_features("Features", [item, "Exports to PDF."]) == ["Exports to PDF."]
 
 
-@pytest.mark.parametrize("item", ["REST API: Read any recipe.", "Local: Works offline."])
+@pytest.mark.parametrize(
+    "item",
+    [
+        "REST API: Read any recipe.",
+        "Local: Works offline.",
+        "CI/CD: Checks recipes.",
+        "/scale: Resizes a recipe.",
+    ],
+)
 def test_label_that_resembles_an_exclusion_is_kept(item):
     assert get_features("Features", [item]) == [item]
 

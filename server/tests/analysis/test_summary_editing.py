@@ -50,6 +50,7 @@ def test_statement_is_found_after_the_opening_sentence_of_a_paragraph():
         "Fast and simple.",
         "And it's free.",
         "Built by Sample.",
+        "Not the Inkwell free tier.",
         "Your kitchen, in your pocket.",
         "Full documentation at",
     ],
@@ -213,3 +214,19 @@ def test_readme_that_repeats_the_description_continues_it():
 def test_english_aside_does_not_replace_a_much_longer_text():
     text = "集找菜、备菜、做菜于一体的菜谱平台，支持云端收藏同步、离线缓存和购物清单。"
     assert summarize_description(f"{text}100% Kotlin/Compose Multiplatform") == text
+
+
+@pytest.mark.parametrize(
+    "notice",
+    [
+        "Quill is developed and maintained by Sample, a company that builds kitchen tools.",
+        "本项目采用知识共享协议，禁止任何商业化行为，衍生项目必须保留本项目地址",
+    ],
+)
+def test_credit_or_license_terms_give_way_to_the_readme(notice):
+    assert analyze_readme(STATEMENT, description=notice).summary == STATEMENT
+
+
+def test_label_gives_way_to_its_longer_form_in_the_readme():
+    analysis = analyze_readme("# Quill\n\nScaled recipes for cooks", description="Scaled Recipes")
+    assert analysis.summary == "Scaled recipes for cooks."
