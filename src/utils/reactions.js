@@ -10,22 +10,25 @@ const REACTIONS = [
   {content: 'EYES', restName: 'eyes', emoji: '👀', label: 'Eyes'},
 ];
 
-/**
- * Returns every reaction with its `count` and `isOwn`, from GraphQL's
- * `reactionGroups` when they are known, or else from REST's `restCounts`.
- */
-export function getReactions(restCounts, reactionGroups) {
+/** Returns every reaction with its `count` and `isOwn`, from GraphQL's `reactionGroups`. */
+export function readReactionGroups(reactionGroups) {
   return REACTIONS.map(reaction => {
-    const group = reactionGroups?.find(
+    const group = reactionGroups.find(
       ({content}) => content === reaction.content,
     );
-    const count = reactionGroups
-      ? group?.reactors.totalCount
-      : restCounts?.[reaction.restName];
     return {
       ...reaction,
-      count: count ?? 0,
+      count: group?.reactors.totalCount ?? 0,
       isOwn: Boolean(group?.viewerHasReacted),
     };
   });
+}
+
+/** The same from REST's `counts`, which do not say that `ownContents` are the viewer's. */
+export function readReactionCounts(counts, ownContents = []) {
+  return REACTIONS.map(reaction => ({
+    ...reaction,
+    count: counts?.[reaction.restName] ?? 0,
+    isOwn: ownContents.includes(reaction.content),
+  }));
 }

@@ -1,8 +1,8 @@
 import {splitRepoFullName} from '../../utils/repository_names';
 import {createGraphqlRequest} from '../requests';
 
-/** The selection that `ReactionBar` reads. REST does not say which reactions are the viewer's. */
-export const REACTION_GROUPS =
+// REST does not say which reactions are the viewer's.
+const REACTION_GROUPS =
   'reactionGroups { content viewerHasReacted reactors { totalCount } }';
 
 const CONVERSATION_FIELDS = `id ${REACTION_GROUPS}

@@ -13,7 +13,9 @@ const THREADS_QUERY = `query ($owner: String!, $name: String!, $number: Int!, $a
           path line startLine diffSide startDiffSide
           viewerCanResolve viewerCanUnresolve
           resolvedBy { login }
-          comments(first: 1) { nodes { fullDatabaseId } }
+          comments(first: 100) {
+            nodes { fullDatabaseId reactionGroups { content viewerHasReacted } }
+          }
         }
       }
     }
@@ -28,6 +30,18 @@ const UNRESOLVE_MUTATION = `mutation ($threadId: ID!) {
   unresolveReviewThread(input: {threadId: $threadId}) { thread { id } }
 }`;
 
+/** Maps the id of each comment to the ReactionContent values that the viewer has added. */
+function selectOwnReactions(comments) {
+  return Object.fromEntries(
+    comments.map(({fullDatabaseId, reactionGroups}) => [
+      fullDatabaseId,
+      (reactionGroups ?? [])
+        .filter(group => group.viewerHasReacted)
+        .map(group => group.content),
+    ]),
+  );
+}
+
 function selectThreadStates(data) {
   const {reviewThreads, ...pullRequest} = data.repository.pullRequest;
   const {hasNextPage, endCursor} = reviewThreads.pageInfo;
@@ -36,6 +50,7 @@ function selectThreadStates(data) {
     states: reviewThreads.nodes.map(({comments, ...thread}) => ({
       ...thread,
       firstCommentId: String(comments.nodes[0]?.fullDatabaseId),
+      ownReactions: selectOwnReactions(comments.nodes),
       pullRequest,
     })),
   };

@@ -6,6 +6,7 @@ import {deleteComment} from '../../api/github/issue_comments';
 import {useStore} from '../../hooks/use_store';
 import {GUTTER, RADIUS} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
+import {readReactionCounts, readReactionGroups} from '../../utils/reactions';
 import CommentCard from './comment_card';
 import ReactionBar from './reaction_bar';
 import {useCommentComposer} from './use_comment_composer';
@@ -66,6 +67,9 @@ function ConversationComment({conversation, comment, isHighlighted}) {
   const context = useMemo(() => ({repoFullName, url}), [repoFullName, url]);
   const isDescription = comment === issue;
   const subjectId = comment.node_id;
+  const groups = reactions.items.find(
+    ({id}) => id === subjectId,
+  )?.reactionGroups;
 
   function showReactions(reactionGroups) {
     reactions.updateBodies(page => ({
@@ -91,9 +95,10 @@ function ConversationComment({conversation, comment, isHighlighted}) {
         <ReactionBar
           key={subjectId}
           subjectId={subjectId}
-          restCounts={comment.reactions}
-          reactionGroups={
-            reactions.items.find(({id}) => id === subjectId)?.reactionGroups
+          reactions={
+            groups
+              ? readReactionGroups(groups)
+              : readReactionCounts(comment.reactions)
           }
           canReact={permissions.canReact}
           onChange={showReactions}

@@ -7,7 +7,6 @@ import {useWrite} from '../../hooks/use_write';
 import {TARGET_SIZE} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import {formatCompactNumber} from '../../utils/numbers';
-import {getReactions} from '../../utils/reactions';
 import Touchable from '../controls/touchable';
 import Icon from '../icon';
 import Text from '../text';
@@ -40,34 +39,33 @@ function ReactionPill({label, isOwn, isBusy, onPress, children}) {
  *
  * @param {object} props
  * @param {string} props.subjectId A node id.
- * @param {object} [props.restCounts] REST's `reactions`, shown until `reactionGroups` are known.
- * @param {object[]} [props.reactionGroups] As selected by REACTION_GROUPS.
- * @param {(reactionGroups: object[]) => void} [props.onChange]
+ * @param {object[]} props.reactions From utils/reactions.js.
+ * @param {(reactionGroups: object[]) => Promise<*> | void} props.onChange Updates `reactions`.
  */
 function ReactionBar({
   subjectId,
-  restCounts,
-  reactionGroups,
+  reactions,
   canReact,
+  startsExpanded = false,
   onChange,
 }) {
   const styles = useStyles();
   const {api} = useStore();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(startsExpanded);
   const write = useWrite(async ({content, isOwn}) => {
     const groups = await setReaction(api, {
       subjectId,
       content,
       isAdded: !isOwn,
     });
-    onChange?.(groups);
+    await onChange(groups);
     setIsExpanded(false);
   });
   const isEnabled = canReact && !write.isDisabled;
-  const reactions = getReactions(restCounts, reactionGroups).filter(
+  const shownReactions = reactions.filter(
     ({count}) => count > 0 || (isExpanded && isEnabled),
   );
-  if (reactions.length === 0 && !isEnabled) {
+  if (shownReactions.length === 0 && !isEnabled) {
     return <View style={styles.spacer} />;
   }
   return (
@@ -79,7 +77,7 @@ function ReactionBar({
           <Icon name={isExpanded ? 'x' : 'smiley'} />
         </ReactionPill>
       )}
-      {reactions.map(reaction => (
+      {shownReactions.map(reaction => (
         <ReactionPill
           key={reaction.content}
           label={`${reaction.label}, ${reaction.count}`}

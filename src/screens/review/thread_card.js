@@ -2,7 +2,6 @@ import {observer} from 'mobx-react-lite';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/controls/button';
-import CommentCard from '../../components/conversation/comment_card';
 import DiffExcerpt from '../../components/diff/diff_excerpt';
 import {
   createExcerpt,
@@ -17,12 +16,13 @@ import {
 import AnnotationCard from './annotation_card';
 import ApplySuggestionButton from './apply_suggestion_button';
 import CommentBody from './comment_body';
+import ReviewComment from './review_comment';
 import ThreadHeading from './thread_heading';
 import {useThreadActions} from './use_thread_actions';
 
 const MINIMUM_EXCERPT_LINE_COUNT = 4;
 
-/** Derives what a thread shows from its comments and from `lines`, its place in the diff. */
+/** Derives what a thread shows from its comments and from `lines`, its position in the diff. */
 function getThreadContent(thread, lines) {
   const {originalLines, originalPosition, comments} = thread;
   const ownLines =
@@ -81,9 +81,11 @@ function ThreadCard({review, annotation: {thread, lines, path}}) {
   function renderComment(comment, index) {
     const isOnRange = index === 0 && lines?.length > 1;
     return (
-      <CommentCard
+      <ReviewComment
         key={comment.id}
+        review={review}
         comment={comment}
+        ownReactions={state?.ownReactions[comment.id]}
         badge={isOnRange ? position : undefined}
         actions={actions.getCommentActions(comment)}
         body={
@@ -126,22 +128,24 @@ function ThreadCard({review, annotation: {thread, lines, path}}) {
           {(review.canComment || canChangeResolution || canApply) && (
             <View style={styles.actions}>
               {hasOneSuggestion && renderApplyButton(suggestions[0])}
-              {review.canComment && (
-                <Button
-                  label={actions.hasReplyDraft ? 'Continue reply' : 'Reply'}
-                  onPress={actions.openReply}
-                  style={styles.action}
-                />
-              )}
-              {canChangeResolution && (
-                <Button
-                  label={isResolved ? 'Unresolve' : 'Resolve'}
-                  isPending={actions.resolution.isPending}
-                  isDisabled={actions.resolution.isDisabled}
-                  onPress={() => actions.resolution.run(!isResolved)}
-                  style={styles.action}
-                />
-              )}
+              <View style={styles.replyActions}>
+                {review.canComment && (
+                  <Button
+                    label={actions.hasReplyDraft ? 'Continue reply' : 'Reply'}
+                    onPress={actions.openReply}
+                    style={styles.action}
+                  />
+                )}
+                {canChangeResolution && (
+                  <Button
+                    label={isResolved ? 'Unresolve' : 'Resolve'}
+                    isPending={actions.resolution.isPending}
+                    isDisabled={actions.resolution.isDisabled}
+                    onPress={() => actions.resolution.run(!isResolved)}
+                    style={styles.action}
+                  />
+                )}
+              </View>
             </View>
           )}
         </View>
@@ -154,6 +158,13 @@ const styles = StyleSheet.create({
   content: {gap: 2, paddingBottom: 12},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 8},
   apply: {flexGrow: 4},
+  replyActions: {
+    flexDirection: 'row',
+    flexGrow: 2,
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    gap: 8,
+  },
   action: {flexGrow: 1},
 });
 

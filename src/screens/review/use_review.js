@@ -77,14 +77,19 @@ export function useReview({
     ],
     resources,
   );
+  const {canComment, canReact} = getIssuePermissions({
+    repository,
+    issue: pullRequest,
+    login,
+  });
 
   return {
     repoFullName,
     number,
     login,
     headSha,
-    canComment: getIssuePermissions({repository, issue: pullRequest, login})
-      .canComment,
+    canComment,
+    canReact,
     files,
     annotations,
     unsent,

@@ -188,6 +188,34 @@ describe('threads', () => {
   });
 });
 
+describe('a review comment', () => {
+  test('takes a first reaction from its menu', async () => {
+    addThread();
+    await openFiles(servers, pull);
+    await screen.findByRole('button', {name: 'Reply'});
+    await pressControl('Actions for the comment by reviewer');
+    await pressControl('Add a reaction', 'menuitem');
+
+    await pressControl('Rocket, 0');
+
+    expect(
+      await screen.findByRole('button', {name: 'Rocket, 1', selected: true}),
+    ).toBeOnTheScreen();
+  });
+
+  test('loses the user’s own reaction when it is pressed', async () => {
+    const [comment] = addThread().comments;
+    comment.reactions.push({author: MAIN_LOGIN, content: 'eyes'});
+    await openFiles(servers, pull);
+    await screen.findByRole('button', {name: 'Eyes, 1', selected: true});
+
+    await pressControl('Eyes, 1');
+
+    await waitUntilClosed('Eyes, 1');
+    expect(comment.reactions).toEqual([]);
+  });
+});
+
 describe('a viewed mark', () => {
   const findMark = checked =>
     screen.findAllByRole('checkbox', {name: `Viewed ${PATH}`, checked});
