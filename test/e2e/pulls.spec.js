@@ -21,7 +21,7 @@ test('a review request goes from the inbox through a line comment and an approva
     .getByRole('button', {name: /^Added line 18:/})
     .first()
     .click();
-  await getButton(page, 'Comment').click();
+  await getButton(page, /^Comment on line/).click();
   await page.getByLabel('Your comment').fill(COMMENT);
   await getButton(page, 'Add to review').click();
 

@@ -92,7 +92,7 @@ test('the whole comment field shows in the height that a keyboard leaves', async
   await openFiles(app, addLongPullRequest(github).number);
   await page.getByLabel('Added line 1: a 1', {exact: true}).click();
   await page.getByLabel('Added line 12: a 12').click();
-  await page.getByRole('button', {name: 'Comment', exact: true}).click();
+  await page.getByRole('button', {name: /^Comment on (old )?line/}).click();
 
   await page.setViewportSize({width: 375, height: 400});
 

@@ -73,6 +73,39 @@ test('comment composer', async ({app, page, github, capture}) => {
   await capture('comment_preview_failed');
 });
 
+test('a comment that cannot be sent', async ({app, page, github, capture}) => {
+  await app.open({token: TEST_TOKENS.noScopes});
+  await app.navigate('Issue', {repoFullName, number: 477});
+  await pressButton(page, 'Add a comment');
+  await page.getByLabel('Your comment').fill('Yes, for 3.3.');
+  await pressButton(page, 'Post comment');
+  await page.getByText('Your sign-in lacks permission').waitFor();
+  await capture('comment_no_permission');
+  await app.setOffline(true);
+  await capture('comment_offline');
+  github.revokeToken(TEST_TOKENS.noScopes);
+  await app.setOffline(false);
+  await app.navigate('EditIssue', {repoFullName, number: 477});
+  await page.getByText('Sign in to edit').waitFor();
+  await capture('issue_edit_signed_out');
+});
+
+test('deleting a comment', async ({app, page, capture}) => {
+  await app.open({token: TEST_TOKENS.main});
+  await app.navigate('Issue', {repoFullName, number: 477, commentId: 'latest'});
+  await pressButton(page, 'Actions for the comment by sample-dev');
+  await page.getByRole('menuitem', {name: 'Delete'}).click();
+  await page.getByText('This cannot be undone').waitFor();
+  await capture('comment_delete');
+});
+
+test('a repository that takes no issues', async ({app, page, capture}) => {
+  await app.open({token: TEST_TOKENS.main});
+  await app.navigate('NewIssue', {repoFullName: 'acme/legacy-converter'});
+  await page.getByText('This repository is archived').waitFor();
+  await capture('new_issue_archived');
+});
+
 test('issue editor', async ({app, page, github, capture}) => {
   await app.open({token: TEST_TOKENS.main});
   await app.navigate('EditIssue', {repoFullName, number: 477});

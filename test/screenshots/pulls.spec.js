@@ -18,6 +18,27 @@ test.describe('signed in', () => {
     await capture('pull_list');
   });
 
+  test('an empty list', async ({app, page, capture}) => {
+    await app.navigate('Repository', {
+      repoFullName: 'sample-dev/dotfiles',
+      tab: 'pulls',
+    });
+    await expect(page.getByText('No open pull requests')).toBeVisible();
+    await capture('pull_list_empty');
+  });
+
+  test('the rate limit', async ({app, page, github, capture}) => {
+    github.setRateLimit({remaining: 0});
+    await openPullRequest({app, page}, 482, 'It resets at');
+    await capture('pull_rate_limited');
+  });
+
+  test('a reader without a fork', async ({app, page, capture}) => {
+    await app.navigate('NewPullRequest', {repoFullName: 'contoso/ledgerline'});
+    await expect(page.getByText('You need a fork')).toBeVisible();
+    await capture('pull_new_no_fork');
+  });
+
   test('the tabs and the reviewers', async ({app, page, capture}) => {
     await openPullRequest({app, page}, 482, '4 checks passed');
     await capture('pull_summary');

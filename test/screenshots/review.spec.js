@@ -41,7 +41,7 @@ test('Writing a review', async ({app, page, capture}) => {
   await getButton(page, /^Added line 18: const/).click();
   await capture('review_selection');
 
-  await getButton(page, 'Comment').click();
+  await getButton(page, 'Comment on lines 17–18').click();
   await page.getByLabel('Your comment').fill('Could this be a **parameter**?');
   await getButton(page, 'Suggest a change').click();
   await capture('review_line_comment');
@@ -56,6 +56,16 @@ test('Writing a review', async ({app, page, capture}) => {
   await page.getByRole('button', {name: /^Review/}).click();
   await page.getByRole('radio', {name: 'Approve'}).click();
   await capture('review_submit');
+});
+
+test('Reactions in a thread', async ({app, page, capture}) => {
+  await openFiles(app, 479);
+  await expect(getButton(page, 'Reply')).toBeVisible();
+  await getButton(page, 'Actions for the comment by reviewer').click();
+  await page.getByRole('menuitem', {name: 'Add a reaction'}).click();
+  await getButton(page, 'Thumbs up, 0').click();
+  await expect(getButton(page, 'Thumbs up, 1')).toBeVisible();
+  await capture('review_reaction');
 });
 
 test('Renamed, deleted and binary files', async ({app, page, capture}) => {
@@ -91,6 +101,6 @@ test('A suggestion that was applied', async ({app, page, capture}) => {
   await capture('review_applied');
 
   await getButton(page, 'Review').click();
-  await expect(page.getByText(/^New commits were pushed/)).toBeVisible();
+  await expect(page.getByText(/^New commits are not/)).toBeVisible();
   await capture('review_submit_moved');
 });

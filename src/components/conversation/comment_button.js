@@ -3,8 +3,16 @@ import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import {TARGET_SIZE} from '../../theme/tokens';
 import Button from '../controls/button';
+import IconButton from '../controls/icon_button';
 import IconLabel from '../icon_label';
 import {useCommentComposer} from './use_comment_composer';
+
+const NEW_COMMENT = {
+  icon: 'comment',
+  label: 'Add a comment',
+  shortLabel: 'Comment',
+};
+const DRAFT = {icon: 'pencil', label: 'Continue draft'};
 
 function getRestriction({repository, issue, permissions}) {
   if (repository?.archived) {
@@ -16,7 +24,7 @@ function getRestriction({repository, issue, permissions}) {
   return null;
 }
 
-/** Opens the comment composer, or says why the user cannot comment. */
+/** Opens the comment composer, or says why the user cannot comment. The variant `icon` has no text. */
 function CommentButton({conversation, variant = 'primary', style}) {
   const navigation = useNavigation();
   const composer = useCommentComposer(conversation);
@@ -37,14 +45,20 @@ function CommentButton({conversation, variant = 'primary', style}) {
       />
     );
   }
-  const hasDraft = composer.getDraft() !== '';
-  return (
+  const {
+    icon,
+    label,
+    shortLabel = label,
+  } = composer.hasDraft() ? DRAFT : NEW_COMMENT;
+  const props = {icon, onPress: composer.openNewComment, style};
+  return variant === 'icon' ? (
+    <IconButton {...props} label={label} size={16} />
+  ) : (
     <Button
+      {...props}
       variant={variant}
-      icon={hasDraft ? 'pencil' : 'comment'}
-      label={hasDraft ? 'Continue draft' : 'Add a comment'}
-      onPress={composer.openNewComment}
-      style={style}
+      label={shortLabel}
+      accessibilityLabel={label}
     />
   );
 }

@@ -14,10 +14,17 @@ import MarkdownField from './markdown_field';
 export default function Composer({
   draft,
   write,
+  onChangeText,
   footer,
   children,
   ...fieldProps
 }) {
+  // Above the keyboard there is no room for both the field and the last failure.
+  function changeText(text) {
+    write.clearError();
+    onChangeText(text);
+  }
+
   return (
     <>
       <DiscardDraftButton draft={draft} />
@@ -34,6 +41,7 @@ export default function Composer({
           label="Your comment"
           placeholder="Leave a comment. Markdown works."
           editable={!write.isPending}
+          onChangeText={changeText}
           {...fieldProps}
         />
       </View>

@@ -26,17 +26,19 @@ function MetadataRow({conversation, field, renderItem}) {
   const content = (
     <>
       <Icon name={field.icon} />
-      <Text variant="summary" color="muted" style={styles.title}>
-        {field.title}
-      </Text>
-      <View style={styles.values}>
-        {items.length > 0 ? (
-          items.map(renderItem)
-        ) : (
-          <Text variant="summary" color="muted">
-            None
-          </Text>
-        )}
+      <View style={styles.content}>
+        <Text variant="summary" color="muted" style={styles.title}>
+          {field.title}
+        </Text>
+        <View style={styles.values}>
+          {items.length > 0 ? (
+            items.map(renderItem)
+          ) : (
+            <Text variant="summary" color="muted">
+              None
+            </Text>
+          )}
+        </View>
       </View>
     </>
   );
@@ -76,7 +78,7 @@ function renderAssignee(user) {
   return (
     <View key={user.login} style={styles.assignee}>
       <Avatar login={user.login} url={user.avatar_url} />
-      <Text variant="summary" numberOfLines={1}>
+      <Text variant="summary" numberOfLines={1} style={styles.login}>
         {user.login}
       </Text>
     </View>
@@ -123,8 +125,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
   },
-  title: {minWidth: 76},
-  values: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  // Values that do not fit beside the title move below it.
+  content: {
+    alignItems: 'center',
+    columnGap: 16,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 6,
+  },
+  title: {minWidth: 72},
+  values: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, maxWidth: '100%'},
+  login: {flexShrink: 1},
   assignee: {
     alignItems: 'center',
     flexDirection: 'row',

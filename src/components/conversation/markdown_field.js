@@ -35,10 +35,10 @@ export default function MarkdownField({
 }) {
   const styles = useStyles();
   const [mode, setMode] = useState('write');
-  const fillStyle = size === 'fill' && styles.flexible;
-  const Preview = size === 'fill' ? ScrollView : View;
+  const isFilling = size === 'fill';
+  const Preview = isFilling ? ScrollView : View;
   return (
-    <View style={[styles.field, fillStyle]}>
+    <View style={[styles.field, isFilling && styles.fillingField]}>
       <View style={styles.toolbar}>
         {!hidesLabel && (
           <View style={styles.label}>
@@ -63,7 +63,7 @@ export default function MarkdownField({
           label={label}
           value={value}
           error={error}
-          style={fillStyle}
+          style={isFilling && styles.flexible}
           inputStyle={styles[size]}
           {...inputProps}
         />
@@ -87,6 +87,8 @@ export default function MarkdownField({
 
 const useStyles = createThemedStyles(colors => ({
   field: {gap: 2},
+  // The toolbar and three lines, which a small phone's keyboard would otherwise not leave.
+  fillingField: {flex: 1, minHeight: 128},
   toolbar: {alignItems: 'center', flexDirection: 'row', gap: 12},
   label: {alignItems: 'flex-start', flex: 1},
   modes: {width: 156},

@@ -23,7 +23,7 @@ export function useCommentComposer({repoFullName, number, issue}) {
       ...params,
     });
   return {
-    getDraft,
+    hasDraft: () => getDraft() !== '',
     openNewComment: () => openComposer(),
     openEditor: ({id, body}) => openComposer({commentId: id, body}),
     openQuoteReply: text => {

@@ -4,6 +4,9 @@ import Text from '../text';
 
 /** "+42 −9". A count of zero is left out. */
 export default function ChangeCounts({additions, deletions}) {
+  if (additions + deletions === 0) {
+    return null;
+  }
   return (
     <View style={styles.counts}>
       {additions > 0 && (

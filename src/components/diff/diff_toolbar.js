@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
     paddingRight: GUTTER - 8,
   },
-  summary: {flex: 1},
+  summary: {flex: 1, paddingVertical: 8},
 });

@@ -46,25 +46,26 @@ export default function FileHeader({
           <Text variant="code" weight="semibold" numberOfLines={2}>
             {name}
           </Text>
-          {directory !== '' && (
+          <View style={styles.facts}>
+            {isGenerated ? (
+              <Text variant="meta" weight="medium" color="muted">
+                Generated
+              </Text>
+            ) : (
+              <ChangeCounts additions={additions} deletions={deletions} />
+            )}
             <Text
-              variant="caption"
+              variant="meta"
               color="muted"
               numberOfLines={1}
-              ellipsizeMode="head">
+              ellipsizeMode="head"
+              style={styles.path}>
               {directory}
             </Text>
-          )}
+          </View>
         </View>
         {isCollapsed && annotationCount > 0 && (
           <Icon name="comment" size={14} />
-        )}
-        {isGenerated ? (
-          <Text variant="meta" weight="medium" color="muted">
-            Generated
-          </Text>
-        ) : (
-          <ChangeCounts additions={additions} deletions={deletions} />
         )}
       </Touchable>
       {onToggleViewed && (
@@ -111,6 +112,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 4,
   },
   path: {flex: 1},
+  facts: {flexDirection: 'row', gap: 8},
   viewed: {
     alignItems: 'flex-end',
     height: TARGET_SIZE,

@@ -3,8 +3,8 @@ import {ApiError} from '../../api/api_error';
 import {createIssueRequest, updateIssue} from '../../api/github/issues';
 import SubmitButton from '../../components/controls/submit_button';
 import Form from '../../components/controls/form';
-import TextField from '../../components/controls/text_field';
 import MarkdownField from '../../components/conversation/markdown_field';
+import TitleField from '../../components/conversation/title_field';
 import DiscardDraftButton from '../../components/header/discard_draft_button';
 import {requireSignIn} from '../../components/states/require_sign_in';
 import ResourceView from '../../components/states/resource_view';
@@ -70,7 +70,7 @@ function EditIssue({navigation, route}) {
             isDisabled={!draft.hasDraft || Boolean(titleError || bodyError)}
           />
         }>
-        <TextField
+        <TitleField
           label="Title"
           value={title}
           onChangeText={text => draft.setValue({...draft.value, title: text})}

@@ -66,7 +66,7 @@ function Issue({navigation, route}) {
         summary={[<IssueMetadata key="metadata" conversation={conversation} />]}
       />
       <ActionBar style={styles.actions}>
-        <IssueStateButton conversation={conversation} />
+        <IssueStateButton conversation={conversation} style={styles.state} />
         <CommentButton conversation={conversation} style={styles.comment} />
       </ActionBar>
     </>
@@ -75,7 +75,8 @@ function Issue({navigation, route}) {
 
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row', flexWrap: 'wrap'},
-  comment: {flexGrow: 1},
+  state: {flexGrow: 1},
+  comment: {flexGrow: 4},
 });
 
 export default observer(Issue);

@@ -27,7 +27,7 @@ import {getIssueDraftKey} from './issue_creation';
 const CREATION_ROUTE_NAMES = ['NewIssue', 'IssueForm'];
 
 const TITLE_FIELD = {
-  type: 'input',
+  type: 'title',
   key: 'title',
   label: 'Title',
   placeholder: 'Sum it up in one line',

@@ -5,6 +5,7 @@ import TextField, {
   VERBATIM_INPUT_PROPS,
 } from '../../components/controls/text_field';
 import MarkdownField from '../../components/conversation/markdown_field';
+import TitleField from '../../components/conversation/title_field';
 import Markdown from '../../components/markdown/markdown';
 import Text from '../../components/text';
 import {MONOSPACE_FONT} from '../../theme/tokens';
@@ -37,6 +38,9 @@ function TextInputField({field, answer, error, context, onChange}) {
     onChangeText: onChange,
     error,
   };
+  if (field.type === 'title') {
+    return <TitleField {...inputProps} />;
+  }
   if (field.type === 'input') {
     return <TextField {...inputProps} />;
   }
@@ -77,6 +81,7 @@ function UploadField({field, answer, error, onChange, onOpenInBrowser}) {
 }
 
 const INPUT_COMPONENTS = {
+  title: TextInputField,
   input: TextInputField,
   textarea: TextInputField,
   dropdown: Dropdown,

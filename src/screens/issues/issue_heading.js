@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TARGET_SIZE,
     paddingBottom: 6,
+    paddingTop: 12,
   },
   facts: {
     alignItems: 'center',

@@ -29,7 +29,7 @@ const CLOSE_REASONS = [
 ];
 
 /** Closes the issue with a reason, or reopens it, where the user may. */
-function IssueStateButton({conversation}) {
+function IssueStateButton({conversation, style}) {
   const {api, messages} = useStore();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {repoFullName, number, issue, issueResource, permissions} =
@@ -60,6 +60,7 @@ function IssueStateButton({conversation}) {
         onPress={() =>
           isOpen ? setIsSheetOpen(true) : write.run('open', 'reopened')
         }
+        style={style}
       />
       <PickerSheet
         isOpen={isSheetOpen}

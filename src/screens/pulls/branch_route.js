@@ -19,7 +19,7 @@ function BranchLink({branch, name, description}) {
   );
   if (!branch.repo) {
     return (
-      <View style={[styles.target, styles.deleted]}>
+      <View style={[styles.target, styles.pair]}>
         {pill}
         <Text variant="meta" color="muted">
           Fork deleted
@@ -54,12 +54,14 @@ export default function BranchRoute({pull}) {
         name={(isFromFork && head.label) || head.ref}
         description="From"
       />
-      <Icon name="arrow-right" size={14} />
-      <BranchLink
-        branch={base}
-        name={`${base.repo.full_name}:${base.ref}`}
-        description="Into"
-      />
+      <View style={styles.pair}>
+        <Icon name="arrow-right" size={14} />
+        <BranchLink
+          branch={base}
+          name={`${base.repo.full_name}:${base.ref}`}
+          description="Into"
+        />
+      </View>
     </View>
   );
 }
@@ -85,6 +87,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 8,
     paddingVertical: 3,
   },
-  deleted: {alignItems: 'center', flexDirection: 'row', gap: 6},
+  pair: {alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: 6},
   linkPill: {backgroundColor: colors.accentTint},
 }));

@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
 import ListRow from '../../components/cells/list_row';
 import Icon from '../../components/icon';
 import Text from '../../components/text';
@@ -21,7 +22,7 @@ function CheckSection({resource, pullRequestUrl}) {
         title={name}
         subtitle={description}
         trailing={
-          <Text variant="meta" color="muted">
+          <Text variant="meta" color="muted" style={styles.result}>
             {label}
           </Text>
         }
@@ -52,5 +53,9 @@ function CheckSection({resource, pullRequestUrl}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  result: {maxWidth: '40%', textAlign: 'right'},
+});
 
 export default observer(CheckSection);

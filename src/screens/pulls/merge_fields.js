@@ -1,5 +1,6 @@
 import RadioGroup from '../../components/controls/radio_group';
 import TextField from '../../components/controls/text_field';
+import TitleField from '../../components/conversation/title_field';
 
 /** The choice among `methods`, and the commit text unless `commit.title` is undefined. */
 export default function MergeFields({methods, commit, titleError, onChange}) {
@@ -13,7 +14,7 @@ export default function MergeFields({methods, commit, titleError, onChange}) {
       />
       {commit.title !== undefined && (
         <>
-          <TextField
+          <TitleField
             label="Commit title"
             value={commit.title}
             error={titleError}

@@ -7,8 +7,8 @@ import SwitchRow from '../../components/cells/switch_row';
 import {ActionBar} from '../../components/controls/form';
 import SegmentedControl from '../../components/controls/segmented_control';
 import SubmitButton from '../../components/controls/submit_button';
-import TextField from '../../components/controls/text_field';
 import MarkdownField from '../../components/conversation/markdown_field';
+import TitleField from '../../components/conversation/title_field';
 import DiffList from '../../components/diff/diff_list';
 import Banner from '../../components/states/banner';
 import EmptyState from '../../components/states/empty_state';
@@ -104,7 +104,7 @@ function ProposalForm({
               />
             )}
             <View style={styles.fields}>
-              <TextField
+              <TitleField
                 label="Title"
                 value={title}
                 error={titleError}

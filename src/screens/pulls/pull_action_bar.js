@@ -2,9 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import Button from '../../components/controls/button';
 import {ActionBar} from '../../components/controls/form';
-import IconButton from '../../components/controls/icon_button';
 import CommentButton from '../../components/conversation/comment_button';
-import {useCommentComposer} from '../../components/conversation/use_comment_composer';
 import {RADIUS} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import {useReviewDrafts} from '../review/use_review_drafts';
@@ -22,7 +20,6 @@ function PullActionBar({
   const navigation = useNavigation();
   const {repoFullName, number, pullRequest, mergeStatus} = pull;
   const {stateWrite, draftWrite} = stateActions;
-  const composer = useCommentComposer(conversation);
   const pendingCount = useReviewDrafts(repoFullName, number).pendingComments
     .length;
 
@@ -38,6 +35,7 @@ function PullActionBar({
             isPending={stateWrite.isPending}
             isDisabled={stateWrite.isDisabled}
             onPress={() => stateWrite.run('open')}
+            style={styles.action}
           />
         )}
         <CommentButton
@@ -49,16 +47,13 @@ function PullActionBar({
     );
   }
   const formParams = {repoFullName, number, headSha: seenHeadSha};
-  const hasCommentDraft = composer.getDraft() !== '';
   const isQueued = mergeStatus.kind === 'queued';
   return (
     <ActionBar style={styles.bar}>
       {showsComment && (
-        <IconButton
-          icon={hasCommentDraft ? 'pencil' : 'comment'}
-          label={hasCommentDraft ? 'Continue draft' : 'Add a comment'}
-          size={16}
-          onPress={composer.openNewComment}
+        <CommentButton
+          conversation={conversation}
+          variant="icon"
           style={styles.comment}
         />
       )}
@@ -90,9 +85,13 @@ function PullActionBar({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bar: {alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap'},
+  bar: {flexDirection: 'row', flexWrap: 'wrap'},
   action: {flexGrow: 1},
-  comment: {backgroundColor: colors.fill, borderRadius: RADIUS.control},
+  comment: {
+    backgroundColor: colors.fill,
+    borderRadius: RADIUS.control,
+    height: 'auto',
+  },
 }));
 
 export default observer(PullActionBar);

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import ListRow from '../../components/cells/list_row';
 import Icon from '../../components/icon';
 import IconLabel from '../../components/icon_label';
@@ -15,9 +16,11 @@ function renderReviewer(reviewer) {
       leading={<ReviewerAvatar reviewer={reviewer} />}
       title={reviewer.name}
       trailing={
-        <IconLabel icon={icon} iconColor={color}>
-          {label}
-        </IconLabel>
+        <View style={styles.verdict}>
+          <IconLabel icon={icon} iconColor={color}>
+            {label}
+          </IconLabel>
+        </View>
       }
     />
   );
@@ -54,3 +57,5 @@ export default function ReviewerSection({pull, canRequest}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({verdict: {maxWidth: '50%'}});

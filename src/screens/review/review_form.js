@@ -120,7 +120,7 @@ function ReviewForm({repoFullName, pullRequest, commitSha}) {
       {head.sha !== commitSha && (
         <Banner
           icon="git-commit"
-          text="New commits were pushed. This review covers the earlier ones."
+          text="New commits are not in this review"
           action={{
             label: 'View',
             accessibilityLabel: 'View commits',

@@ -1,8 +1,6 @@
-import {View} from 'react-native';
 import Button from '../../components/controls/button';
 import {ActionBar} from '../../components/controls/form';
 import IconButton from '../../components/controls/icon_button';
-import Text from '../../components/text';
 import {RADIUS} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import {describePosition, getRangePosition} from '../../utils/review/anchors';
@@ -11,7 +9,10 @@ import {
   getSelectedLines,
 } from '../../utils/review/line_selection';
 
-/** Names the selected lines of a diff, extends them, and starts a comment on them. */
+/**
+ * Extends the selected lines of a diff, and starts a comment on them. It is as tall as
+ * the action bar that it replaces, so it never covers the line that was tapped.
+ */
 export default function SelectionBar({
   selection,
   onSelectLine,
@@ -20,56 +21,48 @@ export default function SelectionBar({
 }) {
   const styles = useStyles();
   const {above, below} = getAdjacentLines(selection);
+  const position = describePosition(
+    getRangePosition(getSelectedLines(selection)),
+  );
   return (
     <ActionBar style={styles.bar}>
-      <View style={styles.row}>
-        <View aria-live="polite" style={styles.text}>
-          <Text weight="semibold">
-            {describePosition(getRangePosition(getSelectedLines(selection)))}
-          </Text>
-          <Text variant="meta" color="muted">
-            Tap another line to select a range
-          </Text>
-        </View>
-        <IconButton
-          icon="x"
-          label="Clear selection"
-          color="muted"
-          onPress={onClear}
-          style={styles.clear}
-        />
-      </View>
-      <View style={styles.row}>
-        <IconButton
-          icon="fold-up"
-          label="Add the line above"
-          isDisabled={!above}
-          onPress={() => onSelectLine(selection.file, above)}
-          style={styles.extend}
-        />
-        <IconButton
-          icon="fold-down"
-          label="Add the line below"
-          isDisabled={!below}
-          onPress={() => onSelectLine(selection.file, below)}
-          style={styles.extend}
-        />
-        <Button
-          variant="primary"
-          icon="comment"
-          label="Comment"
-          onPress={onComment}
-          style={styles.text}
-        />
-      </View>
+      <IconButton
+        icon="x"
+        label="Clear selection"
+        onPress={onClear}
+        style={styles.tool}
+      />
+      <IconButton
+        icon="fold-up"
+        label="Add the line above"
+        isDisabled={!above}
+        onPress={() => onSelectLine(selection.file, above)}
+        style={styles.tool}
+      />
+      <IconButton
+        icon="fold-down"
+        label="Add the line below"
+        isDisabled={!below}
+        onPress={() => onSelectLine(selection.file, below)}
+        style={styles.tool}
+      />
+      <Button
+        variant="primary"
+        label="Comment"
+        accessibilityLabel={`Comment on ${position.toLowerCase()}`}
+        onPress={onComment}
+        style={styles.comment}
+      />
     </ActionBar>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bar: {backgroundColor: colors.bar, gap: 6, paddingTop: 6},
-  row: {alignItems: 'center', flexDirection: 'row', gap: 8},
-  text: {flex: 1},
-  clear: {marginRight: -12},
-  extend: {backgroundColor: colors.fill, borderRadius: RADIUS.control},
+  bar: {flexDirection: 'row'},
+  tool: {
+    backgroundColor: colors.fill,
+    borderRadius: RADIUS.control,
+    height: 'auto',
+  },
+  comment: {flex: 1},
 }));

@@ -333,6 +333,15 @@ describe('editing', () => {
     expect(getIssue().title).toBe('Header rows are lost');
   });
 
+  test('a line break pasted into the title becomes a space', async () => {
+    await openEditor();
+    await typeInto('Title', 'Header rows\r\nare lost');
+
+    await pressControl('Save changes');
+
+    await waitFor(() => expect(getIssue().title).toBe('Header rows are lost'));
+  });
+
   test('saving labels keeps one that was added meanwhile', async () => {
     await openIssue();
     await pressControl('Labels: bug, tables');

@@ -127,7 +127,7 @@ test('a closed pull request is reopened', async () => {
 test('a merged pull request cannot be reopened', async () => {
   await openPullRequest(servers, 469);
 
-  await screen.findByText('Add a comment');
+  await screen.findByLabelText('Add a comment');
   expect(screen.queryByText('Reopen')).toBeNull();
 });
 

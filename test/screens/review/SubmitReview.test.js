@@ -94,7 +94,7 @@ test('an approval covers the head that was on screen, not a later push', async (
   const seenSha = pull.headSha;
   pushFiles(servers.github, {'unseen.txt': 'unseen\n'});
   await openReview();
-  await screen.findByText(/^New commits were pushed/);
+  await screen.findByText(/^New commits are not/);
 
   await submit('Approve');
 

@@ -45,7 +45,7 @@ export async function writeComment(lineLabels, body) {
   for (const label of lineLabels) {
     await pressControl(label);
   }
-  await pressControl('Comment');
+  await pressControl(/^Comment on (old )?line/);
   await typeInto('Your comment', body);
 }
 
