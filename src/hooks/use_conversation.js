@@ -14,8 +14,8 @@ import {useStore} from './use_store';
 export function useConversation(repoFullName, number) {
   const login = useStore().session.account?.login;
   const issueResource = useResource(createIssueRequest(repoFullName, number));
-  const timeline = useResource(createTimelineRequest(repoFullName, number));
   const repositoryResource = useResource(createRepositoryRequest(repoFullName));
+  const timeline = useResource(createTimelineRequest(repoFullName, number));
   const reactions = useResource(
     login ? createReactionsRequest(repoFullName, number) : null,
   );

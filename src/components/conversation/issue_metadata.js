@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, TARGET_SIZE} from '../../theme/tokens';
 import Avatar from '../avatar';
@@ -94,7 +94,7 @@ function renderMilestone(milestone) {
 }
 
 /** The labels, assignees and milestone of `conversation`, each editable where the user may triage. */
-export default function IssueMetadata({conversation}) {
+function IssueMetadata({conversation}) {
   return (
     <>
       <MetadataRow
@@ -145,3 +145,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
 });
+
+export default memo(IssueMetadata);

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {GUTTER, TARGET_SIZE} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
@@ -12,7 +13,7 @@ import LabelTag from './label_tag';
 const BADGE_SIZE = 24;
 
 /** A row of type `event` from `buildTimelineItems`. */
-export default function TimelineEvent({item, context}) {
+function TimelineEvent({item, context}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const {icon, color, actorName, text, subject, labels, body, time, route} =
@@ -112,3 +113,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: GUTTER,
   },
 }));
+
+export default memo(TimelineEvent);

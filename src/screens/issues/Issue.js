@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {ActionBar} from '../../components/controls/form';
 import CommentButton from '../../components/conversation/comment_button';
 import Conversation from '../../components/conversation/conversation';
-import ConversationMenu from '../../components/conversation/conversation_menu';
+import ConversationHeader from '../../components/conversation/conversation_header';
 import IssueMetadata from '../../components/conversation/issue_metadata';
 import {LATEST_ITEM} from '../../components/conversation/use_timeline_scroll';
 import ScreenHeader from '../../components/header/screen_header';
@@ -49,17 +49,15 @@ function Issue({navigation, route}) {
   }
   return (
     <>
-      <ScreenHeader title={`#${number}`}>
-        <ConversationMenu
-          conversation={conversation}
-          actions={[
-            issue.comments > 0 && {
-              title: 'Jump to latest',
-              onPress: () => navigation.setParams({commentId: LATEST_ITEM}),
-            },
-          ]}
-        />
-      </ScreenHeader>
+      <ConversationHeader
+        conversation={conversation}
+        actions={[
+          issue.comments > 0 && {
+            title: 'Jump to latest',
+            onPress: () => navigation.setParams({commentId: LATEST_ITEM}),
+          },
+        ]}
+      />
       <Conversation
         conversation={conversation}
         header={<IssueHeading repoFullName={repoFullName} issue={issue} />}

@@ -1,41 +1,38 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {ScrollView} from 'react-native';
-import {createPullFilesRequest} from '../../api/github/pull_files';
-import ConversationMenu from '../../components/conversation/conversation_menu';
 import ScreenHeader from '../../components/header/screen_header';
 import Banner from '../../components/states/banner';
 import ErrorState from '../../components/states/error_state';
 import ResourceBanner from '../../components/states/resource_banner';
 import {DetailSkeleton} from '../../components/states/skeleton';
 import {useConversation} from '../../hooks/use_conversation';
-import {useResource} from '../../hooks/use_resource';
 import {useStore} from '../../hooks/use_store';
 import {getPullPermissions} from '../../utils/pulls/permissions';
 import PullRequestFiles from '../review/pull_request_files';
+import {useReview} from '../review/use_review';
 import PullActionBar from './pull_action_bar';
 import PullCommits from './pull_commits';
+import PullHeader from './pull_header';
 import PullHeading from './pull_heading';
 import PullSummary from './pull_summary';
 import {showNewCommits, useSeenHeadSha} from './seen_head';
 import {useHeadRevalidation} from './use_head_revalidation';
 import {usePullRequest} from './use_pull_request';
-import {useStateActions} from './use_state_actions';
 
 const LoadedPullRequest = observer(function LoadedPullRequest({
   navigation,
-  route,
+  tab,
   pull,
   conversation,
-  filesResource,
+  review,
+  seenHeadSha,
 }) {
-  const {repoFullName, pullRequest, pullResource, resources} = pull;
+  const {pullRequest, pullResource} = pull;
+  const {filesResource} = review;
   const {connection} = useStore();
   const headSha = pullRequest.head.sha;
-  const {tab = 'summary'} = route.params;
-  const seenHeadSha = useSeenHeadSha(pullResource);
   const permissions = getPullPermissions({...conversation, pullRequest});
-  const stateActions = useStateActions(pull, permissions);
 
   useHeadRevalidation(filesResource, headSha);
 
@@ -43,7 +40,10 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
   // A failure that is not limited to this request is reported by the tab's own banner.
   const {issueResource} = conversation;
   const showsOwnBanner =
-    connection.isOnline && !issueResource.isFetching && !issueResource.error;
+    pullResource.error &&
+    connection.isOnline &&
+    !issueResource.isFetching &&
+    !issueResource.error;
 
   // The Files tab draws it itself, to swap it for the bar of a line selection.
   const actionBar = (
@@ -51,7 +51,6 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
       pull={pull}
       conversation={conversation}
       permissions={permissions}
-      stateActions={stateActions}
       showsComment={tab === 'summary'}
       seenHeadSha={seenHeadSha}
     />
@@ -69,11 +68,9 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
       case 'files':
         return (
           <PullRequestFiles
-            repoFullName={repoFullName}
+            review={review}
             pullRequest={pullRequest}
-            filesResource={filesResource}
             header={header}
-            relatedResources={resources}
             actionBar={actionBar}
           />
         );
@@ -94,12 +91,7 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
 
   return (
     <>
-      <ScreenHeader title={`#${pull.number}`}>
-        <ConversationMenu
-          conversation={conversation}
-          actions={stateActions.menuActions}
-        />
-      </ScreenHeader>
+      <PullHeader conversation={conversation} pullResource={pullResource} />
       {hasNewCommits && (
         <Banner
           icon="repo-push"
@@ -119,13 +111,15 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
 });
 
 function PullRequest({navigation, route}) {
-  const {repoFullName} = route.params;
+  const {repoFullName, tab = 'summary'} = route.params;
   const number = Number(route.params.number);
   const pull = usePullRequest(repoFullName, number);
   const conversation = useConversation(repoFullName, number);
-  const filesResource = useResource(
-    createPullFilesRequest(repoFullName, number),
-  );
+  const review = useReview(conversation, {
+    pullResources: pull.resources,
+    loadsThreads: tab === 'files',
+  });
+  const seenHeadSha = useSeenHeadSha(pull.pullResource);
   const {issue, issueResource, repositoryResource, timeline} = conversation;
   const isIssue = Boolean(issue) && !issue.pull_request;
 
@@ -139,10 +133,11 @@ function PullRequest({navigation, route}) {
     return (
       <LoadedPullRequest
         navigation={navigation}
-        route={route}
+        tab={tab}
         pull={pull}
-        filesResource={filesResource}
         conversation={conversation}
+        review={review}
+        seenHeadSha={seenHeadSha}
       />
     );
   }
@@ -151,13 +146,9 @@ function PullRequest({navigation, route}) {
     ? !isIssue && pull.pullResource.error
     : issueResource.error;
   const reloadResources = () =>
-    [
-      issueResource,
-      repositoryResource,
-      timeline,
-      filesResource,
-      ...pull.resources,
-    ].forEach(resource => resource.refresh());
+    [issueResource, repositoryResource, timeline, ...review.resources].forEach(
+      resource => resource.refresh(),
+    );
   return (
     <>
       <ScreenHeader title={`#${number}`} />

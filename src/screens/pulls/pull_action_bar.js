@@ -6,20 +6,20 @@ import CommentButton from '../../components/conversation/comment_button';
 import {RADIUS} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import {useReviewDrafts} from '../review/use_review_drafts';
+import {useStateWrites} from './use_state_writes';
 
 /** Review and Merge while the pull request is open; otherwise Reopen and the comment button. */
 function PullActionBar({
   pull,
   conversation,
   permissions,
-  stateActions,
   showsComment,
   seenHeadSha,
 }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const {repoFullName, number, pullRequest, mergeStatus} = pull;
-  const {stateWrite, draftWrite} = stateActions;
+  const {stateWrite, draftWrite} = useStateWrites(pull);
   const pendingCount = useReviewDrafts(repoFullName, number).pendingComments
     .length;
 

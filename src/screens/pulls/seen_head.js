@@ -1,5 +1,5 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useRoute} from '@react-navigation/native';
+import {useState} from 'react';
 import {useStore} from '../../hooks/use_store';
 
 /**
@@ -7,23 +7,17 @@ import {useStore} from '../../hooks/use_store';
  * PullRequest screen, until `showNewCommits`. The calling component must be an `observer`.
  */
 export function useSeenHeadSha(pullResource) {
-  const navigation = useNavigation();
   const {connection} = useStore();
   const {seenHeadSha} = useRoute().params;
-  const headSha = pullResource.data.head.sha;
+  const [firstSha, setFirstSha] = useState(null);
+  const headSha = pullResource.data?.head.sha;
   // A cached head is replaced at once, unless it cannot be revalidated.
-  const isSettled =
-    pullResource.isComplete ||
-    Boolean(pullResource.error) ||
-    !connection.isOnline;
-
-  useEffect(() => {
-    if (isSettled && !seenHeadSha) {
-      navigation.setParams({seenHeadSha: headSha});
-    }
-  }, [navigation, isSettled, seenHeadSha, headSha]);
-
-  return seenHeadSha ?? headSha;
+  const isSettled = () =>
+    pullResource.isComplete || pullResource.error || !connection.isOnline;
+  if (headSha && !firstSha && isSettled()) {
+    setFirstSha(headSha);
+  }
+  return seenHeadSha ?? firstSha ?? headSha;
 }
 
 /** Shows the Commits tab of the nearest PullRequest screen, which then counts `headSha` as seen. */

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useRef} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {createChecksRequest} from '../../api/github/checks';
 import {createMergeRulesRequest} from '../../api/github/merges';
 import {createPullRequestRequest} from '../../api/github/pulls';
@@ -62,6 +62,10 @@ export function usePullRequest(repoFullName, number) {
   const checks = useResource(
     pullRequest && createChecksRequest(repoFullName, pullRequest.head.sha),
   );
+  const resources = useMemo(
+    () => [pullResource, rulesResource, checks, verdicts],
+    [pullResource, rulesResource, checks, verdicts],
+  );
   const rules = rulesResource.data;
   const checkSummary = checks.data && summarizeChecks(checks.data);
   const reviewers = pullRequest && listReviewers(pullRequest, verdicts.items);
@@ -96,6 +100,6 @@ export function usePullRequest(repoFullName, number) {
     rulesResource,
     checks,
     verdicts,
-    resources: [pullResource, rulesResource, checks, verdicts],
+    resources,
   };
 }

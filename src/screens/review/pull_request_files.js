@@ -19,7 +19,8 @@ import {getSelectedLines, selectLine} from '../../utils/review/line_selection';
 import SelectionBar from './selection_bar';
 import ThreadCard from './thread_card';
 import UnsentCommentCard from './unsent_comment_card';
-import {useReview} from './use_review';
+import {useAnnotations} from './use_annotations';
+import {useReviewDrafts} from './use_review_drafts';
 
 const ReviewBanner = observer(function ReviewBanner({review}) {
   const {connection} = useStore();
@@ -68,27 +69,18 @@ const FilesFooter = observer(function FilesFooter({resource, fileCount}) {
  * The Files tab of a pull request: its diff, with threads and line comments.
  *
  * @param {object} props
+ * @param {object} props.review From `useReview`.
  * @param {object} props.pullRequest The REST object.
  * @param {*} [props.actionBar] Drawn below the diff while no line is selected.
- * @param {object[]} props.relatedResources Reloaded with the diff; include the pull request's.
  */
-function PullRequestFiles({
-  repoFullName,
-  pullRequest,
-  filesResource,
-  header,
-  actionBar,
-  relatedResources,
-}) {
+function PullRequestFiles({review, pullRequest, header, actionBar}) {
   const navigation = useNavigation();
   const {viewedFiles} = useStore();
-  const review = useReview({
-    repoFullName,
-    pullRequest,
-    filesResource,
-    relatedResources,
-  });
-  const {files, headSha, unsent, canComment, login} = review;
+  const {repoFullName, number, login, canComment, filesResource} = review;
+  const files = filesResource.items;
+  const headSha = pullRequest.head.sha;
+  const unsent = useReviewDrafts(repoFullName, number);
+  const annotations = useAnnotations({review, unsent, headSha});
   const refreshControl = useRefreshControl(...review.resources);
   const viewedRecord = viewedFiles.getRecord(pullRequest.id);
   const viewedPaths = useMemo(
@@ -176,7 +168,7 @@ function PullRequestFiles({
           viewedPaths &&
           (file => viewedFiles.toggleViewed(pullRequest.id, file))
         }
-        annotations={review.annotations}
+        annotations={annotations}
         renderAnnotation={renderAnnotation}
         onPressLine={canComment ? pressLine : undefined}
         selection={selection}

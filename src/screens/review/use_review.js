@@ -1,101 +1,55 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useMemo, useRef} from 'react';
-import {createRepositoryRequest} from '../../api/github/repositories';
+import {useMemo} from 'react';
+import {createPullFilesRequest} from '../../api/github/pull_files';
 import {createReviewCommentsRequest} from '../../api/github/review_comments';
 import {createThreadStatesRequest} from '../../api/github/review_threads';
 import {useResource} from '../../hooks/use_resource';
-import {useStore} from '../../hooks/use_store';
-import {getIssuePermissions} from '../../utils/issue_permissions';
-import {createAnnotations, groupThreads} from '../../utils/review/threads';
-import {useReviewDrafts} from './use_review_drafts';
-
-/** Reloads, once for each new set of heads, when the reads disagree about the head. */
-function useHeadAgreement(shas, resources) {
-  const distinctShas = [...new Set(shas.filter(Boolean))].sort();
-  const isSettled = resources.every(resource => !resource.isFetching);
-  const hasLoaded = resources.some(resource => resource.isComplete);
-  const reloadedShas = useRef(null);
-  useEffect(() => {
-    const key = distinctShas.join();
-    const needsReload = distinctShas.length > 1 && reloadedShas.current !== key;
-    if (needsReload && isSettled && hasLoaded) {
-      reloadedShas.current = key;
-      resources.forEach(resource => resource.load());
-    }
-  });
-}
-
-/** The composer saves each keystroke, which must not rebuild the diff that it covers. */
-function useCommentsWhileFocused(unsent) {
-  const comments = useRef([]);
-  if (useIsFocused()) {
-    comments.current = unsent.comments;
-  }
-  return comments.current;
-}
 
 /**
- * Loads the threads of a REST pull request and places them in its files. The calling
- * component must be an `observer`.
+ * Loads the files of a pull request and, with `loadsThreads`, its threads, without waiting
+ * for the pull request itself. The calling component must be an `observer`.
  *
- * @param {{relatedResources: object[]}} options `relatedResources` are those that `pullRequest` comes from.
+ * @param {object} conversation From `useConversation`.
+ * @param {{pullResources: object[]}} options `pullResources` are memoized, and join `resources`.
  */
-export function useReview({
-  repoFullName,
-  pullRequest,
-  filesResource,
-  relatedResources,
-}) {
-  const {number} = pullRequest;
-  const headSha = pullRequest.head.sha;
-  const login = useStore().session.account?.login;
+export function useReview(conversation, {pullResources, loadsThreads}) {
+  const {repoFullName, number, login} = conversation;
+  const {canComment, canReact} = conversation.permissions;
+  const filesResource = useResource(
+    createPullFilesRequest(repoFullName, number),
+  );
   const commentsResource = useResource(
-    createReviewCommentsRequest(repoFullName, number),
+    loadsThreads && createReviewCommentsRequest(repoFullName, number),
   );
   const statesResource = useResource(
-    login ? createThreadStatesRequest(repoFullName, number) : null,
+    loadsThreads && login && createThreadStatesRequest(repoFullName, number),
   );
-  const repository = useResource(createRepositoryRequest(repoFullName)).data;
-  const unsent = useReviewDrafts(repoFullName, number);
-
-  const files = filesResource.items;
-  const comments = commentsResource.items;
-  const drafts = useCommentsWhileFocused(unsent);
-  const hasAllFiles = filesResource.hasData && !filesResource.hasMore;
-  const threads = useMemo(() => groupThreads(comments), [comments]);
-  const annotations = useMemo(
-    () => createAnnotations({files, threads, drafts, headSha, hasAllFiles}),
-    [files, threads, drafts, headSha, hasAllFiles],
-  );
-  const ownResources = [filesResource, commentsResource, statesResource];
-  const resources = [...ownResources, ...relatedResources];
-  useHeadAgreement(
+  return useMemo(
+    () => ({
+      repoFullName,
+      number,
+      login,
+      canComment,
+      canReact,
+      filesResource,
+      commentsResource,
+      statesResource,
+      resources: [
+        filesResource,
+        commentsResource,
+        statesResource,
+        ...pullResources,
+      ],
+    }),
     [
-      headSha,
-      ...files.map(file => file.commitSha),
-      ...threads.map(thread => thread.position.line && thread.commitSha),
+      repoFullName,
+      number,
+      login,
+      canComment,
+      canReact,
+      filesResource,
+      commentsResource,
+      statesResource,
+      pullResources,
     ],
-    resources,
   );
-  const {canComment, canReact} = getIssuePermissions({
-    repository,
-    issue: pullRequest,
-    login,
-  });
-
-  return {
-    repoFullName,
-    number,
-    login,
-    headSha,
-    canComment,
-    canReact,
-    files,
-    annotations,
-    unsent,
-    filesResource,
-    commentsResource,
-    statesResource,
-    resources,
-  };
 }

@@ -1,4 +1,5 @@
 import {createCodeRows} from '../code/lines';
+import {groupBy} from '../collections';
 import {describeFileChange} from './changed_files';
 import {createPatchTokenizer} from './line_tokens';
 import {getPatchLines} from './patches';
@@ -44,15 +45,6 @@ function getFileRows(file) {
     ]);
   }
   return rowsByFile.get(file);
-}
-
-function groupBy(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    groups.set(key, [...(groups.get(key) ?? []), item]);
-  }
-  return groups;
 }
 
 function appendAnnotationRows(rows, annotations) {

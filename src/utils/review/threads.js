@@ -1,3 +1,4 @@
+import {groupBy} from '../collections';
 import {getPatchLines, parsePatch} from '../diff/patches';
 import {findAnchorLines, findRangeLines} from './anchors';
 
@@ -37,11 +38,10 @@ function createThread(comments) {
 
 /** @returns {Thread[]} */
 export function groupThreads(comments) {
-  const commentsByThread = new Map();
-  for (const comment of comments) {
-    const id = comment.in_reply_to_id ?? comment.id;
-    commentsByThread.set(id, [...(commentsByThread.get(id) ?? []), comment]);
-  }
+  const commentsByThread = groupBy(
+    comments,
+    comment => comment.in_reply_to_id ?? comment.id,
+  );
   return [...commentsByThread.values()].map(createThread);
 }
 

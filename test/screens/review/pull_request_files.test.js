@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {MAIN_LOGIN, TEST_TOKENS} from '../../../dev/test_logins';
+import {renderApp} from '../../support/render_app';
 import {pressControl, typeInto} from '../../support/screen_actions';
 import {setUpTestServers} from '../../support/test_servers';
 import {
@@ -47,6 +48,22 @@ describe('threads', () => {
     await screen.findByLabelText(/^reviewer,/);
 
     expect(getLineAboveThread()).toBe('Added line 3: third');
+  });
+
+  test('are requested without waiting for the pull request', async () => {
+    const path = `/repos/${REPOSITORY}/pulls/${pull.number}`;
+    servers.github.injectFault({path, fault: 'timeout'});
+
+    await renderApp(servers, {
+      route: 'PullRequest',
+      params: {repoFullName: REPOSITORY, number: pull.number, tab: 'files'},
+    });
+
+    await waitFor(() =>
+      expect(servers.github.requests.map(request => request.path)).toContain(
+        `${path}/comments`,
+      ),
+    );
   });
 
   test('offer no action when signed out', async () => {
