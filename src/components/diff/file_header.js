@@ -43,7 +43,11 @@ export default function FileHeader({
           color="text"
         />
         <View style={styles.path}>
-          <Text variant="code" weight="semibold" numberOfLines={2}>
+          <Text
+            variant="code"
+            weight="semibold"
+            numberOfLines={2}
+            style={styles.name}>
             {name}
           </Text>
           <View style={styles.facts}>
@@ -112,6 +116,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 4,
   },
   path: {flex: 1},
+  name: {fontSize: 13},
   facts: {flexDirection: 'row', gap: 8},
   viewed: {
     alignItems: 'flex-end',

@@ -14,6 +14,7 @@ import ResourceFallback from '../../components/states/resource_fallback';
 import ResourceView from '../../components/states/resource_view';
 import {DetailSkeleton} from '../../components/states/skeleton';
 import {useDraft} from '../../hooks/use_draft';
+import {useOpenInBrowser} from '../../hooks/use_open_url';
 import {useRepository} from '../../hooks/use_repository';
 import {useResource} from '../../hooks/use_resource';
 import {splitHead} from '../../utils/pulls/proposals';
@@ -90,6 +91,7 @@ const Proposal = observer(function Proposal({
   repository,
   draft,
 }) {
+  const openInBrowser = useOpenInBrowser();
   const repoFullName = repository.full_name;
   const {headRepositories, restriction, forkResource} =
     useHeadRepositories(repository);
@@ -114,7 +116,16 @@ const Proposal = observer(function Proposal({
     return forkResource.request && !forkResource.hasData ? (
       <ResourceFallback resource={forkResource} />
     ) : (
-      <EmptyState {...NO_FORK} />
+      <ScrollView>
+        <EmptyState
+          {...NO_FORK}
+          action={{
+            label: 'Fork on GitHub',
+            icon: 'link-external',
+            onPress: () => openInBrowser(`${repository.html_url}/fork`),
+          }}
+        />
+      </ScrollView>
     );
   }
 

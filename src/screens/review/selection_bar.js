@@ -1,7 +1,7 @@
 import Button from '../../components/controls/button';
 import {ActionBar} from '../../components/controls/form';
 import IconButton from '../../components/controls/icon_button';
-import {RADIUS} from '../../theme/tokens';
+import {RADIUS, TARGET_SIZE} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/use_theme';
 import {describePosition, getRangePosition} from '../../utils/review/anchors';
 import {
@@ -58,11 +58,12 @@ export default function SelectionBar({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bar: {flexDirection: 'row'},
+  bar: {flexDirection: 'row', flexWrap: 'wrap'},
   tool: {
     backgroundColor: colors.fill,
     borderRadius: RADIUS.control,
     height: 'auto',
+    minHeight: TARGET_SIZE,
   },
-  comment: {flex: 1},
+  comment: {flexGrow: 1},
 }));

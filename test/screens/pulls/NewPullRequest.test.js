@@ -117,6 +117,16 @@ test.each([
   expect(screen.queryByText('Create pull request')).toBeNull();
 });
 
+test('a reader without a fork can open GitHub’s page for making one', async () => {
+  const {services} = await openForm({repoFullName: 'contoso/ledgerline'});
+
+  await pressControl('Fork on GitHub');
+
+  expect(services.browser.openUrl).toHaveBeenCalledWith(
+    expect.stringMatching(/\/contoso\/ledgerline\/fork$/),
+  );
+});
+
 test('a failure keeps the form usable when the template cannot load either', async () => {
   servers.github.injectFault({
     path: /contents/,
