@@ -103,9 +103,10 @@ const ACTIONS = [
     route: 'PullRequest',
     number: 482,
     tab: 'files',
+    arrange: removeEarlierThreads,
     taps: ['Apply suggestion'],
     request: {method: 'PUT'},
-    staleLabel: 'Apply suggestion',
+    staleLabel: 'Resolve',
   },
   {
     title: 'Resolve',
