@@ -33,7 +33,7 @@ async def parse_language(
 ) -> str:
     # Form decoding reads an unescaped "C++" as "C" and two spaces, which is another language.
     literal_query = parse_qs(request.scope["query_string"].decode("latin-1").replace("+", "%2B"))
-    if literal_query.get("language", [""])[-1].lower() == "c++":
+    if literal_query.get("language", [""])[-1].strip().lower() == "c++":
         return "C++"
     return " ".join(language.split())
 

@@ -52,6 +52,7 @@ def test_items_are_in_rank_order(client, session):
         ("c%23", "C#"),
         ("C%2B%2B", "C++"),
         ("c++", "C++"),
+        ("%20c++%20", "C++"),
         ("+jupyter++NOTEBOOK%0D%0A", "Jupyter Notebook"),
     ],
 )
