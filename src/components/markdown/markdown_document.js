@@ -12,7 +12,6 @@ import {useAnchorScroll} from './use_anchor_scroll';
 import {useDocumentRows, useFolds} from './use_document_rows';
 
 const STAGES = {stepSize: 5, stepCount: 4};
-const LIST_OVERRIDES = {initialDrawBatchSize: STAGES.stepSize};
 
 function getRowKey(row) {
   return String(row.id);
@@ -33,18 +32,20 @@ function renderRow({item, index}) {
 }
 
 /**
- * A virtualized README or Markdown file. Other props go to the FlashList.
+ * A virtualized README, Markdown file or release note. Other props go to the FlashList.
  *
  * @param {object} props
  * @param {string} [props.source] Markdown.
  * @param {string} [props.html] GitHub's HTML, for a file in another format.
  * @param {{repoFullName: string, ref?: string, path?: string}} props.context
+ * @param {boolean} [props.isComment] Applies a comment's line breaks and references.
  * @param {string} [props.anchor] The fragment to scroll to.
  */
 export default function MarkdownDocument({
   source,
   html,
   context,
+  isComment,
   header,
   footer,
   anchor,
@@ -52,7 +53,7 @@ export default function MarkdownDocument({
 }) {
   const listRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const parsedDocument = useDocumentRows({source, html, context});
+  const parsedDocument = useDocumentRows({source, html, context, isComment});
   const {rows, isComplete} = parsedDocument;
   const folds = useFolds();
   const visibleRows = useMemo(
@@ -94,7 +95,6 @@ export default function MarkdownDocument({
             )
           }
           keyExtractor={getRowKey}
-          overrideProps={LIST_OVERRIDES}
           contentContainerStyle={styles.content}
           onLoad={() => setIsLoaded(true)}
           {...listProps}
