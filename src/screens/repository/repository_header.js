@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Avatar from '../../components/avatar';
 import Button from '../../components/controls/button';
 import Touchable from '../../components/controls/touchable';
 import StarButton from '../../components/star_button';
+import StarReason from '../../components/star_reason';
 import Tag from '../../components/tag';
 import Text from '../../components/text';
 import {useStore} from '../../hooks/use_store';
 import {useSummaryIndex} from '../../hooks/use_summary_index';
-import {GUTTER, RADIUS} from '../../theme/tokens';
-import {createThemedStyles} from '../../theme/use_theme';
+import {GUTTER} from '../../theme/tokens';
 import LanguageBar from './language_bar';
 import RepositoryFacts from './repository_facts';
 import RepositoryLinks from './repository_links';
@@ -28,7 +28,6 @@ function listMarks(repository) {
 }
 
 function RepositoryHeader({repository, bytesByLanguage}) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const {stars} = useStore();
   const {id: repoId, full_name: repoFullName, owner} = repository;
@@ -60,11 +59,7 @@ function RepositoryHeader({repository, bytesByLanguage}) {
       {Boolean(repository.description) && (
         <Text selectable>{repository.description}</Text>
       )}
-      {Boolean(reason) && (
-        <View style={styles.note}>
-          <Text variant="summary">{reason}</Text>
-        </View>
-      )}
+      <StarReason reason={reason} />
       <RepositoryFacts repository={repository} />
       {bytesByLanguage && <LanguageBar bytesByLanguage={bytesByLanguage} />}
       <RepositoryLinks repository={repository} />
@@ -90,7 +85,7 @@ function RepositoryHeader({repository, bytesByLanguage}) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   header: {gap: 12, paddingHorizontal: GUTTER, paddingVertical: 16},
   identity: {
     alignItems: 'center',
@@ -106,14 +101,8 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: '100%',
   },
   names: {flexShrink: 1},
-  note: {
-    backgroundColor: colors.note,
-    borderRadius: RADIUS.control,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-  },
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   action: {flexGrow: 1},
-}));
+});
 
 export default observer(RepositoryHeader);
