@@ -152,7 +152,13 @@ function StarSheet({isOpen, onClose, repository, addsStar, onStarred}) {
 }
 
 const styles = StyleSheet.create({
-  chips: {columnGap: 8, flexDirection: 'row', flexWrap: 'wrap', marginTop: 2},
+  chips: {
+    columnGap: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: 2,
+    rowGap: 4,
+  },
   actions: {flexDirection: 'row', gap: 8},
   save: {flex: 1},
 });

@@ -67,17 +67,21 @@ const Offer = observer(function Offer({title}) {
   const footer = (
     <>
       <OutcomeNotice outcome={outcome ?? getPersistentOutcome(pro)} />
-      <Button
-        variant="primary"
-        label={
-          product
-            ? `Subscribe for ${product.price} a ${product.period}`
-            : 'Subscribe'
-        }
-        isPending={purchasing.isPending}
-        isDisabled={!product || restoring.isPending}
-        onPress={purchasing.run}
-      />
+      {hasFailed ? (
+        <Button variant="primary" label="Retry" onPress={retryStore} />
+      ) : (
+        <Button
+          variant="primary"
+          label={
+            product
+              ? `Subscribe for ${product.price} a ${product.period}`
+              : 'Subscribe'
+          }
+          isPending={purchasing.isPending}
+          isDisabled={!product || restoring.isPending}
+          onPress={purchasing.run}
+        />
+      )}
     </>
   );
   return (
@@ -96,7 +100,6 @@ const Offer = observer(function Offer({title}) {
           isCompact
           title="Prices are not available"
           message={`Could not load the plans from ${storeName}. Check your connection.`}
-          action={{label: 'Retry', onPress: retryStore}}
         />
       )}
       <View>
