@@ -8,8 +8,6 @@ import {
 } from '../../api/feed';
 import Button from '../../components/controls/button';
 import Divider from '../../components/divider';
-import ScreenHeader from '../../components/header/screen_header';
-import SearchButton from '../../components/header/search_button';
 import SectionTitle from '../../components/section_title';
 import EmptyState from '../../components/states/empty_state';
 import ErrorState from '../../components/states/error_state';
@@ -122,9 +120,6 @@ function Discover({navigation}) {
 
   return (
     <>
-      <ScreenHeader>
-        <SearchButton />
-      </ScreenHeader>
       <ResourceBanner resource={staleResource ?? brief} />
       <ScrollView refreshControl={refreshControl}>
         {hasOnlyErrors ? (

@@ -1,7 +1,10 @@
+import SearchButton from '../../components/header/search_button';
+
 export default [
   {
     name: 'Discover',
     title: 'Discover',
+    headerRight: () => <SearchButton />,
     getComponent: () => require('./Discover').default,
   },
   {

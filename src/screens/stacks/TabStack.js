@@ -22,11 +22,11 @@ export default function TabStack({initialRouteName}) {
         headerTitleAlign: 'center',
         headerTitleStyle: styles.title,
       }}>
-      {ROUTES.map(({name, title, getComponent}) => (
+      {ROUTES.map(({name, title, headerRight, getComponent}) => (
         <Stack.Screen
           key={name}
           name={name}
-          options={{title}}
+          options={{title, headerRight}}
           getComponent={getComponent}
         />
       ))}

@@ -17,9 +17,10 @@ import trendingRoutes from '../trending/routes';
 
 /**
  * Every screen. Each tab's stack holds all of them, so any screen can open any other.
- * `getComponent` defers loading a screen's code until it is opened.
+ * `getComponent` defers loading a screen's code until it is opened. `headerRight` is for
+ * a button that needs none of the screen's state; the others go in a ScreenHeader.
  *
- * @type {{name: string, title: string, getComponent: Function, hidesTabBar?: boolean}[]}
+ * @type {{name: string, title: string, getComponent: Function, headerRight?: Function, hidesTabBar?: boolean}[]}
  */
 export const ROUTES = [
   ...trendingRoutes,

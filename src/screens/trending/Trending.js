@@ -1,32 +1,13 @@
-import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useCallback, useEffect} from 'react';
-import {StyleSheet} from 'react-native';
 import {createTrendingRequest} from '../../api/feed';
-import TrendingRow from '../../components/cells/trending_row';
-import ScreenHeader from '../../components/header/screen_header';
-import SearchButton from '../../components/header/search_button';
-import ResourceList from '../../components/states/resource_list';
-import Text from '../../components/text';
+import EmptyState from '../../components/states/empty_state';
+import ResourceView from '../../components/states/resource_view';
+import {RowsSkeleton} from '../../components/states/skeleton';
 import {useResource} from '../../hooks/use_resource';
 import {useStore} from '../../hooks/use_store';
-import {GUTTER} from '../../theme/tokens';
-import {formatTimeAgo} from '../../utils/dates';
 import {getGainLabel} from './periods';
 import TrendingFilters from './trending_filters';
-
-function ListStatus({list, unseenCount}) {
-  const parts = [
-    `Updated ${formatTimeAgo(list.updatedAt)}`,
-    unseenCount > 0 && `${unseenCount} new since your last visit`,
-    list.rankingSource === 'computed' && 'Ranked by Starwake from stars gained',
-  ];
-  return (
-    <Text variant="meta" color="muted" style={styles.status}>
-      {parts.filter(Boolean).join(' · ')}
-    </Text>
-  );
-}
+import TrendingRows from './trending_rows';
 
 function getEmptyState(settings, resource) {
   const language = settings.trendingLanguage;
@@ -51,56 +32,28 @@ function getEmptyState(settings, resource) {
   };
 }
 
-function Trending({navigation}) {
-  const {settings, trendingVisits} = useStore();
-  const isFocused = useIsFocused();
+function Trending() {
+  const {settings} = useStore();
   const {trendingPeriod: period, trendingLanguage: language} = settings;
   const resource = useResource(createTrendingRequest({period, language}));
-  const list = resource.data;
-  const unseenItems = list ? trendingVisits.getUnseenItems(list) : [];
-
-  useEffect(() => {
-    if (isFocused && list?.items.length > 0) {
-      trendingVisits.recordView(list);
-    }
-  }, [trendingVisits, list, isFocused]);
-
-  const openInsight = useCallback(
-    item => navigation.push('Insight', {repoFullName: item.repoFullName, item}),
-    [navigation],
-  );
-
   return (
     <>
-      <ScreenHeader>
-        <SearchButton />
-      </ScreenHeader>
-      <TrendingFilters availableLanguages={list?.availableLanguages} />
-      <ResourceList
+      <TrendingFilters availableLanguages={resource.data?.availableLanguages} />
+      <ResourceView
         key={resource.request.key}
         resource={resource}
-        header={
-          list?.updatedAt && (
-            <ListStatus list={list} unseenCount={unseenItems.length} />
-          )
-        }
-        empty={getEmptyState(settings, resource)}
-        keyExtractor={item => item.repoFullName}
-        renderItem={({item}) => (
-          <TrendingRow
-            item={item}
-            gainLabel={getGainLabel(period)}
-            isUnseen={unseenItems.includes(item)}
-            onPress={openInsight}
-          />
+        skeleton={<RowsSkeleton />}>
+        {list => (
+          <>
+            <TrendingRows list={list} />
+            {list.items.length === 0 && (
+              <EmptyState {...getEmptyState(settings, resource)} />
+            )}
+          </>
         )}
-      />
+      </ResourceView>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  status: {paddingHorizontal: GUTTER, paddingTop: 6},
-});
 
 export default observer(Trending);

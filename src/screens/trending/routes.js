@@ -1,7 +1,10 @@
+import SearchButton from '../../components/header/search_button';
+
 export default [
   {
     name: 'Trending',
     title: 'Trending',
+    headerRight: () => <SearchButton />,
     getComponent: () => require('./Trending').default,
   },
   {
