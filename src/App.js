@@ -8,15 +8,26 @@ import {useEffect, useState} from 'react';
 import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import EmptyState from './components/states/empty_state';
 import MessageHost from './components/states/message_host';
 import {StoreContext, useStore} from './hooks/use_store';
+import InboxPoller from './screens/inbox/inbox_poller';
 import TabNavigator from './screens/stacks/TabNavigator';
 import {useExternalNavigation} from './screens/stacks/use_external_navigation';
 import {createRootStore} from './stores/Root';
 import {THEMES} from './theme/themes';
 import {ThemeContext} from './theme/use_theme';
+
+/** Does not wait for an effect, so that the device reads its storage while the navigators render. */
+function startRootStore(environment) {
+  const store = createRootStore(environment);
+  store.start();
+  return store;
+}
 
 function Navigation({theme, onReady}) {
   const store = useStore();
@@ -26,7 +37,7 @@ function Navigation({theme, onReady}) {
   useEffect(
     () =>
       when(
-        () => store.isHydrated,
+        () => store.isReady,
         () => onReady?.({store, navigation}),
       ),
     [store, navigation, onReady],
@@ -36,6 +47,7 @@ function Navigation({theme, onReady}) {
     <NavigationContainer ref={navigation} theme={theme.navigation}>
       <TabNavigator />
       <MessageHost />
+      <InboxPoller />
     </NavigationContainer>
   );
 }
@@ -47,16 +59,12 @@ function Navigation({theme, onReady}) {
  * @param {(app: {store: object, navigation: object}) => void} [props.onReady]
  */
 function App({services, config, onReady}) {
-  const [store] = useState(() => createRootStore({services, config}));
+  const [store] = useState(() => startRootStore({services, config}));
   const themeSetting = store.settings.theme;
   const systemScheme = useColorScheme();
   const theme =
     THEMES[themeSetting === 'system' ? systemScheme : themeSetting] ??
     THEMES.light;
-
-  useEffect(() => {
-    store.start();
-  }, [store]);
 
   useEffect(() => {
     services.appearance.setTheme(themeSetting);
@@ -65,23 +73,22 @@ function App({services, config, onReady}) {
   const background = {backgroundColor: theme.colors.background};
   return (
     <GestureHandlerRootView style={[styles.root, background]}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StoreContext value={store}>
           <ThemeContext value={theme}>
             <PaperProvider theme={theme.paper}>
               <StatusBar
                 barStyle={theme.isDark ? 'light-content' : 'dark-content'}
               />
-              {store.status === 'open' && (
-                <Navigation theme={theme} onReady={onReady} />
-              )}
-              {store.status === 'failed' && (
+              {store.hasFailed ? (
                 <EmptyState
                   icon="database"
                   title="Your saved data could not be opened"
                   message="Nothing was changed. Unlock the device, free some storage and try again."
                   action={{label: 'Try again', onPress: store.start}}
                 />
+              ) : (
+                <Navigation theme={theme} onReady={onReady} />
               )}
             </PaperProvider>
           </ThemeContext>

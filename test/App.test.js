@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {TEST_TOKENS} from '../dev/test_logins';
 import {createTestStore} from './support/create_test_store';
 import {buildTrending} from './support/feed_fixtures';
-import {launchApp} from './support/render_app';
+import {launchApp, renderApp} from './support/render_app';
 import {pressControl} from './support/screen_actions';
 import {setUpTestServers} from './support/test_servers';
 
@@ -33,6 +33,19 @@ beforeEach(async () => {
     {reason: REASON, groupId: null},
   );
   services = store.services;
+});
+
+test('a cached Trending list waits for neither the feed nor a listing of the cache', async () => {
+  const {store} = await renderApp(servers, {services});
+  await screen.findByLabelText(/^Rank 1,/);
+  await store.api.cache.trim();
+  screen.unmount();
+  servers.feed.setHandler('/trending', () => {});
+  services.cacheFiles.list = () => new Promise(() => {});
+
+  launchApp(servers, {services});
+
+  expect(await screen.findByLabelText(/^Rank 1,/)).toBeOnTheScreen();
 });
 
 describe('while the notes are being read', () => {

@@ -22,6 +22,16 @@ function hydrateAll(stores) {
   return Promise.all(stores.map(store => store.hydrate()));
 }
 
+/** Puts the list in memory, so that Trending's first render has it and skips its skeleton. */
+function readCachedTrendingList({api, settings}) {
+  return api.loader.readEntry(
+    createTrendingRequest({
+      period: settings.trendingPeriod,
+      language: settings.trendingLanguage,
+    }),
+  );
+}
+
 const Root = types
   .model('Root', {
     connection: types.optional(Connection, {}),
@@ -43,10 +53,21 @@ const Root = types
     services: getEnv(self).services,
     config: getEnv(self).config,
     api: null,
-    /** @type {'starting' | 'open' | 'failed'} */
+    /** @type {'starting' | 'trendingReady' | 'ready' | 'failed'} */
     status: 'starting',
-    /** True once every store has read its records. Until then only Trending may render. */
-    isHydrated: false,
+  }))
+  .views(self => ({
+    get isReady() {
+      return self.status === 'ready';
+    },
+
+    get isTrendingReady() {
+      return self.status === 'trendingReady' || self.isReady;
+    },
+
+    get hasFailed() {
+      return self.status === 'failed';
+    },
   }))
   .actions(self => ({
     afterCreate() {
@@ -69,23 +90,15 @@ const Root = types
     start: flow(function* () {
       self.status = 'starting';
       try {
-        yield hydrateAll([
-          self.inbox,
-          self.session,
-          self.settings,
-          self.trendingVisits,
+        yield Promise.all([
+          hydrateAll([self.session, self.trendingVisits]),
+          self.settings.hydrate().then(() => readCachedTrendingList(self)),
         ]);
-        // Read into memory now, so that the first render has the list and skips its skeleton.
-        yield self.api.loader.readEntry(
-          createTrendingRequest({
-            period: self.settings.trendingPeriod,
-            language: self.settings.trendingLanguage,
-          }),
-        );
-        self.status = 'open';
+        self.status = 'trendingReady';
         yield hydrateAll([
           self.deepDives,
           self.drafts,
+          self.inbox,
           self.pro,
           self.recentSearches,
           self.reminder,
@@ -93,7 +106,7 @@ const Root = types
           self.viewedFiles,
           self.watchlist,
         ]);
-        self.isHydrated = true;
+        self.status = 'ready';
       } catch {
         self.status = 'failed';
       }

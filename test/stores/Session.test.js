@@ -303,7 +303,7 @@ describe('a keychain failure', () => {
 
     store = await createTestStore(servers, {services});
 
-    expect(store.status).toBe('open');
+    expect(store.status).toBe('ready');
     expect(store.messages.toast.text).toMatch(/could not be read/);
   });
 

@@ -7,7 +7,6 @@ import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon from '../../components/icon';
-import {useInboxPolling} from '../../hooks/use_inbox_polling';
 import {useStore} from '../../hooks/use_store';
 import {useTheme} from '../../theme/use_theme';
 import {shouldHideTabBar} from './routes';
@@ -52,7 +51,6 @@ function TabNavigator() {
   const {inbox} = useStore();
   const insets = useSafeAreaInsets();
   const isTabBarHidden = useIsTabBarHidden();
-  useInboxPolling();
   useAccountScreenRemoval();
   return (
     <Tab.Navigator

@@ -3,7 +3,6 @@ import {observer} from 'mobx-react-lite';
 import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ErrorBoundary from '../../components/states/error_boundary';
-import {RowsSkeleton} from '../../components/states/skeleton';
 import {useStore} from '../../hooks/use_store';
 import {shouldHideTabBar} from './routes';
 
@@ -15,7 +14,8 @@ function ScreenFrame({route, children}) {
   const store = useStore();
   const {left, right, bottom} = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
-  const canRender = route.name === 'Trending' || store.isHydrated;
+  const canRender =
+    route.name === 'Trending' ? store.isTrendingReady : store.isReady;
   const margins = {
     marginLeft: left,
     marginRight: right,
@@ -26,7 +26,7 @@ function ScreenFrame({route, children}) {
       behavior="padding"
       keyboardVerticalOffset={headerHeight}
       style={[styles.frame, margins]}>
-      <ErrorBoundary>{canRender ? children : <RowsSkeleton />}</ErrorBoundary>
+      <ErrorBoundary>{canRender && children}</ErrorBoundary>
     </KeyboardAvoidingView>
   );
 }

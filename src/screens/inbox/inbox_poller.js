@@ -1,10 +1,11 @@
+import {observer} from 'mobx-react-lite';
 import {useEffect, useLayoutEffect} from 'react';
 import {AppState} from 'react-native';
-import {useStore} from './use_store';
+import {useStore} from '../../hooks/use_store';
 
-/** Keeps the unread notifications current while the app is open. The calling component must be an `observer`. */
-export function useInboxPolling() {
-  const {inbox, session, connection} = useStore();
+/** Keeps the unread notifications current while the app is open. Draws nothing. */
+function InboxPoller() {
+  const {inbox, session, connection, isReady} = useStore();
   const {account} = session;
   const {resumeCount} = connection;
 
@@ -14,6 +15,9 @@ export function useInboxPolling() {
   }, [inbox, account]);
 
   useEffect(() => {
+    if (!isReady) {
+      return undefined;
+    }
     let timer;
     let isStopped = !inbox.isAvailable;
     async function pollRepeatedly() {
@@ -29,5 +33,9 @@ export function useInboxPolling() {
       isStopped = true;
       clearTimeout(timer);
     };
-  }, [inbox, account, resumeCount]);
+  }, [inbox, account, resumeCount, isReady]);
+
+  return null;
 }
+
+export default observer(InboxPoller);
