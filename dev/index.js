@@ -34,7 +34,7 @@ async function exposeApp({store, navigation}) {
 }
 
 AppRegistry.registerComponent('Starwake', () => App);
-performance.mark('starwake-first-render');
+performance.mark('run-application');
 AppRegistry.runApplication('Starwake', {
   rootTag: document.getElementById('root'),
   initialProps: {services, config: window.STARWAKE_CONFIG, onReady: exposeApp},
