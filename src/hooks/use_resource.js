@@ -11,7 +11,7 @@ const RATE_LIMIT_MARGIN_MS = 1000;
  * a write, on reconnection, on return to the app and when a rate limit resets, and
  * cancels it on leave. The calling component must be an `observer`.
  */
-export function useRevalidation(resource) {
+function useRevalidation(resource) {
   const {connection} = useStore();
   const isFocused = useIsFocused();
   const revision = connection.getRevision(resource.request?.source);

@@ -102,7 +102,6 @@ function createThreadNode(context, thread) {
 
 module.exports = {
   canResolve,
-  createReviewCommentNode,
   createReviewNode,
   createThreadNode,
 };

@@ -173,7 +173,6 @@ module.exports = {
   checkSubmission,
   deletePendingReview,
   deleteReviewComment,
-  findPendingReview,
   listReviewComments,
   refuseSecondPendingReview,
   submitReview,

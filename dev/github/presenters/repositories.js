@@ -130,6 +130,5 @@ module.exports = {
   pickLegacyFields,
   presentFullRepository,
   presentMinimalRepository,
-  presentPermissions,
   presentRepository,
 };

@@ -199,4 +199,4 @@ function createPagefoldHistory(state, repository) {
   });
 }
 
-module.exports = {CAPPED_CONVERT, createPagefoldHistory};
+module.exports = {createPagefoldHistory};

@@ -14,7 +14,7 @@ import {
 const WORKFLOW_DIRECTORY = '.github/workflows/';
 
 /** The file on the branch is no longer the one that the change was based on. */
-export class StaleFileError extends ApiError {
+class StaleFileError extends ApiError {
   constructor(path) {
     super('conflict', {message: `${path} has changed on GitHub`});
     this.isStaleFile = true;
