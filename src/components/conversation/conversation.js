@@ -2,10 +2,8 @@ import {observer} from 'mobx-react-lite';
 import {Fragment, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStagedItems} from '../../hooks/use_staged_items';
-import {useStore} from '../../hooks/use_store';
 import {buildTimelineItems} from '../../utils/timeline_items';
 import GroupHeader from '../cells/group_header';
-import ResourceBanner from '../states/resource_banner';
 import ResourceList from '../states/resource_list';
 import {RowsSkeleton} from '../states/skeleton';
 import ConversationComment from './conversation_comment';
@@ -26,7 +24,7 @@ const EMPTY_STATE = {isCompact: true, title: 'No comments yet'};
  * @param {object} props.conversation From `useConversation`, with its `issue` loaded.
  * @param {*} [props.header] Drawn above the description.
  * @param {Array} [props.summary] Keyed sections, drawn between the description and the timeline.
- * @param {object[]} [props.relatedResources] Also reloaded by pull to refresh.
+ * @param {object[]} [props.relatedResources] Share the banner and pull to refresh.
  */
 function Conversation({
   conversation,
@@ -34,7 +32,6 @@ function Conversation({
   summary = [],
   relatedResources = [],
 }) {
-  const {connection} = useStore();
   const {repoFullName, issue, issueResource, timeline, markdownContext} =
     conversation;
   const events = timeline.items;
@@ -73,36 +70,30 @@ function Conversation({
     );
   }
 
-  // The list has a banner of its own for the timeline's error and for being offline.
-  const isOnlyIssueStale =
-    issueResource.error && !timeline.error && connection.isOnline;
   return (
-    <>
-      {isOnlyIssueStale && <ResourceBanner resource={issueResource} />}
-      <ResourceList
-        resource={timeline}
-        items={items}
-        listRef={listRef}
-        onLoad={onLoad}
-        relatedResources={[
-          issueResource,
-          conversation.repositoryResource,
-          conversation.reactions,
-          ...relatedResources,
-        ]}
-        data={hasAllSections ? items : NO_ITEMS}
-        header={<View style={styles.header}>{shownSections}</View>}
-        footer={<View style={styles.footer} />}
-        drawDistance={DRAW_DISTANCE}
-        overrideProps={FIRST_DRAW}
-        empty={hasAllSections ? EMPTY_STATE : null}
-        skeleton={hasAllSections ? <RowsSkeleton rowCount={2} /> : null}
-        ItemSeparatorComponent={null}
-        keyExtractor={item => item.key}
-        getItemType={item => item.type}
-        renderItem={renderItem}
-      />
-    </>
+    <ResourceList
+      resource={timeline}
+      items={items}
+      listRef={listRef}
+      onLoad={onLoad}
+      relatedResources={[
+        issueResource,
+        conversation.repositoryResource,
+        conversation.reactions,
+        ...relatedResources,
+      ]}
+      data={hasAllSections ? items : NO_ITEMS}
+      header={<View style={styles.header}>{shownSections}</View>}
+      footer={<View style={styles.footer} />}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
+      empty={hasAllSections ? EMPTY_STATE : null}
+      skeleton={hasAllSections ? <RowsSkeleton rowCount={2} /> : null}
+      ItemSeparatorComponent={null}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      renderItem={renderItem}
+    />
   );
 }
 

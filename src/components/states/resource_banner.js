@@ -5,12 +5,19 @@ import {useStore} from '../../hooks/use_store';
 import {describeStaleData} from '../../utils/error_descriptions';
 import Banner from './banner';
 
-/** Says why the data of `resource` is not current. Draws nothing when it is. */
-function ResourceBanner({resource}) {
+/** Of the resources that have data, returns the first that failed to reload, or else the first. */
+function findReportedResource(resources) {
+  const shownResources = resources.filter(resource => resource.hasData);
+  return shownResources.find(resource => resource.error) ?? shownResources[0];
+}
+
+/** Says why the data of `resource` or of `relatedResources` is not current. Draws nothing when it is. */
+function ResourceBanner({resource: mainResource, relatedResources = []}) {
   const {connection} = useStore();
-  const error = connection.isOnline ? resource.error : new ApiError('offline');
+  const resource = findReportedResource([mainResource, ...relatedResources]);
+  const error = connection.isOnline ? resource?.error : new ApiError('offline');
   const action = useErrorAction(error);
-  if (!resource.hasData) {
+  if (!resource) {
     return null;
   }
   if (error) {

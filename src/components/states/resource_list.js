@@ -40,7 +40,7 @@ const PagingFooter = observer(function PagingFooter({resource}) {
  * @param {object} props
  * @param {Array} [props.items] Rows derived from the resource. Default: `resource.items`.
  * @param {object} props.empty The props of the EmptyState.
- * @param {object[]} [props.relatedResources] Also reloaded by pull to refresh.
+ * @param {object[]} [props.relatedResources] Share the banner and pull to refresh.
  */
 function ResourceList({
   resource,
@@ -81,7 +81,7 @@ function ResourceList({
 
   return (
     <>
-      <ResourceBanner resource={resource} />
+      <ResourceBanner resource={resource} relatedResources={relatedResources} />
       <FlashList
         ref={listRef}
         data={items}

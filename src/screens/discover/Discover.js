@@ -105,7 +105,6 @@ function Discover({navigation}) {
   const {resource: summaries, entries} = useWatchEntries();
   const resources = [brief, summaries, languages, picks];
   const refreshControl = useRefreshControl(...resources);
-  const staleResource = resources.find(each => each.hasData && each.error);
   const hasOnlyErrors = [brief, languages, picks].every(
     each => !each.hasData && each.error,
   );
@@ -120,7 +119,7 @@ function Discover({navigation}) {
 
   return (
     <>
-      <ResourceBanner resource={staleResource ?? brief} />
+      <ResourceBanner resource={brief} relatedResources={resources} />
       <ScrollView refreshControl={refreshControl}>
         {hasOnlyErrors ? (
           <>

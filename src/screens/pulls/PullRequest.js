@@ -4,10 +4,8 @@ import {ScrollView} from 'react-native';
 import ScreenHeader from '../../components/header/screen_header';
 import Banner from '../../components/states/banner';
 import ErrorState from '../../components/states/error_state';
-import ResourceBanner from '../../components/states/resource_banner';
 import {DetailSkeleton} from '../../components/states/skeleton';
 import {useConversation} from '../../hooks/use_conversation';
-import {useStore} from '../../hooks/use_store';
 import {getPullPermissions} from '../../utils/pulls/permissions';
 import PullRequestFiles from '../review/pull_request_files';
 import {useReview} from '../review/use_review';
@@ -30,20 +28,12 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
 }) {
   const {pullRequest, pullResource} = pull;
   const {filesResource} = review;
-  const {connection} = useStore();
   const headSha = pullRequest.head.sha;
   const permissions = getPullPermissions({...conversation, pullRequest});
 
   useHeadRevalidation(filesResource, headSha);
 
   const hasNewCommits = permissions.canReview && seenHeadSha !== headSha;
-  // A failure that is not limited to this request is reported by the tab's own banner.
-  const {issueResource} = conversation;
-  const showsOwnBanner =
-    pullResource.error &&
-    connection.isOnline &&
-    !issueResource.isFetching &&
-    !issueResource.error;
 
   // The Files tab draws it itself, to swap it for the bar of a line selection.
   const actionBar = (
@@ -103,7 +93,6 @@ const LoadedPullRequest = observer(function LoadedPullRequest({
           }}
         />
       )}
-      {showsOwnBanner && <ResourceBanner resource={pullResource} />}
       {renderTab()}
       {tab !== 'files' && actionBar}
     </>

@@ -59,7 +59,6 @@ function ReadmeTab({location, repository, readme, languages, anchor}) {
   const isHeaderComplete = languages.hasData || languages.error;
   const context = {...location, path: file?.path};
   const refreshControl = useRefreshControl(repository, readme, html);
-  const staleResource = [readme, html].find(each => each.hasData && each.error);
 
   function renderFallback() {
     return file === null ? (
@@ -103,7 +102,7 @@ function ReadmeTab({location, repository, readme, languages, anchor}) {
   // One list draws every state, so that the header and its open sheet outlive a load.
   return (
     <>
-      <ResourceBanner resource={staleResource ?? repository} />
+      <ResourceBanner resource={repository} relatedResources={[readme, html]} />
       <MarkdownDocument
         {...(content || {source: ''})}
         context={context}

@@ -24,14 +24,16 @@ import {useReviewDrafts} from './use_review_drafts';
 
 const ReviewBanner = observer(function ReviewBanner({review}) {
   const {connection} = useStore();
-  const {filesResource, commentsResource, statesResource} = review;
+  const {filesResource, commentsResource, statesResource, resources} = review;
   const failedResource = [commentsResource, statesResource].find(
     resource => resource.error,
   );
   const areFilesCurrent =
     connection.isOnline && filesResource.hasData && !filesResource.error;
   if (!failedResource || !areFilesCurrent) {
-    return <ResourceBanner resource={filesResource} />;
+    return (
+      <ResourceBanner resource={filesResource} relatedResources={resources} />
+    );
   }
   return (
     <Banner

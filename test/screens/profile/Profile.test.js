@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {MAIN_LOGIN, TEST_TOKENS} from '../../../dev/test_logins';
 import {renderApp} from '../../support/render_app';
 import {setUpTestServers} from '../../support/test_servers';
@@ -53,4 +53,14 @@ test('an unknown account is reported as not found', async () => {
   await renderUser('nobody-here');
 
   expect(await screen.findByText('Not found')).toBeOnTheScreen();
+});
+
+test('offline, a profile whose repositories never loaded says how old it is', async () => {
+  servers.github.injectFault({path: '/orgs/acme/repos', fault: 'server_error'});
+  const {services} = await renderUser('acme');
+  await screen.findByText('GitHub is unavailable');
+
+  await act(async () => services.network.setOnline(false));
+
+  expect(screen.getByText(/^Offline · updated/)).toBeOnTheScreen();
 });
