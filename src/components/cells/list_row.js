@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
   },
   // A value that would leave less than this, as with large text, moves below.
-  text: {flexBasis: '55%', flexGrow: 1},
+  text: {flexGrow: 1, width: '55%'},
   value: {maxWidth: '100%'},
 });

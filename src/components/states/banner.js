@@ -35,5 +35,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: 12,
   },
   // An action that would leave less than this, as with large text, moves below.
-  text: {flexBasis: '50%', flexGrow: 1, paddingVertical: 8},
+  text: {flexGrow: 1, paddingVertical: 8, width: '50%'},
 }));
