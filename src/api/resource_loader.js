@@ -163,10 +163,6 @@ export class ResourceLoader {
       return {body, fetchedAt: Date.now()};
     }
     const cachedEntry = await this.#cache.read(address);
-    if (cachedEntry) {
-      // Ends the task, so that the cached body is drawn before the request is prepared.
-      await new Promise(resolve => setTimeout(resolve));
-    }
     const response = await this.#clients[request.source].send({
       ...request,
       headers: request.body ? {} : getValidatorHeaders(cachedEntry),

@@ -127,6 +127,10 @@ const Resource = types
       }
       try {
         yield* appendCachedPages(pageCount, signal);
+        if (self.hasData) {
+          // Ends the task, so that the cached pages are drawn before a request is prepared.
+          yield new Promise(resolve => setTimeout(resolve));
+        }
         // A negative age means that the device's clock was set back.
         const ageMs = Date.now() - self.updatedAt;
         const isFresh = !self.error && ageMs >= 0 && ageMs < maxAgeMs;
