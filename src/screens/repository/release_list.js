@@ -33,7 +33,10 @@ function ReleaseList({repoFullName}) {
   async function openRelease(release) {
     const entry = {body: release, fetchedAt: releases.updatedAt};
     await cacheListedRelease(api, repoFullName, entry);
-    navigation.push('Release', {repoFullName, releaseId: release.id});
+    // A second tap may have arrived during the cache's read.
+    if (navigation.isFocused()) {
+      navigation.push('Release', {repoFullName, releaseId: release.id});
+    }
   }
 
   return (
