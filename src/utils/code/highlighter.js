@@ -134,11 +134,6 @@ export function* generateLineTokens(lines, language) {
   }
 }
 
-/** Returns the tokens of every line at once. For long input, use `useLineTokens`. */
-export function highlightLines(lines, language) {
-  return [...generateLineTokens(lines, language)];
-}
-
 /** Returns a function that gives the tokens of the line at an index, highlighting only up to it. */
 export function createLineHighlighter(lines, language) {
   const iterator = generateLineTokens(lines, language);

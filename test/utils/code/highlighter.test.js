@@ -1,13 +1,16 @@
 import fc from 'fast-check';
 import {
   createLineHighlighter,
-  highlightLines,
+  generateLineTokens,
 } from '../../../src/utils/code/highlighter';
 import {
   getLanguageForPath,
   LANGUAGE_NAMES,
 } from '../../../src/utils/code/languages';
 
+const highlightLines = (lines, language) => [
+  ...generateLineTokens(lines, language),
+];
 const joinText = tokens => tokens.map(token => token.text).join('');
 const repeatLine = (line, count) => Array(count).fill(line);
 
