@@ -16,8 +16,8 @@ import EmptyState from './components/states/empty_state';
 import MessageHost from './components/states/message_host';
 import {StoreContext, useStore} from './hooks/use_store';
 import InboxPoller from './screens/inbox/inbox_poller';
+import ExternalNavigation from './screens/stacks/external_navigation';
 import TabNavigator from './screens/stacks/TabNavigator';
-import {useExternalNavigation} from './screens/stacks/use_external_navigation';
 import {createRootStore} from './stores/Root';
 import {THEMES} from './theme/themes';
 import {ThemeContext} from './theme/use_theme';
@@ -32,7 +32,6 @@ function startRootStore(environment) {
 function Navigation({theme, onReady}) {
   const store = useStore();
   const navigation = useNavigationContainerRef();
-  useExternalNavigation(navigation);
 
   useEffect(
     () =>
@@ -48,6 +47,7 @@ function Navigation({theme, onReady}) {
       <TabNavigator />
       <MessageHost />
       <InboxPoller />
+      <ExternalNavigation />
     </NavigationContainer>
   );
 }

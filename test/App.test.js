@@ -97,3 +97,17 @@ describe('when the notes cannot be read', () => {
     expect(await screen.findByText(REASON)).toBeOnTheScreen();
   });
 });
+
+test('the reminder tap that launched the app outlasts a failed read', async () => {
+  const pendingTaps = ['tap'];
+  services.notifier.subscribeToTaps = listener => {
+    pendingTaps.splice(0).forEach(listener);
+    return () => {};
+  };
+  interceptNextNoteRead(() => Promise.reject(new Error('disk I/O error')));
+  launchApp(servers, {services});
+
+  await pressControl('Try again');
+
+  expect(await screen.findByLabelText('Previous day')).toBeOnTheScreen();
+});

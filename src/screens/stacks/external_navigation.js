@@ -1,18 +1,23 @@
-import {StackActions} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {useStore} from '../../hooks/use_store';
 import {getRouteForUrl} from '../../utils/github_links';
 
 /**
  * Opens the screens that are requested from outside the app: a link, or a tap on the reminder.
- * Call it in the container's parent, whose effects run once the navigators have mounted.
+ * It waits for the stored data, because a failure to read that closes every screen. Draws nothing.
  */
-export function useExternalNavigation(navigationRef) {
-  const {services, config} = useStore();
+function ExternalNavigation() {
+  const {services, config, isReady} = useStore();
+  const container = useNavigation();
 
   useEffect(() => {
+    if (!isReady) {
+      return undefined;
+    }
     const pushScreen = (name, params) =>
-      navigationRef.dispatch(StackActions.push(name, params));
+      container.dispatch(StackActions.push(name, params));
     const unsubscribeFromLinks = services.links.subscribe(url => {
       const route = getRouteForUrl(url, config.githubWebUrl);
       if (route) {
@@ -26,5 +31,9 @@ export function useExternalNavigation(navigationRef) {
       unsubscribeFromLinks();
       unsubscribeFromTaps();
     };
-  }, [navigationRef, services, config]);
+  }, [container, services, config, isReady]);
+
+  return null;
 }
+
+export default observer(ExternalNavigation);
