@@ -36,6 +36,16 @@
         min-width: 0;
       }
 
+      /* A phone breaks a line after the slash of owner/name. Chromium does not. */
+      [style*='line-clamp'] > span::before {
+        content: '\200B' / '';
+      }
+
+      /* On a phone, a multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
+
       /* A covered screen keeps its size, as on a phone. Without one, FlashList mounts every row. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
