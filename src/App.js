@@ -5,12 +5,13 @@ import {
 import {when} from 'mobx';
 import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
-import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
+import {ScrollView, StatusBar, StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
+  SafeAreaView,
 } from 'react-native-safe-area-context';
 import EmptyState from './components/states/empty_state';
 import MessageHost from './components/states/message_host';
@@ -27,6 +28,21 @@ function startRootStore(environment) {
   const store = createRootStore(environment);
   store.start();
   return store;
+}
+
+function StorageFailure({onRetry}) {
+  return (
+    <SafeAreaView style={styles.root}>
+      <ScrollView>
+        <EmptyState
+          icon="database"
+          title="Your saved data could not be opened"
+          message="Nothing was changed. Unlock the device, free some storage and try again."
+          action={{label: 'Try again', onPress: onRetry}}
+        />
+      </ScrollView>
+    </SafeAreaView>
+  );
 }
 
 function Navigation({theme, onReady}) {
@@ -81,12 +97,7 @@ function App({services, config, onReady}) {
                 barStyle={theme.isDark ? 'light-content' : 'dark-content'}
               />
               {store.hasFailed ? (
-                <EmptyState
-                  icon="database"
-                  title="Your saved data could not be opened"
-                  message="Nothing was changed. Unlock the device, free some storage and try again."
-                  action={{label: 'Try again', onPress: store.start}}
-                />
+                <StorageFailure onRetry={store.start} />
               ) : (
                 <Navigation theme={theme} onReady={onReady} />
               )}

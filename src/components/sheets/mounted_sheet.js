@@ -110,5 +110,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   title: {flex: 1},
   content: {gap: 16, padding: GUTTER, paddingTop: 8},
-  footer: {gap: 8, paddingBottom: 16, paddingHorizontal: GUTTER},
+  footer: {gap: 8, paddingBottom: 16, paddingHorizontal: GUTTER, paddingTop: 8},
 }));
