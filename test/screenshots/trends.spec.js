@@ -36,6 +36,16 @@ test('Trending while loading', async ({app, feed, page, capture}) => {
   await capture('trending_loading');
 });
 
+test('Trending with an empty list', async ({app, feed, page, capture}) => {
+  await page.route(`${feed.url}/trending*`, async route => {
+    const response = await route.fetch();
+    await route.fulfill({json: {...(await response.json()), items: []}});
+  });
+  await app.open();
+  await expect(page.getByText('No trends collected yet')).toBeVisible();
+  await capture('trending_empty');
+});
+
 test('Insight', async ({app, page, capture}) => {
   await app.open({isPro: true});
   await app.navigate('Insight', PAGEFOLD);
