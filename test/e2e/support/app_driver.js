@@ -3,6 +3,7 @@ const READY_TIMEOUT_MS = 30_000;
 /** Controls the app in the browser preview, through `window.starwakeDev`. */
 class AppDriver {
   isOffline = false;
+  postLaunchDelayMs = 0;
   #isPro = false;
   #standInScript = null;
 
@@ -70,6 +71,7 @@ class AppDriver {
     } finally {
       this.page.off('pageerror', rejectLoad);
     }
+    await this.page.waitForTimeout(this.postLaunchDelayMs);
   }
 }
 
